@@ -1,0 +1,1511 @@
+openapi: 3.0.3
+info:
+  title: Siteway API
+  version: 1.0.0
+paths:
+  /api/v1/auth/login:
+    post:
+      operationId: sign_in
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/auth/logout:
+    post:
+      operationId: sign_out
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/auth/refresh:
+    post:
+      operationId: refresh_access_token
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccessToken'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/availability/drivers:
+    get:
+      operationId: list_driver_options
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: ends_at
+        schema:
+          type: string
+          format: date-time
+        required: true
+      - in: query
+        name: excluded_id
+        schema:
+          type: string
+          format: uuid
+        description: The trip or journey that is being edited.
+      - in: query
+        name: option_id
+        schema:
+          type: string
+          format: uuid
+        description: List only this vehicle or driver.
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 120
+      - in: query
+        name: starts_at
+        schema:
+          type: string
+          format: date-time
+        required: true
+      tags:
+      - availability
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDriverOptionList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/availability/vehicles:
+    get:
+      operationId: list_vehicle_options
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: ends_at
+        schema:
+          type: string
+          format: date-time
+        required: true
+      - in: query
+        name: excluded_id
+        schema:
+          type: string
+          format: uuid
+        description: The trip or journey that is being edited.
+      - in: query
+        name: option_id
+        schema:
+          type: string
+          format: uuid
+        description: List only this vehicle or driver.
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: passenger_count
+        schema:
+          type: integer
+          maximum: 10000
+          minimum: 0
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 120
+      - in: query
+        name: starts_at
+        schema:
+          type: string
+          format: date-time
+        required: true
+      - in: query
+        name: weight_kg
+        schema:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+      tags:
+      - availability
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedVehicleOptionList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/health:
+    get:
+      operationId: get_health
+      description: Answers 503 without PostgreSQL. Without Redis the API still works,
+        so it answers 200.
+      tags:
+      - system
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/hubs:
+    get:
+      operationId: list_hubs
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: is_active
+        schema:
+          type: boolean
+          nullable: true
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 120
+      tags:
+      - hubs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedHubList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+    post:
+      operationId: create_hub
+      tags:
+      - hubs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HubCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Hub'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Hub'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/hubs/{hub_id}:
+    get:
+      operationId: get_hub
+      parameters:
+      - in: path
+        name: hub_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - hubs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Hub'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+    patch:
+      operationId: update_hub
+      parameters:
+      - in: path
+        name: hub_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - hubs
+      - locations
+      - vehicles
+      - users
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedHubUpdateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Hub'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/locations:
+    get:
+      operationId: list_locations
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: hub_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: is_active
+        schema:
+          type: boolean
+          nullable: true
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 120
+      tags:
+      - locations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLocationList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+    post:
+      operationId: create_location
+      tags:
+      - locations
+      - hubs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LocationCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Location'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Location'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/locations/{location_id}:
+    get:
+      operationId: get_location
+      parameters:
+      - in: path
+        name: location_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - locations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Location'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+    patch:
+      operationId: update_location
+      parameters:
+      - in: path
+        name: location_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - locations
+      - hubs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedLocationUpdateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Location'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/me:
+    get:
+      operationId: get_profile
+      tags:
+      - profile
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/notifications:
+    get:
+      operationId: list_notifications
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - notifications
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNotificationList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/notifications/read:
+    post:
+      operationId: mark_notifications_read
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MarkReadRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/notifications/summary:
+    get:
+      operationId: get_inbox_summary
+      tags:
+      - notifications
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InboxSummary'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/photos:
+    post:
+      operationId: upload_photo
+      tags:
+      - photos
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PhotoUploadRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Photo'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Photo'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/privacy/ack:
+    post:
+      operationId: acknowledge_privacy_notice
+      tags:
+      - privacy
+      - profile
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PrivacyAcknowledgementRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PrivacyNotice'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/privacy/notice:
+    get:
+      operationId: get_privacy_notice
+      tags:
+      - privacy
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PrivacyNotice'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/push/registrations:
+    post:
+      operationId: register_push_token
+      tags:
+      - system
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushRegistrationRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/vehicles:
+    get:
+      operationId: list_vehicles
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: hub_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: is_active
+        schema:
+          type: boolean
+          nullable: true
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 120
+      - in: query
+        name: status
+        schema:
+          enum:
+          - available
+          - in_use
+          - out_of_service
+          type: string
+          minLength: 1
+      - in: query
+        name: type
+        schema:
+          enum:
+          - bus
+          - van
+          - car
+          - truck
+          type: string
+          minLength: 1
+      tags:
+      - vehicles
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedVehicleList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/vehicles/{vehicle_id}:
+    get:
+      operationId: get_vehicle
+      parameters:
+      - in: path
+        name: vehicle_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - vehicles
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Vehicle'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+components:
+  schemas:
+    AccessToken:
+      type: object
+      properties:
+        access:
+          type: string
+          readOnly: true
+      required:
+      - access
+    DriverOption:
+      type: object
+      properties:
+        unavailable_reason:
+          allOf:
+          - $ref: '#/components/schemas/UnavailableReason'
+          readOnly: true
+          nullable: true
+        busy_until_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        free_until_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        hub_name:
+          type: string
+          readOnly: true
+          nullable: true
+      required:
+      - busy_until_at
+      - free_until_at
+      - hub_name
+      - id
+      - name
+      - unavailable_reason
+    ErrorBody:
+      type: object
+      properties:
+        code:
+          type: string
+          readOnly: true
+        message:
+          type: string
+          readOnly: true
+        field_errors:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+          readOnly: true
+      required:
+      - code
+      - field_errors
+      - message
+    Health:
+      type: object
+      properties:
+        is_redis_reachable:
+          type: boolean
+          readOnly: true
+      required:
+      - is_redis_reachable
+    Hub:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+          maxLength: 120
+        is_active:
+          type: boolean
+          readOnly: true
+        location_count:
+          type: integer
+          readOnly: true
+      required:
+      - id
+      - is_active
+      - location_count
+      - name
+    HubCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+      required:
+      - name
+    InboxSummary:
+      type: object
+      properties:
+        unread_count:
+          type: integer
+          readOnly: true
+      required:
+      - unread_count
+    Location:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+          maxLength: 120
+        latitude:
+          type: number
+          format: double
+          readOnly: true
+        longitude:
+          type: number
+          format: double
+          readOnly: true
+        hub_id:
+          type: string
+          format: uuid
+          readOnly: true
+        hub_name:
+          type: string
+          readOnly: true
+        is_active:
+          type: boolean
+          readOnly: true
+      required:
+      - hub_id
+      - hub_name
+      - id
+      - is_active
+      - latitude
+      - longitude
+      - name
+    LocationCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        latitude:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        longitude:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        hub_id:
+          type: string
+          format: uuid
+      required:
+      - hub_id
+      - latitude
+      - longitude
+      - name
+    LocationSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+          maxLength: 120
+        latitude:
+          type: number
+          format: double
+          readOnly: true
+        longitude:
+          type: number
+          format: double
+          readOnly: true
+      required:
+      - id
+      - latitude
+      - longitude
+      - name
+    MarkReadRequest:
+      type: object
+      properties:
+        notification_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Omit to mark the whole inbox.
+          maxItems: 200
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        body:
+          type: string
+          readOnly: true
+        target:
+          allOf:
+          - $ref: '#/components/schemas/NotificationTarget'
+          readOnly: true
+        target_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        is_read:
+          type: boolean
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - body
+      - created_at
+      - id
+      - is_read
+      - target
+      - target_id
+      - title
+    NotificationTarget:
+      enum:
+      - requestor_request
+      - planner_queue
+      - planner_trip
+      - planner_journey
+      - driver_home
+      - driver_trip
+      - driver_journey
+      - clerk_loads
+      - inspector_home
+      - owner_campaign
+      - owner_vehicle
+      type: string
+    PaginatedDriverOptionList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DriverOption'
+    PaginatedHubList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Hub'
+    PaginatedLocationList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Location'
+    PaginatedNotificationList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+    PaginatedVehicleList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Vehicle'
+    PaginatedVehicleOptionList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/VehicleOption'
+    PatchedHubUpdateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        is_active:
+          type: boolean
+    PatchedLocationUpdateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        latitude:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        longitude:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        hub_id:
+          type: string
+          format: uuid
+        is_active:
+          type: boolean
+    Photo:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+      required:
+      - id
+    PhotoUploadRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+    PrivacyAcknowledgementRequest:
+      type: object
+      properties:
+        version:
+          type: integer
+      required:
+      - version
+    PrivacyNotice:
+      type: object
+      properties:
+        version:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+        text:
+          type: string
+          readOnly: true
+        published_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - published_at
+      - text
+      - version
+    Profile:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+          maxLength: 120
+        email:
+          type: string
+          format: email
+          readOnly: true
+          maxLength: 254
+        employee_number:
+          type: string
+          readOnly: true
+          maxLength: 40
+        roles:
+          type: array
+          items:
+            $ref: '#/components/schemas/Role'
+          readOnly: true
+        hub_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        hub_name:
+          type: string
+          readOnly: true
+          nullable: true
+        locations:
+          type: array
+          items:
+            $ref: '#/components/schemas/LocationSummary'
+          readOnly: true
+        is_commute_entitled:
+          type: boolean
+          readOnly: true
+        has_accepted_privacy_notice:
+          type: boolean
+          readOnly: true
+        time_zone:
+          type: string
+          readOnly: true
+      required:
+      - email
+      - employee_number
+      - has_accepted_privacy_notice
+      - hub_id
+      - hub_name
+      - id
+      - is_commute_entitled
+      - locations
+      - name
+      - roles
+      - time_zone
+    PushRegistrationRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 255
+      required:
+      - token
+    RefreshTokenRequest:
+      type: object
+      properties:
+        refresh:
+          type: string
+          minLength: 1
+      required:
+      - refresh
+    Role:
+      enum:
+      - requestor
+      - planner
+      - driver
+      - clerk
+      - inspector
+      - campaign_owner
+      - manager
+      - administrator
+      type: string
+    SignInRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - email
+      - password
+    TokenPair:
+      type: object
+      properties:
+        access:
+          type: string
+          readOnly: true
+        refresh:
+          type: string
+          readOnly: true
+      required:
+      - access
+      - refresh
+    UnavailableReason:
+      enum:
+      - out_of_service
+      - busy
+      - too_few_seats
+      - payload_too_low
+      type: string
+    Vehicle:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        plate:
+          type: string
+          readOnly: true
+          maxLength: 20
+        type:
+          allOf:
+          - $ref: '#/components/schemas/VehicleType'
+          readOnly: true
+        seat_count:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          readOnly: true
+          description: Excludes the driver's seat.
+        payload_kg:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/VehicleStatus'
+          readOnly: true
+        hub_id:
+          type: string
+          format: uuid
+          readOnly: true
+        hub_name:
+          type: string
+          readOnly: true
+        is_active:
+          type: boolean
+          readOnly: true
+        last_routine_inspection_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        odometer_km:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+          nullable: true
+      required:
+      - hub_id
+      - hub_name
+      - id
+      - is_active
+      - last_routine_inspection_at
+      - odometer_km
+      - payload_kg
+      - plate
+      - seat_count
+      - status
+      - type
+    VehicleOption:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        plate:
+          type: string
+          readOnly: true
+          maxLength: 20
+        type:
+          allOf:
+          - $ref: '#/components/schemas/VehicleType'
+          readOnly: true
+        seat_count:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          readOnly: true
+          description: Excludes the driver's seat.
+        payload_kg:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+        hub_name:
+          type: string
+          readOnly: true
+        unavailable_reason:
+          allOf:
+          - $ref: '#/components/schemas/UnavailableReason'
+          readOnly: true
+          nullable: true
+        busy_until_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        free_until_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - busy_until_at
+      - free_until_at
+      - hub_name
+      - id
+      - payload_kg
+      - plate
+      - seat_count
+      - type
+      - unavailable_reason
+    VehicleStatus:
+      enum:
+      - available
+      - in_use
+      - out_of_service
+      type: string
+    VehicleType:
+      enum:
+      - bus
+      - van
+      - car
+      - truck
+      type: string
+  securitySchemes:
+    jwtAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT

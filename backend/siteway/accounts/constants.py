@@ -1,0 +1,6 @@
+from datetime import timedelta
+
+MAX_EMPLOYEE_NUMBER_LENGTH = 40
+MAX_PASSWORD_LENGTH = 128
+MAX_FAILED_SIGN_IN_COUNT = 10
+FAILED_SIGN_IN_WINDOW = timedelta(minutes=15)

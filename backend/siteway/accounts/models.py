@@ -1,0 +1,88 @@
+from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
+from django.contrib.postgres.fields import ArrayField
+from django.contrib.postgres.indexes import GinIndex
+from django.db import models
+from django.db.models.functions import Lower
+from django.utils import timezone
+
+from siteway.accounts.constants import MAX_EMPLOYEE_NUMBER_LENGTH
+from siteway.core.constants import MAX_NAME_LENGTH
+from siteway.core.models import BaseModel
+from siteway.core.roles import Role
+from siteway.locations.models import Hub, Location
+
+
+class User(BaseModel, AbstractBaseUser):
+    email = models.EmailField()
+    name = models.CharField(max_length=MAX_NAME_LENGTH)
+    employee_number = models.CharField(max_length=MAX_EMPLOYEE_NUMBER_LENGTH)
+    roles = ArrayField(models.CharField(max_length=20, choices=Role.choices))
+    hub = models.ForeignKey(Hub, null=True, blank=True, on_delete=models.PROTECT, related_name="users")
+    # The sites at which a clerk records loading and unloading.
+    locations = models.ManyToManyField(Location, blank=True, related_name="clerks")
+    is_commute_entitled = models.BooleanField(default=False)
+    is_active = models.BooleanField(default=True)
+
+    objects = BaseUserManager()
+
+    USERNAME_FIELD = "email"
+
+    class Meta:
+        indexes = [GinIndex(fields=["roles"], name="user_roles"), models.Index(fields=["name", "id"], name="user_name")]
+        constraints = [
+            models.CheckConstraint(condition=models.Q(email=Lower("email")), name="user_email_lower_case"),
+            models.UniqueConstraint(
+                fields=["email"],
+                name="user_email_unique",
+                violation_error_message="Another user has this email address.",
+            ),
+            models.UniqueConstraint(
+                Lower("employee_number"),
+                name="user_employee_number_unique",
+                violation_error_message="Another user has this employee number.",
+            ),
+        ]
+
+    def __str__(self) -> str:
+        return self.name
+
+    @property
+    def first_name(self) -> str:
+        return self.name.split()[0]
+
+    def has_role(self, role: Role) -> bool:
+        return role in self.roles
+
+
+class SignInThrottle(models.Model):
+    """The recent failed sign-ins for an email address, whether or not an account has that address."""
+
+    email = models.EmailField(primary_key=True)
+    failure_timestamps = ArrayField(models.DateTimeField(), default=list)
+    updated_at = models.DateTimeField(auto_now=True)
+
+    def __str__(self) -> str:
+        return self.email
+
+
+class PrivacyNotice(models.Model):
+    """The highest version is the current notice."""
+
+    version = models.PositiveIntegerField(primary_key=True)
+    text = models.TextField()
+    published_at = models.DateTimeField(default=timezone.now)
+
+    def __str__(self) -> str:
+        return f"Privacy notice {self.version}"
+
+
+class PrivacyAcknowledgement(models.Model):
+    user = models.ForeignKey(User, on_delete=models.PROTECT, related_name="privacy_acknowledgements")
+    notice = models.ForeignKey(PrivacyNotice, on_delete=models.PROTECT, related_name="acknowledgements")
+    accepted_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["user", "notice"], name="privacy_acknowledgement_unique")]
+
+    def __str__(self) -> str:
+        return f"{self.user_id} accepted version {self.notice_id}"

@@ -1,0 +1,68 @@
+"""Publishes events to users' open sockets. Delivery is best effort: the app also polls."""
+
+import asyncio
+import functools
+import json
+import logging
+import threading
+from collections.abc import Mapping, Sequence
+from concurrent.futures import Future
+from typing import Any
+from uuid import UUID
+
+from channels import DEFAULT_CHANNEL_LAYER
+from channels.layers import channel_layers
+from django.core.serializers.json import DjangoJSONEncoder
+from django.db import transaction
+from django.db.models import Q
+
+from siteway.core.topics import Topic
+from siteway.notifications.audiences import resolve_audience
+
+logger = logging.getLogger(__name__)
+
+PUBLISH_TIMEOUT_S = 2
+
+# A JSON object with a "type" key.
+Event = Mapping[str, Any]
+
+
+def get_user_group_name(user_id: UUID) -> str:
+    return f"user.{user_id}"
+
+
+def publish_change(*, topics: Sequence[Topic], audience: Q) -> None:
+    """After the commit, tell the apps of `audience` to refetch the data under `topics`."""
+    event = {"type": "changed", "topics": topics}
+    publish_events(dict.fromkeys(resolve_audience(audience), event))
+
+
+def publish_events(event_by_user_id: Mapping[UUID, Event]) -> None:
+    """After the commit, send each user their event. Take the user ids from resolve_audience."""
+    if event_by_user_id:
+        transaction.on_commit(lambda: send_events(event_by_user_id).add_done_callback(_log_failure))
+
+
+def send_events(event_by_user_id: Mapping[UUID, Event]) -> Future[None]:
+    text_by_user_id = {user_id: json.dumps(event, cls=DjangoJSONEncoder) for user_id, event in event_by_user_id.items()}
+    return asyncio.run_coroutine_threadsafe(_send_to_groups(text_by_user_id), _get_publisher_loop())
+
+
+@functools.cache
+def _get_publisher_loop() -> asyncio.AbstractEventLoop:
+    """One background loop for the process reuses its Redis connection, and a request never waits for Redis."""
+    loop = asyncio.new_event_loop()
+    threading.Thread(target=loop.run_forever, name="event-publisher", daemon=True).start()
+    return loop
+
+
+async def _send_to_groups(text_by_user_id: Mapping[UUID, str]) -> None:
+    channel_layer = channel_layers[DEFAULT_CHANNEL_LAYER]
+    async with asyncio.timeout(PUBLISH_TIMEOUT_S):
+        for user_id, text in text_by_user_id.items():
+            await channel_layer.group_send(get_user_group_name(user_id), {"type": "forward.event", "text": text})
+
+
+def _log_failure(future: Future[None]) -> None:
+    if error := future.exception():
+        logger.warning("Could not publish socket events: %r", error)

@@ -1,0 +1,88 @@
+import pytest
+
+from siteway.accounts.tests.factories import UserFactory
+from siteway.core.roles import Role
+from siteway.notifications.audiences import select_users
+from siteway.notifications.models import NotificationTarget
+from siteway.notifications.services import notify_users
+from siteway.notifications.tasks import deliver_pending_notifications
+
+pytestmark = [pytest.mark.django_db, pytest.mark.usefixtures("immediate_commit_hooks")]
+
+
+def notify_requestor(user, *, title="Vehicle assigned", is_emailed=False):
+    notify_users(
+        audience=select_users(Role.REQUESTOR, user.id),
+        title=title,
+        body="Pickup at 07:50.",
+        target=NotificationTarget.REQUESTOR_REQUEST,
+        is_emailed=is_emailed,
+    )
+
+
+def test_notification_is_pushed_once(push_gateway):
+    user = UserFactory()
+
+    notify_requestor(user)
+    deliver_pending_notifications()
+
+    assert [message.user_id for message in push_gateway.messages] == [user.id]
+
+
+def test_failed_push_is_retried_by_periodic_task(push_gateway):
+    push_gateway.is_failing = True
+    notify_requestor(UserFactory())
+
+    push_gateway.is_failing = False
+    deliver_pending_notifications()
+
+    assert len(push_gateway.messages) == 1
+
+
+def test_email_is_sent_while_push_fails(push_gateway, mailoutbox):
+    user = UserFactory()
+    push_gateway.is_failing = True
+
+    notify_requestor(user, is_emailed=True)
+
+    assert [message.to for message in mailoutbox] == [[user.email]]
+
+
+def test_line_break_in_title_stays_out_of_email_headers(mailoutbox):
+    notify_requestor(UserFactory(), title="Gate\nBcc: x@example.com", is_emailed=True)
+
+    assert mailoutbox[0].subject == "Gate Bcc: x@example.com"
+
+
+@pytest.mark.parametrize("attributes", [{"is_active": False}, {"roles": [Role.MANAGER]}])
+def test_inactive_user_or_user_without_role_is_not_notified(attributes):
+    user = UserFactory(**attributes)
+
+    notify_requestor(user)
+
+    assert not user.notifications.exists()
+
+
+def test_inbox_lists_only_own_notifications(requestor_client):
+    notify_requestor(requestor_client.user, title="Own")
+    notify_requestor(UserFactory(), title="Other")
+
+    response = requestor_client.get("/api/v1/notifications")
+
+    assert [row["title"] for row in response.json()["results"]] == ["Own"]
+
+
+def test_mark_read_reduces_unread_count(requestor_client):
+    notify_requestor(requestor_client.user)
+    notify_requestor(requestor_client.user)
+    notification_id = requestor_client.user.notifications.first().id
+
+    requestor_client.post("/api/v1/notifications/read", {"notification_ids": [notification_id]})
+
+    assert requestor_client.get("/api/v1/notifications/summary").json() == {"unread_count": 1}
+
+
+def test_registration_reaches_gateway(requestor_client, push_gateway):
+    requestor_client.post("/api/v1/push/registrations", {"token": "installation-1"})
+
+    assert push_gateway.user_id_by_token == {"installation-1": requestor_client.user.id}

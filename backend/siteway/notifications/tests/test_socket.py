@@ -1,0 +1,75 @@
+from contextlib import asynccontextmanager
+from datetime import timedelta
+
+import pytest
+from channels.db import database_sync_to_async
+from channels.layers import get_channel_layer
+from channels.testing import WebsocketCommunicator
+from rest_framework_simplejwt.tokens import AccessToken
+
+from config.asgi import application
+from siteway.accounts.models import User
+from siteway.accounts.tests.factories import UserFactory
+from siteway.core.roles import Role
+from siteway.core.topics import Topic
+from siteway.notifications.audiences import select_role
+from siteway.notifications.events import publish_change
+
+pytestmark = pytest.mark.django_db(transaction=True)
+
+RECEIVE_TIMEOUT_S = 10
+
+
+@pytest.fixture
+def token():
+    return AccessToken.for_user(UserFactory(roles=[Role.PLANNER]))
+
+
+@asynccontextmanager
+async def open_socket(first_message):
+    socket = WebsocketCommunicator(application, "/api/v1/events")
+    await socket.connect(RECEIVE_TIMEOUT_S)
+    await socket.send_json_to(first_message)
+    yield socket
+    await socket.disconnect(timeout=RECEIVE_TIMEOUT_S)
+    await get_channel_layer().flush()
+
+
+@database_sync_to_async
+def publish_to_planners():
+    publish_change(topics=[Topic.TRIPS], audience=select_role(Role.PLANNER))
+
+
+async def test_socket_receives_change_for_its_user(token):
+    async with open_socket({"token": str(token)}) as socket:
+        await socket.receive_json_from(RECEIVE_TIMEOUT_S)
+
+        await publish_to_planners()
+
+        assert await socket.receive_json_from(RECEIVE_TIMEOUT_S) == {"type": "changed", "topics": ["trips"]}
+
+
+@pytest.mark.parametrize("changes", [{"is_active": False}, {"roles": [Role.MANAGER]}])
+async def test_open_socket_receives_nothing_after_access_is_removed(token, changes):
+    async with open_socket({"token": str(token)}) as socket:
+        await socket.receive_json_from(RECEIVE_TIMEOUT_S)
+
+        await database_sync_to_async(User.objects.update)(**changes)
+        await publish_to_planners()
+
+        assert await socket.receive_nothing(0.3)
+
+
+@pytest.mark.parametrize("message", [{"token": "invalid"}, {}, []])
+async def test_socket_closes_without_valid_token(message):
+    async with open_socket(message) as socket:
+        assert (await socket.receive_output(RECEIVE_TIMEOUT_S))["code"] == 4401
+
+
+async def test_socket_closes_when_token_expires(token):
+    token.set_exp(lifetime=timedelta(seconds=3))
+
+    async with open_socket({"token": str(token)}) as socket:
+        await socket.receive_json_from(RECEIVE_TIMEOUT_S)
+
+        assert (await socket.receive_output(RECEIVE_TIMEOUT_S))["code"] == 4401
