@@ -9,7 +9,7 @@ from siteway.locations.models import Location
 from siteway.tracking.constants import DEFAULT_TRAVEL_SPEED_KMH
 from siteway.tracking.geometry import Point, compute_distance_km
 
-# (origin_id, destination_id)
+# The ids of an origin and a destination.
 LocationPair = tuple[UUID, UUID]
 
 
