@@ -1,10 +1,18 @@
+import math
 import uuid
 
 import factory
 from django.utils import timezone
 
 from siteway.fleet.tests.factories import VehicleFactory
+from siteway.locations.models import Location
+from siteway.tracking.geometry import EARTH_RADIUS_KM
 from siteway.tracking.models import VehiclePosition
+
+
+def build_location(*, north_km):
+    """Build an unsaved location on one meridian, so that distances are differences of `north_km`."""
+    return Location(name=f"Km {north_km}", latitude=25 + math.degrees(north_km / EARTH_RADIUS_KM), longitude=55)
 
 
 class VehiclePositionFactory(factory.django.DjangoModelFactory):
