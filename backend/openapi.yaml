@@ -47,6 +47,52 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: Error
+  /api/v1/auth/password:
+    post:
+      operationId: set_password_with_code
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordCodeRedemptionRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/auth/password-code:
+    post:
+      operationId: request_password_code
+      description: Answers the same whether or not an account has the address. A new
+        code replaces the previous one.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordCodeRecipientRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
   /api/v1/auth/refresh:
     post:
       operationId: refresh_access_token
@@ -485,6 +531,7 @@ paths:
       tags:
       - locations
       - hubs
+      - users
       requestBody:
         content:
           application/json:
@@ -518,6 +565,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Profile'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/me/password:
+    post:
+      operationId: change_password
+      description: Revokes every earlier token, so the app must store the pair in
+        the reply.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChangeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
           description: ''
         default:
           content:
@@ -678,6 +753,33 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: Error
+  /api/v1/privacy/notices:
+    post:
+      operationId: publish_privacy_notice
+      tags:
+      - privacy
+      - profile
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PrivacyNoticePublicationRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PrivacyNotice'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
   /api/v1/push/registrations:
     post:
       operationId: register_push_token
@@ -694,6 +796,314 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/setup/summary:
+    get:
+      operationId: get_setup_summary
+      parameters:
+      - in: query
+        name: hub_id
+        schema:
+          type: string
+          format: uuid
+        description: Count only this hub's locations, vehicles and users.
+      tags:
+      - hubs
+      - locations
+      - vehicles
+      - users
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SetupSummary'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/users:
+    get:
+      operationId: list_users
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: hub_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: is_active
+        schema:
+          type: boolean
+          nullable: true
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: role
+        schema:
+          enum:
+          - requestor
+          - planner
+          - driver
+          - clerk
+          - inspector
+          - campaign_owner
+          - manager
+          - administrator
+          type: string
+          minLength: 1
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 120
+      - in: query
+        name: status
+        schema:
+          enum:
+          - active
+          - invited
+          - inactive
+          type: string
+          minLength: 1
+      tags:
+      - users
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedUserList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+    post:
+      operationId: create_user
+      tags:
+      - users
+      - availability
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UserCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/users/{user_id}:
+    get:
+      operationId: get_user
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+    patch:
+      operationId: update_user
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      - profile
+      - availability
+      - trips
+      - journeys
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUserUpdateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/users/{user_id}/invitation:
+    post:
+      operationId: resend_invitation
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/users/{user_id}/planned-work:
+    get:
+      operationId: get_driver_planned_work
+      description: Deactivating the user, or removing the driver role, flags this
+        work and tells its planners.
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - availability
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlannedWork'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/users/summary:
+    get:
+      operationId: get_user_counts
+      parameters:
+      - in: query
+        name: hub_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: is_active
+        schema:
+          type: boolean
+          nullable: true
+      - in: query
+        name: role
+        schema:
+          enum:
+          - requestor
+          - planner
+          - driver
+          - clerk
+          - inspector
+          - campaign_owner
+          - manager
+          - administrator
+          type: string
+          minLength: 1
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 120
+      - in: query
+        name: status
+        schema:
+          enum:
+          - active
+          - invited
+          - inactive
+          type: string
+          minLength: 1
+      tags:
+      - users
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UserCounts'
+          description: ''
         default:
           content:
             application/json:
@@ -768,6 +1178,39 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: Error
+    post:
+      operationId: create_vehicle
+      tags:
+      - vehicles
+      - availability
+      - inspections
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VehicleCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Vehicle'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Vehicle'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
   /api/v1/vehicles/{vehicle_id}:
     get:
       operationId: get_vehicle
@@ -788,6 +1231,71 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Vehicle'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+    patch:
+      operationId: update_vehicle
+      parameters:
+      - in: path
+        name: vehicle_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - vehicles
+      - inspections
+      - campaigns
+      - availability
+      - trips
+      - journeys
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedVehicleUpdateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Vehicle'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/vehicles/{vehicle_id}/planned-work:
+    get:
+      operationId: get_vehicle_planned_work
+      description: Deactivation affects all of this work, fewer seats the trips, and
+        a lower payload the journeys.
+      parameters:
+      - in: path
+        name: vehicle_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - availability
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlannedWork'
           description: ''
         default:
           content:
@@ -1137,6 +1645,25 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Notification'
+    PaginatedUserList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/User'
     PaginatedVehicleList:
       type: object
       required:
@@ -1175,6 +1702,51 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/VehicleOption'
+    PasswordChangeRequest:
+      type: object
+      properties:
+        current_password:
+          type: string
+          minLength: 1
+          maxLength: 128
+        new_password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - current_password
+      - new_password
+    PasswordCodeRecipientRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    PasswordCodeRedemptionRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          description: 8 digits. Spaces are ignored.
+          maxLength: 16
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - code
+      - email
+      - password
     PatchedHubUpdateRequest:
       type: object
       properties:
@@ -1206,6 +1778,70 @@ components:
           format: uuid
         is_active:
           type: boolean
+    PatchedUserUpdateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        employee_number:
+          type: string
+          minLength: 1
+          maxLength: 40
+        roles:
+          type: array
+          items:
+            $ref: '#/components/schemas/Role'
+          maxItems: 8
+          minItems: 1
+        hub_id:
+          type: string
+          format: uuid
+          nullable: true
+        location_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+        is_commute_entitled:
+          type: boolean
+        is_active:
+          type: boolean
+        password:
+          type: string
+          minLength: 1
+          description: For staff with no mailbox. Replaces the invitation.
+          maxLength: 128
+    PatchedVehicleUpdateRequest:
+      type: object
+      properties:
+        plate:
+          type: string
+          minLength: 1
+          maxLength: 20
+        type:
+          $ref: '#/components/schemas/VehicleType'
+        seat_count:
+          type: integer
+          maximum: 200
+          minimum: 0
+          description: Excludes the driver's seat.
+        payload_kg:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+        hub_id:
+          type: string
+          format: uuid
+        is_active:
+          type: boolean
     Photo:
       type: object
       properties:
@@ -1226,6 +1862,70 @@ components:
           format: binary
       required:
       - file
+    PlannedWork:
+      type: object
+      properties:
+        trip_count:
+          type: integer
+          readOnly: true
+        journey_count:
+          type: integer
+          readOnly: true
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlannedWorkItem'
+          readOnly: true
+          description: The earliest 20.
+      required:
+      - items
+      - journey_count
+      - trip_count
+    PlannedWorkItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/ReservationKind'
+          readOnly: true
+        reference:
+          type: string
+          readOnly: true
+          maxLength: 20
+        starts_at:
+          type: string
+          format: date-time
+          readOnly: true
+        ends_at:
+          type: string
+          format: date-time
+          readOnly: true
+        is_running:
+          type: boolean
+          readOnly: true
+        hub_name:
+          type: string
+          readOnly: true
+        vehicle_plate:
+          type: string
+          readOnly: true
+        driver_name:
+          type: string
+          readOnly: true
+      required:
+      - driver_name
+      - ends_at
+      - hub_name
+      - id
+      - is_running
+      - kind
+      - reference
+      - starts_at
+      - vehicle_plate
     PrivacyAcknowledgementRequest:
       type: object
       properties:
@@ -1250,6 +1950,22 @@ components:
           readOnly: true
       required:
       - published_at
+      - text
+      - version
+    PrivacyNoticePublicationRequest:
+      type: object
+      properties:
+        version:
+          type: integer
+          maximum: 1000000
+          minimum: 1
+          description: The current version plus one.
+        text:
+          type: string
+          minLength: 1
+          description: Paragraphs. A line that starts with "# " is a heading.
+          maxLength: 20000
+      required:
       - text
       - version
     Profile:
@@ -1329,6 +2045,11 @@ components:
           minLength: 1
       required:
       - refresh
+    ReservationKind:
+      enum:
+      - trip
+      - journey
+      type: string
     Role:
       enum:
       - requestor
@@ -1340,6 +2061,40 @@ components:
       - manager
       - administrator
       type: string
+    SetupSummary:
+      type: object
+      description: Counts of active records.
+      properties:
+        hub_count:
+          type: integer
+          readOnly: true
+        location_count:
+          type: integer
+          readOnly: true
+        vehicle_count:
+          type: integer
+          readOnly: true
+        out_of_service_count:
+          type: integer
+          readOnly: true
+        user_count:
+          type: integer
+          readOnly: true
+          description: Includes invited users and the caller.
+        planner_count:
+          type: integer
+          readOnly: true
+        driver_count:
+          type: integer
+          readOnly: true
+      required:
+      - driver_count
+      - hub_count
+      - location_count
+      - out_of_service_count
+      - planner_count
+      - user_count
+      - vehicle_count
     SignInRequest:
       type: object
       properties:
@@ -1373,6 +2128,151 @@ components:
       - busy
       - too_few_seats
       - payload_too_low
+      type: string
+    User:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+          maxLength: 120
+        email:
+          type: string
+          format: email
+          readOnly: true
+          maxLength: 254
+        employee_number:
+          type: string
+          readOnly: true
+          maxLength: 40
+        status:
+          allOf:
+          - $ref: '#/components/schemas/UserStatus'
+          readOnly: true
+          description: An invited user has not set a password yet.
+        is_active:
+          type: boolean
+          readOnly: true
+        roles:
+          type: array
+          items:
+            $ref: '#/components/schemas/Role'
+          readOnly: true
+        hub_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        hub_name:
+          type: string
+          readOnly: true
+          nullable: true
+        locations:
+          type: array
+          items:
+            $ref: '#/components/schemas/LocationSummary'
+          readOnly: true
+        is_commute_entitled:
+          type: boolean
+          readOnly: true
+        last_sign_in_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - created_at
+      - email
+      - employee_number
+      - hub_id
+      - hub_name
+      - id
+      - is_active
+      - is_commute_entitled
+      - last_sign_in_at
+      - locations
+      - name
+      - roles
+      - status
+    UserCounts:
+      type: object
+      properties:
+        active_count:
+          type: integer
+          readOnly: true
+          description: Includes invited users.
+        invited_count:
+          type: integer
+          readOnly: true
+        inactive_count:
+          type: integer
+          readOnly: true
+      required:
+      - active_count
+      - inactive_count
+      - invited_count
+    UserCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        employee_number:
+          type: string
+          minLength: 1
+          maxLength: 40
+        roles:
+          type: array
+          items:
+            $ref: '#/components/schemas/Role'
+          maxItems: 8
+          minItems: 1
+        hub_id:
+          type: string
+          format: uuid
+          nullable: true
+        location_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+        is_commute_entitled:
+          type: boolean
+        is_active:
+          type: boolean
+        password:
+          type: string
+          minLength: 1
+          description: For staff with no mailbox. Replaces the invitation.
+          maxLength: 128
+      required:
+      - email
+      - employee_number
+      - name
+      - roles
+    UserStatus:
+      enum:
+      - active
+      - invited
+      - inactive
       type: string
     Vehicle:
       type: object
@@ -1436,6 +2336,36 @@ components:
       - plate
       - seat_count
       - status
+      - type
+    VehicleCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        plate:
+          type: string
+          minLength: 1
+          maxLength: 20
+        type:
+          $ref: '#/components/schemas/VehicleType'
+        seat_count:
+          type: integer
+          maximum: 200
+          minimum: 0
+          description: Excludes the driver's seat.
+        payload_kg:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+        hub_id:
+          type: string
+          format: uuid
+      required:
+      - hub_id
+      - payload_kg
+      - plate
+      - seat_count
       - type
     VehicleOption:
       type: object

@@ -1,8 +1,8 @@
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.contrib.postgres.fields import ArrayField
-from django.contrib.postgres.indexes import GinIndex
+from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.db import models
-from django.db.models.functions import Lower
+from django.db.models.functions import Lower, Upper
 from django.utils import timezone
 
 from siteway.accounts.constants import MAX_EMPLOYEE_NUMBER_LENGTH
@@ -10,6 +10,14 @@ from siteway.core.constants import MAX_NAME_LENGTH
 from siteway.core.models import BaseModel
 from siteway.core.roles import Role
 from siteway.locations.models import Hub, Location
+
+USER_SEARCH_FIELDS = ["name", "email", "employee_number"]
+
+
+class UserStatus(models.TextChoices):
+    ACTIVE = "active"
+    INVITED = "invited"
+    INACTIVE = "inactive"
 
 
 class User(BaseModel, AbstractBaseUser):
@@ -28,7 +36,12 @@ class User(BaseModel, AbstractBaseUser):
     USERNAME_FIELD = "email"
 
     class Meta:
-        indexes = [GinIndex(fields=["roles"], name="user_roles"), models.Index(fields=["name", "id"], name="user_name")]
+        indexes = [
+            GinIndex(fields=["roles"], name="user_roles"),
+            models.Index(fields=["name", "id"], name="user_name"),
+            # icontains compares upper-case values.
+            GinIndex(*(OpClass(Upper(field), name="gin_trgm_ops") for field in USER_SEARCH_FIELDS), name="user_search"),
+        ]
         constraints = [
             models.CheckConstraint(condition=models.Q(email=Lower("email")), name="user_email_lower_case"),
             models.UniqueConstraint(
@@ -50,8 +63,17 @@ class User(BaseModel, AbstractBaseUser):
     def first_name(self) -> str:
         return self.name.split()[0]
 
+    @property
+    def status(self) -> UserStatus:
+        if not self.is_active:
+            return UserStatus.INACTIVE
+        return UserStatus.ACTIVE if self.has_usable_password() else UserStatus.INVITED
+
     def has_role(self, role: Role) -> bool:
         return role in self.roles
+
+    def can_act_as(self, role: Role) -> bool:
+        return self.is_active and self.has_role(role)
 
 
 class SignInThrottle(models.Model):
@@ -60,6 +82,36 @@ class SignInThrottle(models.Model):
     email = models.EmailField(primary_key=True)
     failure_timestamps = ArrayField(models.DateTimeField(), default=list)
     updated_at = models.DateTimeField(auto_now=True)
+
+    def __str__(self) -> str:
+        return self.email
+
+
+class PasswordCode(models.Model):
+    """The invitation or reset code for an email address, and the durable queue entry for its email.
+
+    A request writes this row whether or not an account has the address, so neither the reply nor its timing
+    reveals which addresses exist. The code is generated when it is mailed, so only its hash is ever stored.
+    """
+
+    email = models.EmailField(primary_key=True)
+    requested_at = models.DateTimeField(default=timezone.now)
+    request_timestamps = ArrayField(models.DateTimeField(), default=list)
+    # Null when no email is pending.
+    next_send_at = models.DateTimeField(null=True)
+    send_attempt_count = models.PositiveIntegerField(default=0)
+    code_hash = models.CharField(max_length=64, blank=True)
+    expires_at = models.DateTimeField(default=timezone.now)
+    failed_attempt_count = models.PositiveSmallIntegerField(default=0)
+
+    class Meta:
+        indexes = [
+            models.Index(
+                fields=["send_attempt_count", "-requested_at"],
+                condition=models.Q(next_send_at__isnull=False),
+                name="password_code_pending",
+            )
+        ]
 
     def __str__(self) -> str:
         return self.email

@@ -25,7 +25,7 @@ def find_assignment_error(vehicle: Vehicle, driver: User) -> RuleViolationError 
         return RuleViolationError(
             "vehicle_unavailable", f"{vehicle.plate} is no longer in the fleet.", field="vehicle_id"
         )
-    if not driver.is_active or not driver.has_role(Role.DRIVER):
+    if not driver.can_act_as(Role.DRIVER):
         return RuleViolationError("driver_unavailable", "The driver is no longer available.", field="driver_id")
     return None
 

@@ -8,6 +8,8 @@ from siteway.core.models import BaseModel
 from siteway.locations.models import Hub
 
 MAX_PLATE_LENGTH = 20
+MAX_SEAT_COUNT = 200
+MAX_PAYLOAD_KG = 1_000_000
 
 # "kt-482 vn" and "KT 482 VN" are the same plate.
 NORMALIZED_PLATE = Upper(Replace(Replace("plate", models.Value(" ")), models.Value("-")))

@@ -2,12 +2,14 @@ from rest_framework import serializers
 
 from siteway.core.serializers import (
     BoundedDateTimeField,
+    CreateSerializer,
+    InputSerializer,
     ModelOutputSerializer,
     OutputSerializer,
     SearchQuerySerializer,
 )
 from siteway.fleet.availability import UnavailableReason
-from siteway.fleet.models import Vehicle, VehicleStatus, VehicleType
+from siteway.fleet.models import MAX_PAYLOAD_KG, MAX_PLATE_LENGTH, MAX_SEAT_COUNT, Vehicle, VehicleStatus, VehicleType
 
 
 class VehicleSummarySerializer(ModelOutputSerializer[Vehicle]):
@@ -44,6 +46,29 @@ class VehicleQuerySerializer(SearchQuerySerializer):
     type = serializers.ChoiceField(VehicleType.choices, source="vehicle_type", required=False)
     status = serializers.ChoiceField(VehicleStatus.choices, required=False)
     is_active = serializers.BooleanField(allow_null=True, default=None)
+
+
+class VehicleFieldsSerializer(InputSerializer):
+    plate = serializers.CharField(max_length=MAX_PLATE_LENGTH)
+    type = serializers.ChoiceField(VehicleType.choices)
+    seat_count = serializers.IntegerField(
+        min_value=0, max_value=MAX_SEAT_COUNT, help_text="Excludes the driver's seat."
+    )
+    payload_kg = serializers.IntegerField(min_value=0, max_value=MAX_PAYLOAD_KG)
+    hub_id = serializers.UUIDField()
+
+    def validate_plate(self, plate: str) -> str:
+        if not any(character.isalnum() for character in plate):
+            raise serializers.ValidationError("A plate needs letters or digits.")
+        return " ".join(plate.split())
+
+
+class VehicleCreateSerializer(CreateSerializer, VehicleFieldsSerializer):
+    pass
+
+
+class VehicleUpdateSerializer(VehicleFieldsSerializer):
+    is_active = serializers.BooleanField()
 
 
 class AvailabilityQuerySerializer(SearchQuerySerializer):

@@ -1,11 +1,8 @@
-from siteway.core.company_time import format_date_time
-from siteway.core.roles import Role
 from siteway.core.topics import Topic
-from siteway.fleet.models import Reservation, ReservationKind, Vehicle
-from siteway.notifications.audiences import select_hub_planners, select_users
+from siteway.fleet.models import Vehicle
+from siteway.fleet.planned_work import ASSIGNMENT_TOPICS, notify_vehicle_unusable, select_planners_and_drivers
+from siteway.notifications.audiences import select_hub_planners
 from siteway.notifications.events import publish_change
-from siteway.notifications.models import NotificationTarget
-from siteway.notifications.services import notify_users
 
 
 def set_out_of_service(*, vehicle: Vehicle, is_out_of_service: bool) -> None:
@@ -15,31 +12,13 @@ def set_out_of_service(*, vehicle: Vehicle, is_out_of_service: bool) -> None:
     vehicle.is_out_of_service = is_out_of_service
     vehicle.save(update_fields=["is_out_of_service"])
 
-    audience = select_hub_planners(vehicle.hub_id)
-    for reservation in vehicle.reservations.order_by("starts_at"):
-        audience |= select_hub_planners(reservation.hub_id) | select_users(Role.DRIVER, reservation.driver_id)
-        if is_out_of_service:
-            notify_out_of_service(reservation)
-    publish_change(topics=[Topic.VEHICLES, Topic.AVAILABILITY, Topic.TRIPS, Topic.JOURNEYS], audience=audience)
-
-
-def notify_out_of_service(reservation: Reservation) -> None:
-    is_trip = reservation.kind == ReservationKind.TRIP
-    title = f"{reservation.vehicle.plate} is out of service"
-    work_label = f"{reservation.kind} {reservation.reference} ({format_date_time(reservation.starts_at)})"
-    notify_users(
-        audience=select_hub_planners(reservation.hub_id),
-        title=title,
-        body=f"It failed an inspection, so {work_label} needs another vehicle.",
-        target=NotificationTarget.PLANNER_TRIP if is_trip else NotificationTarget.PLANNER_JOURNEY,
-        target_id=reservation.id,
-        is_emailed=True,
-    )
-    notify_users(
-        audience=select_users(Role.DRIVER, reservation.driver_id),
-        title=title,
-        body=f"It failed an inspection. Do not drive it for {work_label}. Your planner has been told.",
-        target=NotificationTarget.DRIVER_TRIP if is_trip else NotificationTarget.DRIVER_JOURNEY,
-        target_id=reservation.id,
-        is_emailed=True,
+    reservations = list(vehicle.reservations.order_by("starts_at"))
+    if is_out_of_service:
+        for reservation in reservations:
+            notify_vehicle_unusable(
+                reservation, title=f"{vehicle.plate} is out of service", cause="It failed an inspection"
+            )
+    publish_change(
+        topics=[Topic.VEHICLES, *ASSIGNMENT_TOPICS],
+        audience=select_hub_planners(vehicle.hub_id) | select_planners_and_drivers(reservations),
     )

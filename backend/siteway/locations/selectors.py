@@ -28,6 +28,22 @@ def list_locations(
     return locations.order_by("name")
 
 
+def get_chosen_hub(hub_id: UUID) -> Hub:
+    """Resolve the `hub_id` of a request body, whether or not that hub is active."""
+    hub = Hub.objects.filter(id=hub_id).first()
+    if hub is None:
+        raise RuleViolationError("hub_unavailable", "Choose a hub from the list.", field="hub_id")
+    return hub
+
+
+def get_chosen_locations(location_ids: list[UUID]) -> list[Location]:
+    """Resolve the `location_ids` of a request body, whether or not those locations are active."""
+    locations = list(Location.objects.filter(id__in=location_ids))
+    if len(locations) != len(set(location_ids)):
+        raise RuleViolationError("location_unavailable", "Choose sites from the list.", field="location_ids")
+    return locations
+
+
 def get_active_hub(hub_id: UUID, *, field: str = "hub_id") -> Hub:
     """Resolve an id from a request body. A failure is reported on `field`."""
     hub = Hub.objects.filter(id=hub_id, is_active=True).first()

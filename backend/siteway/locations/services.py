@@ -1,3 +1,4 @@
+from copy import copy
 from typing import Any
 from uuid import UUID
 
@@ -7,7 +8,7 @@ from django.shortcuts import get_object_or_404
 from siteway.core.errors import RuleViolationError
 from siteway.core.saving import assign_fields, save_unique
 from siteway.locations.models import Hub, Location
-from siteway.locations.selectors import get_active_hub
+from siteway.locations.selectors import get_chosen_hub
 
 FIELD_BY_CONSTRAINT = {"hub_name_unique": "name", "location_name_unique": "name"}
 
@@ -32,15 +33,32 @@ def validate_hub_has_no_active_location(hub: Hub) -> None:
         )
 
 
+def validate_hub_choice(hub: Hub | None, *, previous_hub_id: UUID | None) -> None:
+    """A record may stay at an inactive hub, but not move to one."""
+    if hub and not hub.is_active and hub.id != previous_hub_id:
+        raise RuleViolationError("hub_unavailable", f"{hub.name} is not in use. Choose another hub.", field="hub_id")
+
+
+def validate_location(location: Location, previous: Location | None) -> None:
+    # An active location sends requests to its hub, so it may not even stay at an inactive one.
+    previous_hub_id = previous.hub_id if previous and not location.is_active else None
+    validate_hub_choice(location.hub, previous_hub_id=previous_hub_id)
+
+
+def save_location(location: Location, previous: Location | None) -> None:
+    location.hub = get_chosen_hub(location.hub_id)
+    validate_location(location, previous)
+    save_unique(location, FIELD_BY_CONSTRAINT)
+
+
 def create_location(*, record_id: UUID, name: str, latitude: float, longitude: float, hub_id: UUID) -> None:
-    hub = get_active_hub(hub_id)
-    save_unique(Location(id=record_id, name=name, latitude=latitude, longitude=longitude, hub=hub), FIELD_BY_CONSTRAINT)
+    location = Location(id=record_id, name=name, latitude=latitude, longitude=longitude, hub_id=hub_id)
+    save_location(location, previous=None)
 
 
 @transaction.atomic
 def update_location(*, location_id: UUID, changes: dict[str, Any]) -> None:
-    location = get_object_or_404(Location.objects.select_for_update(no_key=True), id=location_id)
+    previous = get_object_or_404(Location.objects.select_for_update(no_key=True), id=location_id)
+    location = copy(previous)
     assign_fields(location, changes)
-    if location.is_active or "hub_id" in changes:
-        location.hub = get_active_hub(location.hub_id)
-    save_unique(location, FIELD_BY_CONSTRAINT)
+    save_location(location, previous)

@@ -91,7 +91,7 @@ class LocationDetailView(ApiView):
     @endpoint(
         "update_location",
         roles=[Role.ADMINISTRATOR],
-        topics=[Topic.LOCATIONS, Topic.HUBS],
+        topics=[Topic.LOCATIONS, Topic.HUBS, Topic.USERS],
         body=LocationUpdateSerializer,
         response=LocationSerializer,
     )

@@ -1,15 +1,15 @@
 from django.conf import settings
 from rest_framework import serializers
 
-from siteway.accounts.constants import MAX_PASSWORD_LENGTH
 from siteway.accounts.models import User
+from siteway.accounts.serializers.fields import LowerCaseEmailField, PasswordField
 from siteway.core.serializers import InputSerializer, ModelOutputSerializer, OutputSerializer
 from siteway.locations.serializers import LocationSummarySerializer
 
 
 class SignInSerializer(InputSerializer):
-    email = serializers.EmailField(max_length=254)
-    password = serializers.CharField(max_length=MAX_PASSWORD_LENGTH, trim_whitespace=False)
+    email = LowerCaseEmailField()
+    password = PasswordField()
 
 
 class RefreshTokenSerializer(InputSerializer):

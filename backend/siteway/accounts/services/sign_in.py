@@ -26,7 +26,7 @@ def issue_tokens(user: User) -> TokenPair:
 
 
 def sign_in(*, email: str, password: str) -> TokenPair:
-    user = authenticate_with_throttle(email=email.lower(), password=password)
+    user = authenticate_with_throttle(email=email, password=password)
     if user is None:
         raise UnauthenticatedError("invalid_credentials", "The email or password is not right.")
     User.objects.filter(id=user.id).update(last_login=timezone.now())

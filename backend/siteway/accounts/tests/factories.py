@@ -31,3 +31,7 @@ class UserFactory(factory.django.DjangoModelFactory):
 
 class DriverFactory(UserFactory):
     roles = factory.List([Role.DRIVER])
+
+
+class InvitedUserFactory(UserFactory):
+    password = factory.django.Password(None)

@@ -1,6 +1,6 @@
 import pytest
 
-from siteway.locations.tests.factories import LocationFactory
+from siteway.locations.tests.factories import HubFactory, LocationFactory
 from tests.helpers import count_queries
 
 
@@ -37,6 +37,14 @@ def test_hub_with_active_location_cannot_be_deactivated(administrator_client, hu
     response = administrator_client.patch(f"/api/v1/hubs/{hub.id}", {"is_active": False})
 
     assert response.json()["code"] == "hub_has_locations"
+
+
+def test_location_cannot_be_reactivated_at_inactive_hub(administrator_client):
+    location = LocationFactory(is_active=False, hub=HubFactory(is_active=False))
+
+    response = administrator_client.patch(f"/api/v1/locations/{location.id}", {"is_active": True})
+
+    assert response.json()["code"] == "hub_unavailable"
 
 
 def test_next_page_continues_in_name_order(requestor_client):
