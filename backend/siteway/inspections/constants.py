@@ -1,5 +1,9 @@
 from datetime import timedelta
 
+from siteway.core.roles import Role
+
+INSPECTION_READER_ROLES = [Role.INSPECTOR, Role.CAMPAIGN_OWNER]
+
 MAX_CHECKLIST_ITEM_COUNT = 200
 # A form holds the template's items and also the vehicle's open defects from other templates.
 MAX_RESULT_COUNT = 1000
