@@ -255,6 +255,534 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: Error
+  /api/v1/campaigns:
+    get:
+      operationId: list_campaigns
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 120
+      - in: query
+        name: status
+        schema:
+          enum:
+          - draft
+          - active
+          - ended
+          type: string
+          minLength: 1
+      tags:
+      - campaigns
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCampaignSummaryList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+    post:
+      operationId: create_campaign
+      description: Creates a draft, which may still lack inspectors and vehicles.
+      tags:
+      - campaigns
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CampaignCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Campaign'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Campaign'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/campaigns/{campaign_id}:
+    get:
+      operationId: get_campaign
+      parameters:
+      - in: path
+        name: campaign_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - campaigns
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Campaign'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+    patch:
+      operationId: update_campaign
+      description: Any field of a draft can change; of an active campaign, only `title`,
+        `focus` and `inspector_ids`.
+      parameters:
+      - in: path
+        name: campaign_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - campaigns
+      - inspections
+      - analytics
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCampaignFieldsRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Campaign'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/campaigns/{campaign_id}/discard:
+    post:
+      operationId: discard_campaign
+      parameters:
+      - in: path
+        name: campaign_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - campaigns
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/campaigns/{campaign_id}/publish:
+    post:
+      operationId: publish_campaign
+      parameters:
+      - in: path
+        name: campaign_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - campaigns
+      - analytics
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Campaign'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/campaigns/{campaign_id}/targets:
+    get:
+      operationId: list_campaign_targets
+      parameters:
+      - in: path
+        name: campaign_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: is_inspected
+        schema:
+          type: boolean
+          nullable: true
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 120
+      tags:
+      - campaigns
+      - vehicles
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCampaignTargetList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/campaigns/counts:
+    get:
+      operationId: get_campaign_counts
+      tags:
+      - campaigns
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CampaignCounts'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/checklist-templates:
+    get:
+      operationId: list_checklist_templates
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: is_active
+        schema:
+          type: boolean
+          nullable: true
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 120
+      tags:
+      - checklists
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedChecklistTemplateSummaryList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+    post:
+      operationId: create_checklist_template
+      tags:
+      - checklists
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChecklistTemplateCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChecklistTemplate'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChecklistTemplate'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/checklist-templates/{template_id}:
+    get:
+      operationId: get_checklist_template
+      parameters:
+      - in: path
+        name: template_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - checklists
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChecklistTemplate'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+    put:
+      operationId: update_checklist_template
+      description: A deactivated template cannot be chosen for a campaign. Published
+        campaigns keep using it.
+      parameters:
+      - in: path
+        name: template_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - checklists
+      - campaigns
+      - inspections
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChecklistTemplateUpdateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChecklistTemplate'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/checklist-templates/routine:
+    get:
+      operationId: get_routine_template
+      tags:
+      - checklists
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChecklistTemplate'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/defects:
+    get:
+      operationId: list_defects
+      parameters:
+      - in: query
+        name: campaign_id
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: is_critical
+        schema:
+          type: boolean
+          nullable: true
+      - in: query
+        name: is_open
+        schema:
+          type: boolean
+          nullable: true
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 120
+      - in: query
+        name: vehicle_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - inspections
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDefectList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/defects/{defect_id}:
+    get:
+      operationId: get_defect
+      parameters:
+      - in: path
+        name: defect_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - inspections
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DefectDetail'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/defects/counts:
+    get:
+      operationId: get_defect_counts
+      tags:
+      - inspections
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DefectCounts'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
   /api/v1/health:
     get:
       operationId: get_health
@@ -404,6 +932,247 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Hub'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/inspection-worklist/campaigns:
+    get:
+      operationId: get_campaign_worklist
+      description: The caller's current and upcoming campaigns, by end date. The phone
+        caches it whole for offline use.
+      tags:
+      - campaigns
+      - vehicles
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CampaignWorklist'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/inspection-worklist/vehicles:
+    get:
+      operationId: get_vehicle_worklist
+      description: Every active vehicle, by plate. It is not paged, because the phone
+        caches it whole for offline use.
+      tags:
+      - inspections
+      - vehicles
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VehicleWorklist'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/inspections:
+    get:
+      operationId: list_inspections
+      parameters:
+      - in: query
+        name: campaign_id
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: inspector_id
+        schema:
+          type: string
+          format: uuid
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 120
+      - in: query
+        name: vehicle_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - inspections
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedInspectionSummaryList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+    post:
+      operationId: submit_inspection
+      description: After a 422 on `campaign_id`, the same `id` and results can be
+        sent again without the campaign.
+      tags:
+      - inspections
+      - campaigns
+      - vehicles
+      - availability
+      - trips
+      - journeys
+      - analytics
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InspectionCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Inspection'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Inspection'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/inspections/{inspection_id}:
+    get:
+      operationId: get_inspection
+      parameters:
+      - in: path
+        name: inspection_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - inspections
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Inspection'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/inspections/{inspection_id}/photos/{photo_id}:
+    get:
+      operationId: get_inspection_photo
+      description: The base of a view that serves a record's photo. Declare `response=PHOTO_RESPONSE`
+        on its handler.
+      parameters:
+      - in: path
+        name: inspection_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: photo_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/inspectors:
+    get:
+      operationId: list_inspectors
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 120
+      tags:
+      - users
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedInspectorList'
           description: ''
         default:
           content:
@@ -1274,6 +2043,69 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: Error
+  /api/v1/vehicles/{vehicle_id}/checklist:
+    get:
+      operationId: get_vehicle_checklist
+      description: The items of the routine or campaign template, followed by the
+        vehicle's other open defects.
+      parameters:
+      - in: query
+        name: campaign_id
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: vehicle_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - checklists
+      - inspections
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VehicleChecklist'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/vehicles/{vehicle_id}/inspection-status:
+    get:
+      operationId: get_vehicle_inspection_status
+      parameters:
+      - in: path
+        name: vehicle_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - inspections
+      - vehicles
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorklistVehicle'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
   /api/v1/vehicles/{vehicle_id}/planned-work:
     get:
       operationId: get_vehicle_planned_work
@@ -1313,6 +2145,615 @@ components:
           readOnly: true
       required:
       - access
+    Campaign:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+          maxLength: 120
+        focus:
+          type: string
+          readOnly: true
+          maxLength: 1000
+        owner_department:
+          allOf:
+          - $ref: '#/components/schemas/OwnerDepartment'
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/CampaignStatus'
+          readOnly: true
+        start_date:
+          type: string
+          format: date
+          readOnly: true
+        end_date:
+          type: string
+          format: date
+          readOnly: true
+          description: Inclusive.
+        template_id:
+          type: string
+          format: uuid
+          readOnly: true
+        template_name:
+          type: string
+          readOnly: true
+        inspected_count:
+          type: integer
+          readOnly: true
+        target_count:
+          type: integer
+          readOnly: true
+        has_started:
+          type: boolean
+          readOnly: true
+        remaining_day_count:
+          type: integer
+          readOnly: true
+          description: Days after today until the end date, or 0.
+        owner_name:
+          type: string
+          readOnly: true
+        inspectors:
+          type: array
+          items:
+            $ref: '#/components/schemas/Inspector'
+          readOnly: true
+        vehicle_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          nullable: true
+          readOnly: true
+          description: Null for all vehicles.
+        findings:
+          allOf:
+          - $ref: '#/components/schemas/CampaignFindings'
+          readOnly: true
+      required:
+      - end_date
+      - findings
+      - focus
+      - has_started
+      - id
+      - inspected_count
+      - inspectors
+      - owner_department
+      - owner_name
+      - remaining_day_count
+      - start_date
+      - status
+      - target_count
+      - template_id
+      - template_name
+      - title
+      - vehicle_ids
+    CampaignCounts:
+      type: object
+      properties:
+        active_count:
+          type: integer
+          readOnly: true
+        draft_count:
+          type: integer
+          readOnly: true
+        ended_count:
+          type: integer
+          readOnly: true
+      required:
+      - active_count
+      - draft_count
+      - ended_count
+    CampaignCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        focus:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        owner_department:
+          $ref: '#/components/schemas/OwnerDepartment'
+        start_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+        template_id:
+          type: string
+          format: uuid
+        inspector_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+        vehicle_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          nullable: true
+          description: Null for all vehicles.
+          maxItems: 5000
+      required:
+      - end_date
+      - focus
+      - inspector_ids
+      - owner_department
+      - start_date
+      - template_id
+      - title
+      - vehicle_ids
+    CampaignFindings:
+      type: object
+      properties:
+        defect_count:
+          type: integer
+          readOnly: true
+        open_defect_count:
+          type: integer
+          readOnly: true
+        out_of_service_vehicles:
+          type: array
+          items:
+            $ref: '#/components/schemas/InspectedVehicle'
+          readOnly: true
+      required:
+      - defect_count
+      - open_defect_count
+      - out_of_service_vehicles
+    CampaignStatus:
+      enum:
+      - draft
+      - active
+      - ended
+      type: string
+    CampaignSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+          maxLength: 120
+        focus:
+          type: string
+          readOnly: true
+          maxLength: 1000
+        owner_department:
+          allOf:
+          - $ref: '#/components/schemas/OwnerDepartment'
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/CampaignStatus'
+          readOnly: true
+        start_date:
+          type: string
+          format: date
+          readOnly: true
+        end_date:
+          type: string
+          format: date
+          readOnly: true
+          description: Inclusive.
+        template_id:
+          type: string
+          format: uuid
+          readOnly: true
+        template_name:
+          type: string
+          readOnly: true
+        inspected_count:
+          type: integer
+          readOnly: true
+        target_count:
+          type: integer
+          readOnly: true
+        has_started:
+          type: boolean
+          readOnly: true
+        remaining_day_count:
+          type: integer
+          readOnly: true
+          description: Days after today until the end date, or 0.
+      required:
+      - end_date
+      - focus
+      - has_started
+      - id
+      - inspected_count
+      - owner_department
+      - remaining_day_count
+      - start_date
+      - status
+      - target_count
+      - template_id
+      - template_name
+      - title
+    CampaignTarget:
+      type: object
+      properties:
+        vehicle:
+          allOf:
+          - $ref: '#/components/schemas/InspectedVehicle'
+          readOnly: true
+        inspected_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+          description: When the campaign first covered the vehicle.
+        inspection_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+          description: Its latest inspection in the campaign.
+        defect_count:
+          type: integer
+          readOnly: true
+          nullable: true
+          description: The failed items of that inspection.
+      required:
+      - defect_count
+      - inspected_at
+      - inspection_id
+      - vehicle
+    CampaignWorklist:
+      type: object
+      properties:
+        campaigns:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorklistCampaign'
+          readOnly: true
+      required:
+      - campaigns
+    ChecklistItem:
+      type: object
+      properties:
+        code:
+          type: string
+          readOnly: true
+        label:
+          type: string
+          readOnly: true
+        is_critical:
+          type: boolean
+          readOnly: true
+      required:
+      - code
+      - is_critical
+      - label
+    ChecklistItemFieldsRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          description: Identifies the inspected part in every template. A pass closes
+            the open defect with the same code.
+          maxLength: 64
+        label:
+          type: string
+          minLength: 1
+          maxLength: 200
+        is_critical:
+          type: boolean
+          default: false
+      required:
+      - code
+      - label
+    ChecklistTemplate:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+          maxLength: 120
+        is_routine:
+          type: boolean
+          readOnly: true
+        is_active:
+          type: boolean
+          readOnly: true
+        item_count:
+          type: integer
+          readOnly: true
+        critical_item_count:
+          type: integer
+          readOnly: true
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistItem'
+          readOnly: true
+      required:
+      - critical_item_count
+      - id
+      - is_active
+      - is_routine
+      - item_count
+      - items
+      - name
+    ChecklistTemplateCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistItemFieldsRequest'
+      required:
+      - items
+      - name
+    ChecklistTemplateSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+          maxLength: 120
+        is_routine:
+          type: boolean
+          readOnly: true
+        is_active:
+          type: boolean
+          readOnly: true
+        item_count:
+          type: integer
+          readOnly: true
+        critical_item_count:
+          type: integer
+          readOnly: true
+      required:
+      - critical_item_count
+      - id
+      - is_active
+      - is_routine
+      - item_count
+      - name
+    ChecklistTemplateUpdateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistItemFieldsRequest'
+        is_active:
+          type: boolean
+      required:
+      - is_active
+      - items
+      - name
+    Defect:
+      type: object
+      description: The label, remark, photo and inspection are those of the most recent
+        fail.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        vehicle:
+          allOf:
+          - $ref: '#/components/schemas/InspectedVehicle'
+          readOnly: true
+        code:
+          type: string
+          readOnly: true
+        label:
+          type: string
+          readOnly: true
+        remark:
+          type: string
+          readOnly: true
+        photo_id:
+          type: string
+          format: uuid
+          readOnly: true
+        inspection_id:
+          type: string
+          format: uuid
+          readOnly: true
+        inspector_name:
+          type: string
+          readOnly: true
+        is_critical:
+          type: boolean
+          readOnly: true
+        is_open:
+          type: boolean
+          readOnly: true
+        opened_at:
+          type: string
+          format: date-time
+          readOnly: true
+        closed_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - closed_at
+      - code
+      - id
+      - inspection_id
+      - inspector_name
+      - is_critical
+      - is_open
+      - label
+      - opened_at
+      - photo_id
+      - remark
+      - vehicle
+    DefectCounts:
+      type: object
+      properties:
+        open_count:
+          type: integer
+          readOnly: true
+        open_critical_count:
+          type: integer
+          readOnly: true
+        closed_count:
+          type: integer
+          readOnly: true
+        out_of_service_count:
+          type: integer
+          readOnly: true
+      required:
+      - closed_count
+      - open_count
+      - open_critical_count
+      - out_of_service_count
+    DefectDetail:
+      type: object
+      description: The label, remark, photo and inspection are those of the most recent
+        fail.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        vehicle:
+          allOf:
+          - $ref: '#/components/schemas/InspectedVehicle'
+          readOnly: true
+        code:
+          type: string
+          readOnly: true
+        label:
+          type: string
+          readOnly: true
+        remark:
+          type: string
+          readOnly: true
+        photo_id:
+          type: string
+          format: uuid
+          readOnly: true
+        inspection_id:
+          type: string
+          format: uuid
+          readOnly: true
+        inspector_name:
+          type: string
+          readOnly: true
+        is_critical:
+          type: boolean
+          readOnly: true
+        is_open:
+          type: boolean
+          readOnly: true
+        opened_at:
+          type: string
+          format: date-time
+          readOnly: true
+        closed_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        reports:
+          type: array
+          items:
+            $ref: '#/components/schemas/DefectReport'
+          readOnly: true
+          description: Every fail, newest first.
+        closing_inspection_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        closing_inspector_name:
+          type: string
+          readOnly: true
+          nullable: true
+      required:
+      - closed_at
+      - closing_inspection_id
+      - closing_inspector_name
+      - code
+      - id
+      - inspection_id
+      - inspector_name
+      - is_critical
+      - is_open
+      - label
+      - opened_at
+      - photo_id
+      - remark
+      - reports
+      - vehicle
+    DefectReport:
+      type: object
+      properties:
+        inspection_id:
+          type: string
+          format: uuid
+          readOnly: true
+        inspected_at:
+          type: string
+          format: date-time
+          readOnly: true
+        inspector_name:
+          type: string
+          readOnly: true
+        is_critical:
+          type: boolean
+          readOnly: true
+        remark:
+          type: string
+          readOnly: true
+        photo_id:
+          type: string
+          format: uuid
+          readOnly: true
+      required:
+      - inspected_at
+      - inspection_id
+      - inspector_name
+      - is_critical
+      - photo_id
+      - remark
     DriverOption:
       type: object
       properties:
@@ -1419,6 +2860,366 @@ components:
           readOnly: true
       required:
       - unread_count
+    InspectedVehicle:
+      type: object
+      description: A vehicle as it is now, whatever the age of the record that includes
+        it.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        plate:
+          type: string
+          readOnly: true
+          maxLength: 20
+        type:
+          allOf:
+          - $ref: '#/components/schemas/VehicleType'
+          readOnly: true
+        hub_name:
+          type: string
+          readOnly: true
+        is_out_of_service:
+          type: boolean
+          readOnly: true
+        is_active:
+          type: boolean
+          readOnly: true
+      required:
+      - hub_name
+      - id
+      - is_active
+      - is_out_of_service
+      - plate
+      - type
+    Inspection:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        vehicle:
+          allOf:
+          - $ref: '#/components/schemas/InspectedVehicle'
+          readOnly: true
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/InspectionKind'
+          readOnly: true
+        template_id:
+          type: string
+          format: uuid
+          readOnly: true
+        template_name:
+          type: string
+          readOnly: true
+        campaign_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        campaign_title:
+          type: string
+          readOnly: true
+          nullable: true
+        inspector_id:
+          type: string
+          format: uuid
+          readOnly: true
+        inspector_name:
+          type: string
+          readOnly: true
+        inspected_at:
+          type: string
+          format: date-time
+          readOnly: true
+        odometer_km:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+        defect_count:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          readOnly: true
+          description: The number of failed items.
+        critical_defect_count:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          readOnly: true
+        vehicle_effect:
+          allOf:
+          - $ref: '#/components/schemas/VehicleEffect'
+          readOnly: true
+        signature_name:
+          type: string
+          readOnly: true
+          maxLength: 120
+        submitted_at:
+          type: string
+          format: date-time
+          readOnly: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/InspectionResult'
+          readOnly: true
+        is_effect_superseded:
+          type: boolean
+          readOnly: true
+          description: A later inspection changed the service status, so `vehicle_effect`
+            no longer holds.
+        closed_defects:
+          type: array
+          items:
+            $ref: '#/components/schemas/Defect'
+          readOnly: true
+          description: The defects that this inspection passed.
+        open_defects:
+          type: array
+          items:
+            $ref: '#/components/schemas/Defect'
+          readOnly: true
+          description: The defects that the vehicle has now.
+      required:
+      - campaign_id
+      - campaign_title
+      - closed_defects
+      - critical_defect_count
+      - defect_count
+      - id
+      - inspected_at
+      - inspector_id
+      - inspector_name
+      - is_effect_superseded
+      - kind
+      - odometer_km
+      - open_defects
+      - results
+      - signature_name
+      - submitted_at
+      - template_id
+      - template_name
+      - vehicle
+      - vehicle_effect
+    InspectionAnswerRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          description: Identifies the inspected part in every template. A pass closes
+            the open defect with the same code.
+          maxLength: 64
+        label:
+          type: string
+          minLength: 1
+          maxLength: 200
+        is_critical:
+          type: boolean
+          default: false
+        result:
+          $ref: '#/components/schemas/ItemResult'
+        remark:
+          type: string
+          default: ''
+          maxLength: 1000
+        photo_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - code
+      - label
+      - result
+    InspectionCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        vehicle_id:
+          type: string
+          format: uuid
+        template_id:
+          type: string
+          format: uuid
+        campaign_id:
+          type: string
+          format: uuid
+          nullable: true
+        odometer_km:
+          type: integer
+          maximum: 9999999
+          minimum: 0
+        signature_name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        inspected_at:
+          type: string
+          format: date-time
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/InspectionAnswerRequest'
+      required:
+      - odometer_km
+      - results
+      - signature_name
+      - template_id
+      - vehicle_id
+    InspectionKind:
+      enum:
+      - routine
+      - campaign
+      type: string
+    InspectionResult:
+      type: object
+      properties:
+        code:
+          type: string
+          readOnly: true
+          maxLength: 64
+        label:
+          type: string
+          readOnly: true
+          maxLength: 200
+        result:
+          allOf:
+          - $ref: '#/components/schemas/ItemResult'
+          readOnly: true
+        is_critical:
+          type: boolean
+          readOnly: true
+          description: True only for a critical fail.
+        remark:
+          type: string
+          readOnly: true
+          maxLength: 1000
+        photo_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        defect_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+      required:
+      - code
+      - defect_id
+      - is_critical
+      - label
+      - photo_id
+      - remark
+      - result
+    InspectionSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        vehicle:
+          allOf:
+          - $ref: '#/components/schemas/InspectedVehicle'
+          readOnly: true
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/InspectionKind'
+          readOnly: true
+        template_id:
+          type: string
+          format: uuid
+          readOnly: true
+        template_name:
+          type: string
+          readOnly: true
+        campaign_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        campaign_title:
+          type: string
+          readOnly: true
+          nullable: true
+        inspector_id:
+          type: string
+          format: uuid
+          readOnly: true
+        inspector_name:
+          type: string
+          readOnly: true
+        inspected_at:
+          type: string
+          format: date-time
+          readOnly: true
+        odometer_km:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+        defect_count:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          readOnly: true
+          description: The number of failed items.
+        critical_defect_count:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          readOnly: true
+        vehicle_effect:
+          allOf:
+          - $ref: '#/components/schemas/VehicleEffect'
+          readOnly: true
+      required:
+      - campaign_id
+      - campaign_title
+      - critical_defect_count
+      - defect_count
+      - id
+      - inspected_at
+      - inspector_id
+      - inspector_name
+      - kind
+      - odometer_km
+      - template_id
+      - template_name
+      - vehicle
+      - vehicle_effect
+    Inspector:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        hub_name:
+          type: string
+          readOnly: true
+          nullable: true
+      required:
+      - hub_name
+      - id
+      - name
+    ItemResult:
+      enum:
+      - pass
+      - fail
+      - na
+      type: string
     Location:
       type: object
       properties:
@@ -1569,6 +3370,117 @@ components:
       - owner_campaign
       - owner_vehicle
       type: string
+    OpenDefect:
+      type: object
+      properties:
+        code:
+          type: string
+          readOnly: true
+        label:
+          type: string
+          readOnly: true
+        is_critical:
+          type: boolean
+          readOnly: true
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        remark_excerpt:
+          type: string
+          readOnly: true
+        opened_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - code
+      - id
+      - is_critical
+      - label
+      - opened_at
+      - remark_excerpt
+    OwnerDepartment:
+      enum:
+      - workshop
+      - hse
+      type: string
+    PaginatedCampaignSummaryList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CampaignSummary'
+    PaginatedCampaignTargetList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CampaignTarget'
+    PaginatedChecklistTemplateSummaryList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistTemplateSummary'
+    PaginatedDefectList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Defect'
     PaginatedDriverOptionList:
       type: object
       required:
@@ -1607,6 +3519,44 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Hub'
+    PaginatedInspectionSummaryList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/InspectionSummary'
+    PaginatedInspectorList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Inspector'
     PaginatedLocationList:
       type: object
       required:
@@ -1747,6 +3697,42 @@ components:
       - code
       - email
       - password
+    PatchedCampaignFieldsRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        focus:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        owner_department:
+          $ref: '#/components/schemas/OwnerDepartment'
+        start_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+        template_id:
+          type: string
+          format: uuid
+        inspector_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+        vehicle_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          nullable: true
+          description: Null for all vehicles.
+          maxItems: 5000
     PatchedHubUpdateRequest:
       type: object
       properties:
@@ -2337,6 +4323,52 @@ components:
       - seat_count
       - status
       - type
+    VehicleChecklist:
+      type: object
+      properties:
+        template_id:
+          type: string
+          format: uuid
+          readOnly: true
+        template_name:
+          type: string
+          readOnly: true
+        vehicle:
+          allOf:
+          - $ref: '#/components/schemas/WorklistVehicle'
+          readOnly: true
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/VehicleChecklistItem'
+          readOnly: true
+      required:
+      - items
+      - template_id
+      - template_name
+      - vehicle
+    VehicleChecklistItem:
+      type: object
+      properties:
+        code:
+          type: string
+          readOnly: true
+        label:
+          type: string
+          readOnly: true
+        is_critical:
+          type: boolean
+          readOnly: true
+        open_defect:
+          allOf:
+          - $ref: '#/components/schemas/OpenDefect'
+          readOnly: true
+          nullable: true
+      required:
+      - code
+      - is_critical
+      - label
+      - open_defect
     VehicleCreateRequest:
       type: object
       properties:
@@ -2367,6 +4399,13 @@ components:
       - plate
       - seat_count
       - type
+    VehicleEffect:
+      enum:
+      - kept_in_service
+      - taken_out_of_service
+      - kept_out_of_service
+      - returned_to_service
+      type: string
     VehicleOption:
       type: object
       properties:
@@ -2434,6 +4473,153 @@ components:
       - car
       - truck
       type: string
+    VehicleWorklist:
+      type: object
+      properties:
+        vehicles:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorklistVehicle'
+          readOnly: true
+      required:
+      - vehicles
+    WorklistCampaign:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+          maxLength: 120
+        focus:
+          type: string
+          readOnly: true
+          maxLength: 1000
+        owner_department:
+          allOf:
+          - $ref: '#/components/schemas/OwnerDepartment'
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/CampaignStatus'
+          readOnly: true
+        start_date:
+          type: string
+          format: date
+          readOnly: true
+        end_date:
+          type: string
+          format: date
+          readOnly: true
+          description: Inclusive.
+        template_id:
+          type: string
+          format: uuid
+          readOnly: true
+        template_name:
+          type: string
+          readOnly: true
+        inspected_count:
+          type: integer
+          readOnly: true
+        target_count:
+          type: integer
+          readOnly: true
+        has_started:
+          type: boolean
+          readOnly: true
+        remaining_day_count:
+          type: integer
+          readOnly: true
+          description: Days after today until the end date, or 0.
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistItem'
+          readOnly: true
+        remaining_vehicle_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+          description: Active vehicles, by plate.
+      required:
+      - end_date
+      - focus
+      - has_started
+      - id
+      - inspected_count
+      - items
+      - owner_department
+      - remaining_day_count
+      - remaining_vehicle_ids
+      - start_date
+      - status
+      - target_count
+      - template_id
+      - template_name
+      - title
+    WorklistVehicle:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        plate:
+          type: string
+          readOnly: true
+        type:
+          allOf:
+          - $ref: '#/components/schemas/VehicleType'
+          readOnly: true
+        hub_name:
+          type: string
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/VehicleStatus'
+          readOnly: true
+        routine_due_date:
+          type: string
+          format: date
+          readOnly: true
+          description: Today for a vehicle without a routine inspection.
+        last_routine_inspection_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        odometer_km:
+          type: integer
+          readOnly: true
+          nullable: true
+        odometer_read_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        open_defects:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpenDefect'
+          readOnly: true
+          description: Critical first.
+      required:
+      - hub_name
+      - id
+      - last_routine_inspection_at
+      - odometer_km
+      - odometer_read_at
+      - open_defects
+      - plate
+      - routine_due_date
+      - status
+      - type
   securitySchemes:
     jwtAuth:
       type: http
