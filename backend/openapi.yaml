@@ -939,6 +939,267 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: Error
+  /api/v1/imports:
+    get:
+      operationId: list_import_jobs
+      description: The caller's imports of the last 7 days, newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - users
+          - locations
+          - vehicles
+          type: string
+          minLength: 1
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - imports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedImportJobList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+    post:
+      operationId: upload_import_file
+      tags:
+      - imports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportUploadRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportJob'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportJob'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/imports/{job_id}:
+    get:
+      operationId: get_import_job
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportJob'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/imports/{job_id}/confirm:
+    post:
+      operationId: confirm_import_job
+      description: The job becomes saving, then completed, failed, or ready again
+        if its records changed in the meantime.
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportConfirmationRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportJob'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/imports/{job_id}/rows:
+    get:
+      operationId: list_import_rows
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: outcome
+        schema:
+          enum:
+          - created
+          - updated
+          - unchanged
+          - refused
+          type: string
+          minLength: 1
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - imports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedImportRowList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/imports/guide:
+    get:
+      operationId: get_import_guide
+      parameters:
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - users
+          - locations
+          - vehicles
+          type: string
+          minLength: 1
+        required: true
+      tags:
+      - system
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportGuide'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/imports/template:
+    get:
+      operationId: download_import_template
+      parameters:
+      - in: query
+        name: file_format
+        schema:
+          enum:
+          - xlsx
+          - csv
+          type: string
+          default: xlsx
+          minLength: 1
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - users
+          - locations
+          - vehicles
+          type: string
+          minLength: 1
+        required: true
+      tags:
+      - system
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
   /api/v1/inspection-worklist/campaigns:
     get:
       operationId: get_campaign_worklist
@@ -2852,6 +3113,255 @@ components:
           maxLength: 120
       required:
       - name
+    ImportCellChange:
+      type: object
+      properties:
+        column:
+          type: string
+          readOnly: true
+        old_value:
+          type: string
+          readOnly: true
+          nullable: true
+          description: Null for a new record.
+        new_value:
+          type: string
+          readOnly: true
+      required:
+      - column
+      - new_value
+      - old_value
+    ImportCellError:
+      type: object
+      properties:
+        column:
+          type: string
+          readOnly: true
+          nullable: true
+          description: Null for an error on the whole row.
+        value:
+          type: string
+          readOnly: true
+        message:
+          type: string
+          readOnly: true
+      required:
+      - column
+      - message
+      - value
+    ImportColumn:
+      type: object
+      properties:
+        header:
+          type: string
+          readOnly: true
+        is_required:
+          type: boolean
+          readOnly: true
+          description: For a new record.
+        example:
+          type: string
+          readOnly: true
+        description:
+          type: string
+          readOnly: true
+      required:
+      - description
+      - example
+      - header
+      - is_required
+    ImportConfirmationRequest:
+      type: object
+      properties:
+        preview_version:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+          description: That of the preview on screen.
+        can_skip_refused_rows:
+          type: boolean
+          default: false
+          description: Save the other rows. Without this, a refused row blocks the
+            import.
+      required:
+      - preview_version
+    ImportGuide:
+      type: object
+      properties:
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportColumn'
+          readOnly: true
+          description: Rows are matched by the first.
+        max_file_bytes:
+          type: integer
+          readOnly: true
+        max_row_count:
+          type: integer
+          readOnly: true
+      required:
+      - columns
+      - max_file_bytes
+      - max_row_count
+    ImportJob:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/ImportKind'
+          readOnly: true
+        file_name:
+          type: string
+          readOnly: true
+          maxLength: 255
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ImportStatus'
+          readOnly: true
+        progress_percent:
+          type: integer
+          readOnly: true
+          description: Of the current step, while the status is checking or saving.
+        error_message:
+          type: string
+          readOnly: true
+          description: Why the job failed. Nothing was saved.
+        preview_version:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+          description: Above 1 if records changed before a confirmed preview was saved,
+            so it was rebuilt.
+        ignored_columns:
+          type: array
+          items:
+            type: string
+          readOnly: true
+          description: The file's unrecognised headers.
+        created_count:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+        updated_count:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+        unchanged_count:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+        refused_count:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+        affected_work_count:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+          description: Planned trips and journeys.
+      required:
+      - affected_work_count
+      - created_at
+      - created_count
+      - error_message
+      - file_name
+      - id
+      - ignored_columns
+      - kind
+      - preview_version
+      - progress_percent
+      - refused_count
+      - status
+      - unchanged_count
+      - updated_count
+    ImportKind:
+      enum:
+      - users
+      - locations
+      - vehicles
+      type: string
+    ImportOutcome:
+      enum:
+      - created
+      - updated
+      - unchanged
+      - refused
+      type: string
+    ImportRow:
+      type: object
+      properties:
+        row_number:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+          description: As a spreadsheet shows it.
+        outcome:
+          allOf:
+          - $ref: '#/components/schemas/ImportOutcome'
+          readOnly: true
+        label:
+          type: string
+          readOnly: true
+        cell_changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportCellChange'
+          readOnly: true
+        cell_errors:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportCellError'
+          readOnly: true
+        affected_work_count:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+      required:
+      - affected_work_count
+      - cell_changes
+      - cell_errors
+      - label
+      - outcome
+      - row_number
+    ImportStatus:
+      enum:
+      - checking
+      - ready
+      - saving
+      - completed
+      - failed
+      type: string
+    ImportUploadRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/ImportKind'
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+      - kind
     InboxSummary:
       type: object
       properties:
@@ -3519,6 +4029,44 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Hub'
+    PaginatedImportJobList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportJob'
+    PaginatedImportRowList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportRow'
     PaginatedInspectionSummaryList:
       type: object
       required:

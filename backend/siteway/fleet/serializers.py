@@ -68,7 +68,7 @@ class VehicleCreateSerializer(CreateSerializer, VehicleFieldsSerializer):
 
 
 class VehicleUpdateSerializer(VehicleFieldsSerializer):
-    is_active = serializers.BooleanField()
+    is_active = serializers.BooleanField(required=False)
 
 
 class AvailabilityQuerySerializer(SearchQuerySerializer):

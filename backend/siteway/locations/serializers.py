@@ -67,4 +67,4 @@ class LocationCreateSerializer(CreateSerializer, LocationFieldsSerializer):
 
 
 class LocationUpdateSerializer(LocationFieldsSerializer):
-    is_active = serializers.BooleanField()
+    is_active = serializers.BooleanField(required=False)

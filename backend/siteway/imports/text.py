@@ -1,0 +1,28 @@
+import re
+import unicodedata
+
+from siteway.core.constants import MAX_NAME_LENGTH
+
+# Copying from a web page or a chat leaves these invisible characters around a value.
+PADDING_PATTERN = re.compile("[\u200b\u200e\u200f\ufeff]")
+
+
+def strip_padding(text: str) -> str:
+    return PADDING_PATTERN.sub("", text).strip()
+
+
+def normalize_text(text: str) -> str:
+    return unicodedata.normalize("NFC", " ".join(text.split()))
+
+
+def normalize_name(name: str) -> str:
+    return normalize_text(name).lower()
+
+
+def normalize_keyword(keyword: str) -> str:
+    """Make "Employee number", "EMPLOYEE_NUMBER" and "employeeNumber *" equal."""
+    return re.sub(r"[\W_]", "", keyword).lower()
+
+
+def truncate_text(text: str) -> str:
+    return text if len(text) <= MAX_NAME_LENGTH else f"{text[:MAX_NAME_LENGTH]}…"
