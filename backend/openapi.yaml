@@ -1441,6 +1441,384 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: Error
+  /api/v1/journeys:
+    get:
+      operationId: list_journeys
+      description: The hub's journeys. `search` matches the reference, plate, driver,
+        cargo and locations.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+        description: Inclusive.
+      - in: query
+        name: is_attention_required
+        schema:
+          type: boolean
+          nullable: true
+      - in: query
+        name: is_flagged
+        schema:
+          type: boolean
+          nullable: true
+        description: Has flags, reviewed or not.
+      - in: query
+        name: is_open
+        schema:
+          type: boolean
+          nullable: true
+        description: Dispatched or in progress.
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 120
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: status
+        schema:
+          enum:
+          - draft
+          - dispatched
+          - in_progress
+          - completed
+          - cancelled
+          type: string
+          minLength: 1
+      tags:
+      - journeys
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedJourneySummaryList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+    post:
+      operationId: create_journey
+      description: Create a draft with 1 to 50 segments.
+      tags:
+      - journeys
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JourneyCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Journey'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Journey'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/journeys/{journey_id}:
+    get:
+      operationId: get_journey
+      parameters:
+      - in: path
+        name: journey_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - journeys
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Journey'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+    put:
+      operationId: update_journey
+      description: Replace a draft. The segments take the order of the list and get
+        new ids.
+      parameters:
+      - in: path
+        name: journey_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - journeys
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JourneyDraftRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Journey'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+    delete:
+      operationId: discard_journey
+      description: Discard a draft.
+      parameters:
+      - in: path
+        name: journey_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - journeys
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/journeys/{journey_id}/cancel:
+    post:
+      operationId: cancel_journey
+      parameters:
+      - in: path
+        name: journey_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - journeys
+      - availability
+      - vehicles
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JourneyCancellationRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Journey'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/journeys/{journey_id}/reassign:
+    post:
+      operationId: reassign_journey
+      parameters:
+      - in: path
+        name: journey_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - journeys
+      - availability
+      - vehicles
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JourneyAssignmentRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Journey'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/journeys/{journey_id}/review:
+    post:
+      operationId: review_journey
+      description: Clear is_review_required. The flags stay.
+      parameters:
+      - in: path
+        name: journey_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - journeys
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Journey'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/journeys/{journey_id}/send:
+    post:
+      operationId: send_journey
+      parameters:
+      - in: path
+        name: journey_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - journeys
+      - availability
+      - vehicles
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Journey'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/journeys/assigned:
+    get:
+      operationId: list_assigned_journeys
+      description: The caller's open journeys as a driver or clerk, and those closed
+        in the last 24 hours, for offline use.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - journeys
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedJourneyList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/journeys/counts:
+    get:
+      operationId: get_journey_counts
+      tags:
+      - journeys
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JourneyCounts'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
   /api/v1/locations:
     get:
       operationId: list_locations
@@ -1826,6 +2204,153 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/segment-events/{event_id}/photo:
+    get:
+      operationId: get_segment_event_photo
+      description: The base of a view that serves a record's photo. Declare `response=PHOTO_RESPONSE`
+        on its handler.
+      parameters:
+      - in: path
+        name: event_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+    put:
+      operationId: attach_segment_event_photo
+      description: Add the caller's uploaded photo to the caller's event.
+      parameters:
+      - in: path
+        name: event_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - journeys
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SegmentEventPhotoRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SegmentEvent'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/segments/{segment_id}/corrections:
+    post:
+      operationId: correct_segment
+      description: Add an event that outranks the others of its type, or supply one
+        that never arrived.
+      parameters:
+      - in: path
+        name: segment_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - journeys
+      - availability
+      - vehicles
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SegmentCorrectionCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SegmentEvent'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SegmentEvent'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/segments/{segment_id}/events:
+    post:
+      operationId: record_segment_event
+      parameters:
+      - in: path
+        name: segment_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - journeys
+      - availability
+      - vehicles
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SegmentEventCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SegmentEvent'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SegmentEvent'
+          description: ''
         default:
           content:
             application/json:
@@ -3051,6 +3576,19 @@ components:
       - id
       - name
       - unavailable_reason
+    DriverSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+      required:
+      - id
+      - name
     ErrorBody:
       type: object
       properties:
@@ -3730,6 +4268,311 @@ components:
       - fail
       - na
       type: string
+    Journey:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        reference:
+          type: string
+          readOnly: true
+          maxLength: 20
+        status:
+          allOf:
+          - $ref: '#/components/schemas/JourneyStatus'
+          readOnly: true
+        vehicle:
+          allOf:
+          - $ref: '#/components/schemas/VehicleSummary'
+          readOnly: true
+          nullable: true
+          description: Null only in a draft.
+        driver:
+          allOf:
+          - $ref: '#/components/schemas/DriverSummary'
+          readOnly: true
+          nullable: true
+          description: Null only in a draft.
+        planned_start_at:
+          type: string
+          format: date-time
+          readOnly: true
+        planned_end_at:
+          type: string
+          format: date-time
+          readOnly: true
+        route_names:
+          type: array
+          items:
+            type: string
+          readOnly: true
+          description: The locations in driving order.
+        cargo_names:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        segment_count:
+          type: integer
+          readOnly: true
+        completed_segment_count:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          readOnly: true
+        flags:
+          type: array
+          items:
+            $ref: '#/components/schemas/JourneyFlag'
+          readOnly: true
+        is_review_required:
+          type: boolean
+          readOnly: true
+          description: It has flags that no planner has reviewed.
+        is_reassignment_required:
+          type: boolean
+          readOnly: true
+        is_attention_required:
+          type: boolean
+          readOnly: true
+          description: A review or a reassignment is required.
+        planner_name:
+          type: string
+          readOnly: true
+        sent_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        closed_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+          description: When the server marked it completed or cancelled.
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+        cancellation_reason:
+          type: string
+          readOnly: true
+        reassignment_reason:
+          type: string
+          nullable: true
+          readOnly: true
+        segments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Segment'
+          readOnly: true
+      required:
+      - cancellation_reason
+      - cargo_names
+      - closed_at
+      - completed_segment_count
+      - driver
+      - flags
+      - id
+      - is_attention_required
+      - is_reassignment_required
+      - is_review_required
+      - planned_end_at
+      - planned_start_at
+      - planner_name
+      - reassignment_reason
+      - reference
+      - route_names
+      - segment_count
+      - segments
+      - sent_at
+      - status
+      - updated_at
+      - vehicle
+    JourneyAssignmentRequest:
+      type: object
+      properties:
+        vehicle_id:
+          type: string
+          format: uuid
+        driver_id:
+          type: string
+          format: uuid
+      required:
+      - driver_id
+      - vehicle_id
+    JourneyCancellationRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - reason
+    JourneyCounts:
+      type: object
+      properties:
+        draft_count:
+          type: integer
+          readOnly: true
+        dispatched_count:
+          type: integer
+          readOnly: true
+        in_progress_count:
+          type: integer
+          readOnly: true
+        attention_required_count:
+          type: integer
+          readOnly: true
+      required:
+      - attention_required_count
+      - dispatched_count
+      - draft_count
+      - in_progress_count
+    JourneyCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        vehicle_id:
+          type: string
+          format: uuid
+          nullable: true
+        driver_id:
+          type: string
+          format: uuid
+          nullable: true
+        segments:
+          type: array
+          items:
+            $ref: '#/components/schemas/SegmentPlanRequest'
+      required:
+      - segments
+    JourneyDraftRequest:
+      type: object
+      properties:
+        vehicle_id:
+          type: string
+          format: uuid
+          nullable: true
+        driver_id:
+          type: string
+          format: uuid
+          nullable: true
+        segments:
+          type: array
+          items:
+            $ref: '#/components/schemas/SegmentPlanRequest'
+      required:
+      - segments
+    JourneyFlag:
+      enum:
+      - quantity_difference
+      - loaded_off_plan
+      - received_after_cancellation
+      - former_driver
+      - loading_not_recorded
+      - out_of_order
+      - conflict
+      type: string
+    JourneyStatus:
+      enum:
+      - draft
+      - dispatched
+      - in_progress
+      - completed
+      - cancelled
+      type: string
+    JourneySummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        reference:
+          type: string
+          readOnly: true
+          maxLength: 20
+        status:
+          allOf:
+          - $ref: '#/components/schemas/JourneyStatus'
+          readOnly: true
+        vehicle:
+          allOf:
+          - $ref: '#/components/schemas/VehicleSummary'
+          readOnly: true
+          nullable: true
+          description: Null only in a draft.
+        driver:
+          allOf:
+          - $ref: '#/components/schemas/DriverSummary'
+          readOnly: true
+          nullable: true
+          description: Null only in a draft.
+        planned_start_at:
+          type: string
+          format: date-time
+          readOnly: true
+        planned_end_at:
+          type: string
+          format: date-time
+          readOnly: true
+        route_names:
+          type: array
+          items:
+            type: string
+          readOnly: true
+          description: The locations in driving order.
+        cargo_names:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        segment_count:
+          type: integer
+          readOnly: true
+        completed_segment_count:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          readOnly: true
+        flags:
+          type: array
+          items:
+            $ref: '#/components/schemas/JourneyFlag'
+          readOnly: true
+        is_review_required:
+          type: boolean
+          readOnly: true
+          description: It has flags that no planner has reviewed.
+        is_reassignment_required:
+          type: boolean
+          readOnly: true
+        is_attention_required:
+          type: boolean
+          readOnly: true
+          description: A review or a reassignment is required.
+      required:
+      - cargo_names
+      - completed_segment_count
+      - driver
+      - flags
+      - id
+      - is_attention_required
+      - is_reassignment_required
+      - is_review_required
+      - planned_end_at
+      - planned_start_at
+      - reference
+      - route_names
+      - segment_count
+      - status
+      - vehicle
     Location:
       type: object
       properties:
@@ -4105,6 +4948,44 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Inspector'
+    PaginatedJourneyList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Journey'
+    PaginatedJourneySummaryList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/JourneySummary'
     PaginatedLocationList:
       type: object
       required:
@@ -4595,6 +5476,342 @@ components:
       - manager
       - administrator
       type: string
+    Segment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        sequence:
+          type: integer
+          readOnly: true
+          description: Starts at 1.
+        origin:
+          allOf:
+          - $ref: '#/components/schemas/LocationSummary'
+          readOnly: true
+        destination:
+          allOf:
+          - $ref: '#/components/schemas/LocationSummary'
+          readOnly: true
+        cargo:
+          type: string
+          readOnly: true
+        planned_quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,3})?$
+          readOnly: true
+        quantity_unit:
+          type: string
+          readOnly: true
+        weight_kg:
+          type: integer
+          readOnly: true
+          nullable: true
+        planned_start_at:
+          type: string
+          format: date-time
+          readOnly: true
+        planned_end_at:
+          type: string
+          format: date-time
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/SegmentStatus'
+          readOnly: true
+        load_start_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        load_end_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        unload_start_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        unload_end_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        loaded_quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,3})?$
+          readOnly: true
+          nullable: true
+        unloaded_quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,3})?$
+          readOnly: true
+          nullable: true
+        quantity_difference:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,3})?$
+          readOnly: true
+          nullable: true
+          description: Unloaded minus loaded. Negative means short.
+        flags:
+          type: array
+          items:
+            $ref: '#/components/schemas/JourneyFlag'
+          readOnly: true
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/SegmentEvent'
+          readOnly: true
+          description: In type order, with the kept event of each type first.
+        conflicts:
+          type: array
+          items:
+            $ref: '#/components/schemas/SegmentConflict'
+          readOnly: true
+        can_record_loading:
+          type: boolean
+          readOnly: true
+        can_record_unloading:
+          type: boolean
+          readOnly: true
+        is_clerk_at_origin:
+          type: boolean
+          readOnly: true
+        is_clerk_at_destination:
+          type: boolean
+          readOnly: true
+      required:
+      - can_record_loading
+      - can_record_unloading
+      - cargo
+      - conflicts
+      - destination
+      - events
+      - flags
+      - id
+      - is_clerk_at_destination
+      - is_clerk_at_origin
+      - load_end_at
+      - load_start_at
+      - loaded_quantity
+      - origin
+      - planned_end_at
+      - planned_quantity
+      - planned_start_at
+      - quantity_difference
+      - quantity_unit
+      - sequence
+      - status
+      - unload_end_at
+      - unload_start_at
+      - unloaded_quantity
+      - weight_kg
+    SegmentConflict:
+      type: object
+      description: The ids refer to the segment's events.
+      properties:
+        type:
+          allOf:
+          - $ref: '#/components/schemas/SegmentEventType'
+          readOnly: true
+        kept_event_id:
+          type: string
+          format: uuid
+          readOnly: true
+        replaced_event_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+      required:
+      - kept_event_id
+      - replaced_event_ids
+      - type
+    SegmentCorrectionCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          $ref: '#/components/schemas/SegmentEventType'
+        occurred_at:
+          type: string
+          format: date-time
+        quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,3})?$
+          nullable: true
+          description: Required for load_end and unload_end.
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - occurred_at
+      - reason
+      - type
+    SegmentEvent:
+      type: object
+      description: An event whose author_role is planner is a correction, and its
+        remark is the reason.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        type:
+          allOf:
+          - $ref: '#/components/schemas/SegmentEventType'
+          readOnly: true
+        occurred_at:
+          type: string
+          format: date-time
+          readOnly: true
+        quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,3})?$
+          readOnly: true
+          nullable: true
+        remark:
+          type: string
+          readOnly: true
+        author_name:
+          type: string
+          readOnly: true
+        author_role:
+          allOf:
+          - $ref: '#/components/schemas/Role'
+          readOnly: true
+        photo_url:
+          type: string
+          nullable: true
+          readOnly: true
+          description: A path on this server that needs the access token.
+        is_kept:
+          type: boolean
+          readOnly: true
+          description: False if another event of its type outranks it.
+        flags:
+          type: array
+          items:
+            $ref: '#/components/schemas/JourneyFlag'
+          readOnly: true
+      required:
+      - author_name
+      - author_role
+      - flags
+      - id
+      - is_kept
+      - occurred_at
+      - photo_url
+      - quantity
+      - remark
+      - type
+    SegmentEventCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          $ref: '#/components/schemas/SegmentEventType'
+        occurred_at:
+          type: string
+          format: date-time
+        quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,3})?$
+          nullable: true
+          description: Required for load_end and unload_end.
+        remark:
+          type: string
+          default: ''
+          maxLength: 1000
+        is_loading_unconfirmed:
+          type: boolean
+          default: false
+          description: Accept an unload_start although the load_end may still be on
+            another phone.
+      required:
+      - occurred_at
+      - type
+    SegmentEventPhotoRequest:
+      type: object
+      properties:
+        photo_id:
+          type: string
+          format: uuid
+      required:
+      - photo_id
+    SegmentEventType:
+      enum:
+      - load_start
+      - load_end
+      - unload_start
+      - unload_end
+      type: string
+    SegmentPlanRequest:
+      type: object
+      properties:
+        origin_id:
+          type: string
+          format: uuid
+        destination_id:
+          type: string
+          format: uuid
+        cargo:
+          type: string
+          minLength: 1
+          maxLength: 200
+        planned_quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,3})?$
+        quantity_unit:
+          type: string
+          minLength: 1
+          maxLength: 20
+        weight_kg:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+          nullable: true
+        planned_start_at:
+          type: string
+          format: date-time
+        planned_end_at:
+          type: string
+          format: date-time
+      required:
+      - cargo
+      - destination_id
+      - origin_id
+      - planned_end_at
+      - planned_quantity
+      - planned_start_at
+      - quantity_unit
+    SegmentStatus:
+      enum:
+      - planned
+      - loading
+      - in_transit
+      - unloading
+      - completed
+      type: string
     SetupSummary:
       type: object
       description: Counts of active records.
@@ -5014,6 +6231,38 @@ components:
       - in_use
       - out_of_service
       type: string
+    VehicleSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        plate:
+          type: string
+          readOnly: true
+          maxLength: 20
+        type:
+          allOf:
+          - $ref: '#/components/schemas/VehicleType'
+          readOnly: true
+        seat_count:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          readOnly: true
+          description: Excludes the driver's seat.
+        payload_kg:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+      required:
+      - id
+      - payload_kg
+      - plate
+      - seat_count
+      - type
     VehicleType:
       enum:
       - bus
