@@ -1,4 +1,5 @@
 import io
+from contextlib import suppress
 
 from PIL import Image, ImageOps
 
@@ -10,26 +11,45 @@ MAX_STORED_SIZE_PX = (2048, 2048)
 JPEG_QUALITY = 85
 
 
-def build_pixel_limit_error() -> RuleViolationError:
-    return RuleViolationError("photo_too_many_pixels", "This photo is larger than 50 megapixels.", field="file")
-
-
 def reencode_photo(content: bytes) -> bytes:
     """Return `content` as an upright JPEG without metadata."""
+    image = decode_image(content)
+    # Damaged EXIF data raises many exception types in Pillow, and is no reason to refuse readable pixels.
+    with suppress(Exception):
+        ImageOps.exif_transpose(image, in_place=True)
+    output = io.BytesIO()
+    flatten_image(image).save(output, "JPEG", quality=JPEG_QUALITY)
+    return output.getvalue()
+
+
+def decode_image(content: bytes) -> Image.Image:
+    """Decode `content`, scaled down to fit MAX_STORED_SIZE_PX."""
     try:
-        with Image.open(io.BytesIO(content), formats=ACCEPTED_FORMATS) as image:
-            if image.width * image.height > MAX_PIXEL_COUNT:
-                raise build_pixel_limit_error()
-            image.thumbnail(MAX_STORED_SIZE_PX)
-            upright_image = ImageOps.exif_transpose(image).convert("RGB")
+        image = Image.open(io.BytesIO(content), formats=ACCEPTED_FORMATS)
+        if image.width * image.height > MAX_PIXEL_COUNT:
+            raise build_pixel_limit_error()
+        image.thumbnail(MAX_STORED_SIZE_PX)
+        # thumbnail does not decode an image that already fits.
+        image.load()
     except Image.DecompressionBombError as error:
         raise build_pixel_limit_error() from error
     except (OSError, ValueError, SyntaxError) as error:
         raise RuleViolationError(
             "photo_unreadable", "This file is not a readable JPEG, PNG or WebP photo.", field="file"
         ) from error
-    # Pillow would copy the JPEG comment from `info`.
-    upright_image.info.clear()
-    output = io.BytesIO()
-    upright_image.save(output, "JPEG", quality=JPEG_QUALITY)
-    return output.getvalue()
+    return image
+
+
+def build_pixel_limit_error() -> RuleViolationError:
+    return RuleViolationError("photo_too_many_pixels", "This photo is larger than 50 megapixels.", field="file")
+
+
+def flatten_image(image: Image.Image) -> Image.Image:
+    """Copy the pixels, and none of the metadata, onto a white RGB background."""
+    if image.mode == "I;16":
+        # convert clips 16-bit samples instead of scaling them.
+        image = image.point(lambda sample: sample / 256)
+    rgba_image = image.convert("RGBA")
+    background = Image.new("RGB", image.size, "white")
+    background.paste(rgba_image, mask=rgba_image)
+    return background

@@ -2,16 +2,33 @@ import io
 
 import factory
 from django.core.files.uploadedfile import SimpleUploadedFile
-from PIL import Image
+from PIL import ExifTags, Image
 
 from siteway.accounts.tests.factories import UserFactory
 from siteway.photos.models import Photo
 
+RED = (255, 0, 0)
+BLUE = (0, 0, 255)
 
-def build_image_file(*, size=(40, 20), mode="RGB", image_format="JPEG", **save_options):
+
+def encode_image(image, image_format="JPEG", **save_options):
     output = io.BytesIO()
-    Image.new(mode, size).save(output, image_format, **save_options)
-    return SimpleUploadedFile(f"photo.{image_format.lower()}", output.getvalue())
+    image.save(output, image_format, **save_options)
+    return output.getvalue()
+
+
+def build_image_file():
+    return SimpleUploadedFile("photo.jpg", encode_image(Image.new("RGB", (40, 20))))
+
+
+def build_sideways_jpeg():
+    """Build a 64 x 32 JPEG with EXIF orientation 6, GPS tags, XMP and a comment. Upright, it is red above blue."""
+    image = Image.new("RGB", (64, 32), BLUE)
+    image.paste(RED, (0, 0, 32, 32))
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Make: "Phone maker"})
+    exif.get_ifd(ExifTags.IFD.GPSInfo).update({ExifTags.GPS.GPSLatitudeRef: "N", ExifTags.GPS.GPSLatitude: (4, 48, 5)})
+    return encode_image(image, exif=exif, xmp=b"<x:xmpmeta/>", comment="Pipe Yard")
 
 
 class PhotoFactory(factory.django.DjangoModelFactory):
