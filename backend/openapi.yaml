@@ -783,6 +783,33 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: Error
+  /api/v1/drivers/{driver_id}/score:
+    get:
+      operationId: get_driver_score
+      parameters:
+      - in: path
+        name: driver_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trips
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DriverScore'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
   /api/v1/health:
     get:
       operationId: get_health
@@ -2210,6 +2237,243 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: Error
+  /api/v1/requests:
+    get:
+      operationId: list_requests
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: Omit for every date.
+      - in: query
+        name: end_hour
+        schema:
+          type: integer
+          maximum: 24
+          minimum: 1
+          default: 24
+        description: Exclusive.
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: scope
+        schema:
+          enum:
+          - own
+          - past
+          - queue
+          type: string
+          minLength: 1
+        description: '`own` and `past` are the caller''s requests, latest first. `queue`
+          is the hub''s unassigned requests, and the only scope that the filters apply
+          to. The default is `queue` for a planner, else `own`.'
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 120
+      - in: query
+        name: start_hour
+        schema:
+          type: integer
+          maximum: 23
+          minimum: 0
+          default: 0
+      tags:
+      - requests
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCommuteRequestList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+    post:
+      operationId: create_request
+      tags:
+      - requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CommuteRequestCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CommuteRequestDetail'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CommuteRequestDetail'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/requests/{request_id}:
+    get:
+      operationId: get_request
+      parameters:
+      - in: path
+        name: request_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - requests
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CommuteRequestDetail'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/requests/{request_id}/cancel:
+    post:
+      operationId: cancel_request
+      description: A planner needs a reason, and can also cancel a request that is
+        in progress.
+      parameters:
+      - in: path
+        name: request_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trips
+      - requests
+      - tracking
+      - availability
+      - vehicles
+      - analytics
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CommuteRequestDetail'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/requests/open:
+    get:
+      operationId: list_open_requests
+      tags:
+      - requests
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OpenRequests'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/requests/queue-summary:
+    get:
+      operationId: get_queue_summary
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: Omit for every date.
+      - in: query
+        name: end_hour
+        schema:
+          type: integer
+          maximum: 24
+          minimum: 1
+          default: 24
+        description: Exclusive.
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 120
+      - in: query
+        name: start_hour
+        schema:
+          type: integer
+          maximum: 23
+          minimum: 0
+          default: 0
+      tags:
+      - requests
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/QueueSummary'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
   /api/v1/segment-events/{event_id}/photo:
     get:
       operationId: get_segment_event_photo
@@ -2380,6 +2644,566 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/SetupSummary'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/trips:
+    get:
+      operationId: list_trips
+      description: '`search` matches a whole reference, or a part of a plate, a driver''s
+        name or a stop''s name.'
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: The date of the first stop.
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 120
+      - in: query
+        name: status
+        schema:
+          enum:
+          - assigned
+          - in_progress
+          - closed
+          - cancelled
+          type: string
+          minLength: 1
+      tags:
+      - trips
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTripSummaryList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+    post:
+      operationId: create_trip
+      tags:
+      - trips
+      - requests
+      - tracking
+      - availability
+      - vehicles
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TripCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Trip'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Trip'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/trips/{trip_id}:
+    get:
+      operationId: get_trip
+      parameters:
+      - in: path
+        name: trip_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trips
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Trip'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+    put:
+      operationId: update_trip
+      description: Replaces the plan of an unstarted trip. A request that is left
+        out returns to the queue.
+      parameters:
+      - in: path
+        name: trip_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trips
+      - requests
+      - tracking
+      - availability
+      - vehicles
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TripPlanRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Trip'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/trips/{trip_id}/cancel:
+    post:
+      operationId: cancel_trip
+      parameters:
+      - in: path
+        name: trip_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trips
+      - requests
+      - tracking
+      - availability
+      - vehicles
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Trip'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/trips/{trip_id}/close:
+    post:
+      operationId: close_trip
+      description: A planner always needs a reason; a driver needs one unless everyone
+        is dropped off or a no-show.
+      parameters:
+      - in: path
+        name: trip_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trips
+      - requests
+      - tracking
+      - availability
+      - vehicles
+      - analytics
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TripCloseRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Trip'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/trips/{trip_id}/live:
+    get:
+      operationId: get_trip_live
+      parameters:
+      - in: path
+        name: trip_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tracking
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LiveState'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/trips/{trip_id}/passengers/{request_id}/outcome:
+    post:
+      operationId: record_outcome
+      parameters:
+      - in: path
+        name: request_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: trip_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trips
+      - requests
+      - tracking
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OutcomeReportRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Trip'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/trips/{trip_id}/positions:
+    post:
+      operationId: upload_positions
+      parameters:
+      - in: path
+        name: trip_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tracking
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PositionBatchRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PositionReceipt'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/trips/{trip_id}/reassign:
+    post:
+      operationId: reassign_trip
+      parameters:
+      - in: path
+        name: trip_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trips
+      - requests
+      - tracking
+      - availability
+      - vehicles
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TripAssignmentRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Trip'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/trips/{trip_id}/start:
+    post:
+      operationId: start_trip
+      parameters:
+      - in: path
+        name: trip_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trips
+      - requests
+      - tracking
+      - availability
+      - vehicles
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Trip'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/trips/{trip_id}/stops/{sequence}/arrive:
+    post:
+      operationId: record_arrival
+      parameters:
+      - in: path
+        name: sequence
+        schema:
+          type: integer
+        required: true
+      - in: path
+        name: trip_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trips
+      - requests
+      - tracking
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DriverActionRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Trip'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/trips/board:
+    get:
+      operationId: get_live_board
+      tags:
+      - trips
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LiveBoard'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/trips/proposal:
+    post:
+      operationId: propose_trip
+      description: Orders and times the stops for the builder. It saves nothing.
+      tags:
+      - system
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TripDraftRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TripProposal'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/trips/scores:
+    get:
+      operationId: list_scored_trips
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - trips
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTripSummaryList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/trips/scores/summary:
+    get:
+      operationId: get_score_summary
+      tags:
+      - trips
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ScoreSummary'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/trips/today:
+    get:
+      operationId: list_today_trips
+      tags:
+      - trips
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TodayTrips'
           description: ''
         default:
           content:
@@ -2931,6 +3755,13 @@ components:
           readOnly: true
       required:
       - access
+    AttentionReason:
+      enum:
+      - reassign
+      - not_started
+      - location_delayed
+      - late
+      type: string
     Campaign:
       type: object
       properties:
@@ -3349,6 +4180,196 @@ components:
       - is_active
       - items
       - name
+    CommuteRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/RequestStatus'
+          readOnly: true
+        requestor_name:
+          type: string
+          readOnly: true
+        pickup_location:
+          allOf:
+          - $ref: '#/components/schemas/LocationSummary'
+          readOnly: true
+        dropoff_location:
+          allOf:
+          - $ref: '#/components/schemas/LocationSummary'
+          readOnly: true
+        pickup_at:
+          type: string
+          format: date-time
+          readOnly: true
+        passenger_count:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          readOnly: true
+        note:
+          type: string
+          readOnly: true
+        is_urgent:
+          type: boolean
+          readOnly: true
+          description: Still unassigned 30 minutes before its pickup.
+        is_returned:
+          type: boolean
+          readOnly: true
+          description: Back in the queue after it was on a trip.
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        trip_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+      required:
+      - created_at
+      - dropoff_location
+      - id
+      - is_returned
+      - is_urgent
+      - note
+      - passenger_count
+      - pickup_at
+      - pickup_location
+      - requestor_name
+      - status
+      - trip_id
+    CommuteRequestCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        pickup_location_id:
+          type: string
+          format: uuid
+        dropoff_location_id:
+          type: string
+          format: uuid
+        pickup_at:
+          type: string
+          format: date-time
+        passenger_count:
+          type: integer
+          maximum: 6
+          minimum: 1
+        note:
+          type: string
+          default: ''
+          maxLength: 1000
+      required:
+      - dropoff_location_id
+      - passenger_count
+      - pickup_at
+      - pickup_location_id
+    CommuteRequestDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/RequestStatus'
+          readOnly: true
+        requestor_name:
+          type: string
+          readOnly: true
+        pickup_location:
+          allOf:
+          - $ref: '#/components/schemas/LocationSummary'
+          readOnly: true
+        dropoff_location:
+          allOf:
+          - $ref: '#/components/schemas/LocationSummary'
+          readOnly: true
+        pickup_at:
+          type: string
+          format: date-time
+          readOnly: true
+        passenger_count:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          readOnly: true
+        note:
+          type: string
+          readOnly: true
+        is_urgent:
+          type: boolean
+          readOnly: true
+          description: Still unassigned 30 minutes before its pickup.
+        is_returned:
+          type: boolean
+          readOnly: true
+          description: Back in the queue after it was on a trip.
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        trip_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        can_requestor_cancel:
+          type: boolean
+          readOnly: true
+        status_changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/RequestStatusChange'
+          readOnly: true
+          description: Oldest first.
+        ride:
+          allOf:
+          - $ref: '#/components/schemas/Ride'
+          nullable: true
+          readOnly: true
+      required:
+      - can_requestor_cancel
+      - created_at
+      - dropoff_location
+      - id
+      - is_returned
+      - is_urgent
+      - note
+      - passenger_count
+      - pickup_at
+      - pickup_location
+      - requestor_name
+      - ride
+      - status
+      - status_changes
+      - trip_id
+    DailyScore:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+          readOnly: true
+        average_score:
+          type: integer
+          readOnly: true
+        trip_count:
+          type: integer
+          readOnly: true
+      required:
+      - average_score
+      - date
+      - trip_count
     Defect:
       type: object
       description: The label, remark, photo and inspection are those of the most recent
@@ -3540,6 +4561,26 @@ components:
       - is_critical
       - photo_id
       - remark
+    DraftStopRequest:
+      type: object
+      properties:
+        location_id:
+          type: string
+          format: uuid
+        planned_at:
+          type: string
+          format: date-time
+          nullable: true
+          description: Omit to have the time proposed.
+      required:
+      - location_id
+    DriverActionRequest:
+      type: object
+      properties:
+        occurred_at:
+          type: string
+          format: date-time
+          description: Defaults to the time of receipt.
     DriverOption:
       type: object
       properties:
@@ -3576,6 +4617,22 @@ components:
       - id
       - name
       - unavailable_reason
+    DriverOutcome:
+      enum:
+      - picked_up
+      - dropped
+      - no_show
+      type: string
+    DriverScore:
+      type: object
+      properties:
+        average_score:
+          type: integer
+          readOnly: true
+          nullable: true
+          description: Over the hub's trips of the last 30 days.
+      required:
+      - average_score
     DriverSummary:
       type: object
       properties:
@@ -4573,6 +5630,109 @@ components:
       - segment_count
       - status
       - vehicle
+    LiveBoard:
+      type: object
+      description: No trip is in two of the lists.
+      properties:
+        attention_trips:
+          type: array
+          items:
+            $ref: '#/components/schemas/TripSummary'
+          readOnly: true
+          description: Running or not, the most severe first.
+        running_trips:
+          type: array
+          items:
+            $ref: '#/components/schemas/TripSummary'
+          readOnly: true
+          description: The running trips that need no attention.
+        upcoming_trips:
+          type: array
+          items:
+            $ref: '#/components/schemas/TripSummary'
+          readOnly: true
+          description: The next 20 of today's unstarted trips.
+        running_count:
+          type: integer
+          readOnly: true
+          description: Includes the running trips that need attention.
+        upcoming_count:
+          type: integer
+          readOnly: true
+          description: Not limited to 20.
+      required:
+      - attention_trips
+      - running_count
+      - running_trips
+      - upcoming_count
+      - upcoming_trips
+    LiveState:
+      type: object
+      description: Everything but `status` is null or empty unless the trip, and for
+        a requestor the own request, is in progress.
+      properties:
+        status:
+          allOf:
+          - $ref: '#/components/schemas/TripStatus'
+          readOnly: true
+        position:
+          allOf:
+          - $ref: '#/components/schemas/TripPosition'
+          readOnly: true
+          nullable: true
+        target_stop_sequence:
+          type: integer
+          readOnly: true
+          nullable: true
+          description: A passenger's pickup, then the drop-off. For anyone else, the
+            next stop.
+        estimated_arrival_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+          description: At the target stop. The arrival time once the vehicle is there.
+        distance_km:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+          description: In a straight line to the target stop.
+        stops:
+          type: array
+          items:
+            $ref: '#/components/schemas/LiveStop'
+          readOnly: true
+          description: A requestor gets only the own pickup and drop-off.
+      required:
+      - distance_km
+      - estimated_arrival_at
+      - position
+      - status
+      - stops
+      - target_stop_sequence
+    LiveStop:
+      type: object
+      properties:
+        sequence:
+          type: integer
+          readOnly: true
+        estimated_arrival_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+          description: Null before the first position, and for a reached or skipped
+            stop.
+        arrived_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - arrived_at
+      - estimated_arrival_at
+      - sequence
     Location:
       type: object
       properties:
@@ -4753,6 +5913,32 @@ components:
       - label
       - opened_at
       - remark_excerpt
+    OpenRequests:
+      type: object
+      properties:
+        requests:
+          type: array
+          items:
+            $ref: '#/components/schemas/CommuteRequestDetail'
+          readOnly: true
+          description: Earliest first.
+        max_open_request_count:
+          type: integer
+          readOnly: true
+      required:
+      - max_open_request_count
+      - requests
+    OutcomeReportRequest:
+      type: object
+      properties:
+        occurred_at:
+          type: string
+          format: date-time
+          description: Defaults to the time of receipt.
+        outcome:
+          $ref: '#/components/schemas/DriverOutcome'
+      required:
+      - outcome
     OwnerDepartment:
       enum:
       - workshop
@@ -4815,6 +6001,25 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ChecklistTemplateSummary'
+    PaginatedCommuteRequestList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CommuteRequest'
     PaginatedDefectList:
       type: object
       required:
@@ -5024,6 +6229,25 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Notification'
+    PaginatedTripSummaryList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TripSummary'
     PaginatedUserList:
       type: object
       required:
@@ -5081,6 +6305,14 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/VehicleOption'
+    PassengerOutcome:
+      enum:
+      - pending
+      - picked_up
+      - dropped
+      - no_show
+      - cancelled
+      type: string
     PasswordChangeRequest:
       type: object
       properties:
@@ -5277,6 +6509,18 @@ components:
           format: binary
       required:
       - file
+    PlannedStopRequest:
+      type: object
+      properties:
+        location_id:
+          type: string
+          format: uuid
+        planned_at:
+          type: string
+          format: date-time
+      required:
+      - location_id
+      - planned_at
     PlannedWork:
       type: object
       properties:
@@ -5341,6 +6585,54 @@ components:
       - reference
       - starts_at
       - vehicle_plate
+    PositionBatchRequest:
+      type: object
+      properties:
+        positions:
+          type: array
+          items:
+            $ref: '#/components/schemas/PositionSampleRequest'
+      required:
+      - positions
+    PositionReceipt:
+      type: object
+      properties:
+        status:
+          allOf:
+          - $ref: '#/components/schemas/TripStatus'
+          readOnly: true
+          description: The phone stops sharing when the trip is closed.
+      required:
+      - status
+    PositionSampleRequest:
+      type: object
+      properties:
+        latitude:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        longitude:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        speed_kmh:
+          type: number
+          format: double
+          nullable: true
+          description: Null or negative if unknown.
+        accuracy_m:
+          type: number
+          format: double
+          nullable: true
+        recorded_at:
+          type: string
+          format: date-time
+      required:
+      - latitude
+      - longitude
+      - recorded_at
     PrivacyAcknowledgementRequest:
       type: object
       properties:
@@ -5443,6 +6735,62 @@ components:
       - name
       - roles
       - time_zone
+    ProposedPassenger:
+      type: object
+      properties:
+        request_id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        passenger_count:
+          type: integer
+          readOnly: true
+        requested_pickup_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - name
+      - passenger_count
+      - request_id
+      - requested_pickup_at
+    ProposedStop:
+      type: object
+      properties:
+        location:
+          allOf:
+          - $ref: '#/components/schemas/LocationSummary'
+          readOnly: true
+        planned_at:
+          type: string
+          format: date-time
+          readOnly: true
+        pickup_count:
+          type: integer
+          readOnly: true
+        dropoff_count:
+          type: integer
+          readOnly: true
+        pickups:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProposedPassenger'
+          readOnly: true
+        dropoffs:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProposedPassenger'
+          readOnly: true
+      required:
+      - dropoff_count
+      - dropoffs
+      - location
+      - pickup_count
+      - pickups
+      - planned_at
     PushRegistrationRequest:
       type: object
       properties:
@@ -5452,6 +6800,85 @@ components:
           maxLength: 255
       required:
       - token
+    QueueDay:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+          readOnly: true
+        request_count:
+          type: integer
+          readOnly: true
+      required:
+      - date
+      - request_count
+    QueueHour:
+      type: object
+      properties:
+        is_priority:
+          type: boolean
+          readOnly: true
+          description: Counts the urgent and returned requests of this hour.
+        starts_at:
+          type: string
+          format: date-time
+          readOnly: true
+        request_count:
+          type: integer
+          readOnly: true
+        passenger_count:
+          type: integer
+          readOnly: true
+      required:
+      - is_priority
+      - passenger_count
+      - request_count
+      - starts_at
+    QueueSummary:
+      type: object
+      description: Only `hours` follows the filters. The other counts cover the hub's
+        whole queue.
+      properties:
+        waiting_count:
+          type: integer
+          readOnly: true
+        urgent_count:
+          type: integer
+          readOnly: true
+        earliest_urgent_pickup_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        returned_count:
+          type: integer
+          readOnly: true
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/QueueDay'
+          readOnly: true
+        hours:
+          type: array
+          items:
+            $ref: '#/components/schemas/QueueHour'
+          readOnly: true
+          description: The totals of the list's sections, in the list's order.
+      required:
+      - days
+      - earliest_urgent_pickup_at
+      - hours
+      - returned_count
+      - urgent_count
+      - waiting_count
+    ReasonRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          default: ''
+          maxLength: 1000
     RefreshTokenRequest:
       type: object
       properties:
@@ -5460,11 +6887,105 @@ components:
           minLength: 1
       required:
       - refresh
+    RequestStatus:
+      enum:
+      - submitted
+      - assigned
+      - in_progress
+      - completed
+      - cancelled
+      - no_show
+      type: string
+    RequestStatusChange:
+      type: object
+      properties:
+        status:
+          allOf:
+          - $ref: '#/components/schemas/RequestStatus'
+          readOnly: true
+        occurred_at:
+          type: string
+          format: date-time
+          readOnly: true
+        reason:
+          type: string
+          readOnly: true
+      required:
+      - occurred_at
+      - reason
+      - status
     ReservationKind:
       enum:
       - trip
       - journey
       type: string
+    Ride:
+      type: object
+      description: What a requestor may know of the trip.
+      properties:
+        trip_reference:
+          type: string
+          readOnly: true
+        vehicle:
+          allOf:
+          - $ref: '#/components/schemas/VehicleSummary'
+          readOnly: true
+        driver_first_name:
+          type: string
+          readOnly: true
+        pickup_stop:
+          allOf:
+          - $ref: '#/components/schemas/RideStop'
+          readOnly: true
+        dropoff_stop:
+          allOf:
+          - $ref: '#/components/schemas/RideStop'
+          readOnly: true
+        outcome:
+          allOf:
+          - $ref: '#/components/schemas/PassengerOutcome'
+          readOnly: true
+        outcome_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        picked_up_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - driver_first_name
+      - dropoff_stop
+      - outcome
+      - outcome_at
+      - picked_up_at
+      - pickup_stop
+      - trip_reference
+      - vehicle
+    RideStop:
+      type: object
+      properties:
+        sequence:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          readOnly: true
+          description: Starts at 1, and never changes after Start.
+        planned_at:
+          type: string
+          format: date-time
+          readOnly: true
+        arrived_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - arrived_at
+      - planned_at
+      - sequence
     Role:
       enum:
       - requestor
@@ -5476,6 +6997,158 @@ components:
       - manager
       - administrator
       type: string
+    RouteError:
+      type: object
+      properties:
+        code:
+          type: string
+          readOnly: true
+        message:
+          type: string
+          readOnly: true
+        field:
+          type: string
+          readOnly: true
+          description: '"stops", or a path such as "stops.1.planned_at".'
+      required:
+      - code
+      - field
+      - message
+    RouteSummary:
+      type: object
+      properties:
+        origin_name:
+          type: string
+          readOnly: true
+        destination_name:
+          type: string
+          readOnly: true
+        stop_count:
+          type: integer
+          readOnly: true
+          description: Without skipped stops.
+        reached_stop_count:
+          type: integer
+          readOnly: true
+        next_stop:
+          allOf:
+          - $ref: '#/components/schemas/StopSummary'
+          readOnly: true
+          nullable: true
+          description: Null unless the trip is running and has a stop left.
+        delay_minutes:
+          type: integer
+          readOnly: true
+          description: How late the vehicle is expected at the next stop.
+      required:
+      - delay_minutes
+      - destination_name
+      - next_stop
+      - origin_name
+      - reached_stop_count
+      - stop_count
+    ScoreBreakdown:
+      type: object
+      properties:
+        mean_lateness_minutes:
+          type: number
+          format: double
+          readOnly: true
+        lateness_penalty:
+          type: number
+          format: double
+          readOnly: true
+        overspeed_sample_count:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+        overspeed_penalty:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          readOnly: true
+        max_speed_kmh:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        max_speed_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        unmarked_passenger_count:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          readOnly: true
+        unmarked_penalty:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          readOnly: true
+        tracked_ratio:
+          type: number
+          format: double
+          readOnly: true
+          description: The share of the trip's duration with positions, from 0 to
+            1.
+        closed_by_name:
+          type: string
+          readOnly: true
+        is_closed_by_planner:
+          type: boolean
+          readOnly: true
+      required:
+      - closed_by_name
+      - is_closed_by_planner
+      - lateness_penalty
+      - max_speed_at
+      - max_speed_kmh
+      - mean_lateness_minutes
+      - overspeed_penalty
+      - overspeed_sample_count
+      - tracked_ratio
+      - unmarked_passenger_count
+      - unmarked_penalty
+    ScoreSummary:
+      type: object
+      description: Covers the 30 days that end today.
+      properties:
+        start_date:
+          type: string
+          format: date
+          readOnly: true
+        end_date:
+          type: string
+          format: date
+          readOnly: true
+        trip_count:
+          type: integer
+          readOnly: true
+        average_score:
+          type: integer
+          readOnly: true
+          nullable: true
+        average_score_change:
+          type: integer
+          readOnly: true
+          nullable: true
+          description: Against the preceding 30 days.
+        series:
+          type: array
+          items:
+            $ref: '#/components/schemas/DailyScore'
+          readOnly: true
+          description: Only the days with a closed trip.
+      required:
+      - average_score
+      - average_score_change
+      - end_date
+      - series
+      - start_date
+      - trip_count
     Segment:
       type: object
       properties:
@@ -5861,6 +7534,49 @@ components:
       required:
       - email
       - password
+    StopSummary:
+      type: object
+      properties:
+        sequence:
+          type: integer
+          readOnly: true
+        estimated_arrival_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+          description: Null before the first position, and for a reached or skipped
+            stop.
+        arrived_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        location:
+          allOf:
+          - $ref: '#/components/schemas/LocationSummary'
+          readOnly: true
+        planned_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - arrived_at
+      - estimated_arrival_at
+      - location
+      - planned_at
+      - sequence
+    TodayTrips:
+      type: object
+      properties:
+        trips:
+          type: array
+          items:
+            $ref: '#/components/schemas/Trip'
+          readOnly: true
+          description: By planned start. Includes the trips that closed today.
+      required:
+      - trips
     TokenPair:
       type: object
       properties:
@@ -5873,6 +7589,485 @@ components:
       required:
       - access
       - refresh
+    Trip:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        reference:
+          type: string
+          readOnly: true
+          maxLength: 20
+        status:
+          allOf:
+          - $ref: '#/components/schemas/TripStatus'
+          readOnly: true
+        vehicle:
+          allOf:
+          - $ref: '#/components/schemas/VehicleSummary'
+          readOnly: true
+        driver:
+          allOf:
+          - $ref: '#/components/schemas/DriverSummary'
+          readOnly: true
+        passenger_count:
+          type: integer
+          readOnly: true
+          description: The seats booked, without cancelled requests.
+        planned_start_at:
+          type: string
+          format: date-time
+          readOnly: true
+          description: The planned time of the first stop.
+        planned_end_at:
+          type: string
+          format: date-time
+          readOnly: true
+          description: The planned time of the last stop.
+        started_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        closed_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        route:
+          allOf:
+          - $ref: '#/components/schemas/RouteSummary'
+          readOnly: true
+        position:
+          allOf:
+          - $ref: '#/components/schemas/TripPosition'
+          readOnly: true
+          nullable: true
+        attention_reasons:
+          type: array
+          items:
+            $ref: '#/components/schemas/AttentionReason'
+          readOnly: true
+          description: The most severe first.
+        is_reassignment_required:
+          type: boolean
+          readOnly: true
+        reassignment_reason:
+          type: string
+          nullable: true
+          readOnly: true
+        score:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          readOnly: true
+          nullable: true
+        score_breakdown:
+          allOf:
+          - $ref: '#/components/schemas/ScoreBreakdown'
+          readOnly: true
+          nullable: true
+        start_available_at:
+          type: string
+          format: date-time
+          readOnly: true
+        end_reason:
+          type: string
+          readOnly: true
+          description: The reason given for closing or cancelling.
+        stops:
+          type: array
+          items:
+            $ref: '#/components/schemas/TripStop'
+          readOnly: true
+        passengers:
+          type: array
+          items:
+            $ref: '#/components/schemas/TripPassenger'
+          readOnly: true
+      required:
+      - attention_reasons
+      - closed_at
+      - driver
+      - end_reason
+      - id
+      - is_reassignment_required
+      - passenger_count
+      - passengers
+      - planned_end_at
+      - planned_start_at
+      - position
+      - reassignment_reason
+      - reference
+      - route
+      - score
+      - score_breakdown
+      - start_available_at
+      - started_at
+      - status
+      - stops
+      - vehicle
+    TripAssignmentRequest:
+      type: object
+      properties:
+        vehicle_id:
+          type: string
+          format: uuid
+        driver_id:
+          type: string
+          format: uuid
+      required:
+      - driver_id
+      - vehicle_id
+    TripCloseRequest:
+      type: object
+      properties:
+        occurred_at:
+          type: string
+          format: date-time
+          description: Defaults to the time of receipt.
+        reason:
+          type: string
+          default: ''
+          maxLength: 1000
+    TripCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        request_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+          minItems: 1
+        vehicle_id:
+          type: string
+          format: uuid
+        driver_id:
+          type: string
+          format: uuid
+        stops:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlannedStopRequest'
+      required:
+      - driver_id
+      - request_ids
+      - stops
+      - vehicle_id
+    TripDraftRequest:
+      type: object
+      properties:
+        request_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+          minItems: 1
+        stops:
+          type: array
+          items:
+            $ref: '#/components/schemas/DraftStopRequest'
+          description: Omit to have the order proposed.
+      required:
+      - request_ids
+    TripPassenger:
+      type: object
+      properties:
+        request_id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        passenger_count:
+          type: integer
+          readOnly: true
+        note:
+          type: string
+          readOnly: true
+        requested_pickup_at:
+          type: string
+          format: date-time
+          readOnly: true
+        pickup_stop_sequence:
+          type: integer
+          readOnly: true
+        dropoff_stop_sequence:
+          type: integer
+          readOnly: true
+        outcome:
+          allOf:
+          - $ref: '#/components/schemas/PassengerOutcome'
+          readOnly: true
+        outcome_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        picked_up_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - dropoff_stop_sequence
+      - name
+      - note
+      - outcome
+      - outcome_at
+      - passenger_count
+      - picked_up_at
+      - pickup_stop_sequence
+      - request_id
+      - requested_pickup_at
+    TripPlanRequest:
+      type: object
+      properties:
+        request_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+          minItems: 1
+        vehicle_id:
+          type: string
+          format: uuid
+        driver_id:
+          type: string
+          format: uuid
+        stops:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlannedStopRequest'
+      required:
+      - driver_id
+      - request_ids
+      - stops
+      - vehicle_id
+    TripPosition:
+      type: object
+      properties:
+        latitude:
+          type: number
+          format: double
+          readOnly: true
+        longitude:
+          type: number
+          format: double
+          readOnly: true
+        speed_kmh:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        recorded_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - latitude
+      - longitude
+      - recorded_at
+      - speed_kmh
+    TripProposal:
+      type: object
+      properties:
+        requests:
+          type: array
+          items:
+            $ref: '#/components/schemas/CommuteRequest'
+          readOnly: true
+        passenger_count:
+          type: integer
+          readOnly: true
+        stops:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProposedStop'
+          readOnly: true
+        reservation_starts_at:
+          type: string
+          format: date-time
+          readOnly: true
+          description: The `starts_at` of the availability lists.
+        reservation_ends_at:
+          type: string
+          format: date-time
+          readOnly: true
+          description: The `ends_at` of the availability lists.
+        error:
+          allOf:
+          - $ref: '#/components/schemas/RouteError'
+          readOnly: true
+          nullable: true
+          description: Why these stops would be refused when saved.
+      required:
+      - error
+      - passenger_count
+      - requests
+      - reservation_ends_at
+      - reservation_starts_at
+      - stops
+    TripStatus:
+      enum:
+      - assigned
+      - in_progress
+      - closed
+      - cancelled
+      type: string
+    TripStop:
+      type: object
+      description: The counts are people, without no-shows and cancelled requests.
+      properties:
+        sequence:
+          type: integer
+          readOnly: true
+        estimated_arrival_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+          description: Null before the first position, and for a reached or skipped
+            stop.
+        arrived_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        location:
+          allOf:
+          - $ref: '#/components/schemas/LocationSummary'
+          readOnly: true
+        planned_at:
+          type: string
+          format: date-time
+          readOnly: true
+        is_skipped:
+          type: boolean
+          readOnly: true
+          description: Cancellations or no-shows left the stop unused.
+        pickup_count:
+          type: integer
+          readOnly: true
+        dropoff_count:
+          type: integer
+          readOnly: true
+      required:
+      - arrived_at
+      - dropoff_count
+      - estimated_arrival_at
+      - is_skipped
+      - location
+      - pickup_count
+      - planned_at
+      - sequence
+    TripSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        reference:
+          type: string
+          readOnly: true
+          maxLength: 20
+        status:
+          allOf:
+          - $ref: '#/components/schemas/TripStatus'
+          readOnly: true
+        vehicle:
+          allOf:
+          - $ref: '#/components/schemas/VehicleSummary'
+          readOnly: true
+        driver:
+          allOf:
+          - $ref: '#/components/schemas/DriverSummary'
+          readOnly: true
+        passenger_count:
+          type: integer
+          readOnly: true
+          description: The seats booked, without cancelled requests.
+        planned_start_at:
+          type: string
+          format: date-time
+          readOnly: true
+          description: The planned time of the first stop.
+        planned_end_at:
+          type: string
+          format: date-time
+          readOnly: true
+          description: The planned time of the last stop.
+        started_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        closed_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        route:
+          allOf:
+          - $ref: '#/components/schemas/RouteSummary'
+          readOnly: true
+        position:
+          allOf:
+          - $ref: '#/components/schemas/TripPosition'
+          readOnly: true
+          nullable: true
+        attention_reasons:
+          type: array
+          items:
+            $ref: '#/components/schemas/AttentionReason'
+          readOnly: true
+          description: The most severe first.
+        is_reassignment_required:
+          type: boolean
+          readOnly: true
+        reassignment_reason:
+          type: string
+          nullable: true
+          readOnly: true
+        score:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          readOnly: true
+          nullable: true
+        score_breakdown:
+          allOf:
+          - $ref: '#/components/schemas/ScoreBreakdown'
+          readOnly: true
+          nullable: true
+      required:
+      - attention_reasons
+      - closed_at
+      - driver
+      - id
+      - is_reassignment_required
+      - passenger_count
+      - planned_end_at
+      - planned_start_at
+      - position
+      - reassignment_reason
+      - reference
+      - route
+      - score
+      - score_breakdown
+      - started_at
+      - status
+      - vehicle
     UnavailableReason:
       enum:
       - out_of_service

@@ -55,6 +55,10 @@ class CommuteRequest(BaseModel):
         return f"{self.pickup_location} to {self.dropoff_location}"
 
     @property
+    def can_requestor_cancel(self) -> bool:
+        return self.status in (RequestStatus.SUBMITTED, RequestStatus.ASSIGNED)
+
+    @property
     def is_urgent(self) -> bool:
         return self.status == RequestStatus.SUBMITTED and self.pickup_at <= timezone.now() + URGENT_LEAD_TIME
 

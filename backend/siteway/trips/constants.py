@@ -1,5 +1,6 @@
 from datetime import timedelta
 
+REFERENCE_PREFIX = "T"
 MAX_STOP_COUNT = 50
 MAX_TRIP_REQUEST_COUNT = 200
 MAX_TRIP_DURATION = timedelta(hours=24)

@@ -1,3 +1,6 @@
+from dataclasses import dataclass
+from datetime import datetime
+
 from django.db import models
 
 from siteway.accounts.models import User
@@ -5,6 +8,7 @@ from siteway.commute_requests.models import CommuteRequest
 from siteway.core.models import BaseModel
 from siteway.fleet.models import Vehicle
 from siteway.locations.models import Hub, Location
+from siteway.trips.constants import START_WINDOW
 
 
 class TripStatus(models.TextChoices):
@@ -24,6 +28,15 @@ class PassengerOutcome(models.TextChoices):
 
 OPEN_TRIP_STATUSES = [TripStatus.ASSIGNED, TripStatus.IN_PROGRESS]
 UNDELIVERED_OUTCOMES = [PassengerOutcome.PENDING, PassengerOutcome.PICKED_UP]
+ABSENT_OUTCOMES = [PassengerOutcome.NO_SHOW, PassengerOutcome.CANCELLED]
+
+
+@dataclass(frozen=True)
+class LatestPosition:
+    latitude: float
+    longitude: float
+    speed_kmh: float | None
+    recorded_at: datetime
 
 
 class Trip(BaseModel):
@@ -64,8 +77,20 @@ class Trip(BaseModel):
         return self.reference
 
     @property
+    def start_available_at(self) -> datetime:
+        return self.planned_start_at - START_WINDOW
+
+    @property
     def is_closed_by_planner(self) -> bool:
         return self.closed_by_id not in (None, self.driver_id)
+
+    @property
+    def position(self) -> LatestPosition | None:
+        if self.position_latitude is None or self.position_longitude is None or self.position_recorded_at is None:
+            return None
+        return LatestPosition(
+            self.position_latitude, self.position_longitude, self.position_speed_kmh, self.position_recorded_at
+        )
 
 
 class TripStop(models.Model):

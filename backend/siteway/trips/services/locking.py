@@ -35,10 +35,14 @@ def lock_current_passengers(trip: Trip) -> list[TripPassenger]:
     return passengers
 
 
+def build_status_error(trip: Trip) -> RuleViolationError:
+    code, predicate = ERROR_BY_STATUS[trip.status]
+    return RuleViolationError(code, f"Trip {trip.reference} {predicate}.")
+
+
 def validate_trip_status(trip: Trip, *, expected_status: TripStatus) -> None:
     if trip.status != expected_status:
-        code, predicate = ERROR_BY_STATUS[trip.status]
-        raise RuleViolationError(code, f"Trip {trip.reference} {predicate}.")
+        raise build_status_error(trip)
 
 
 def validate_trip_accepts_driver_actions(trip: Trip) -> None:

@@ -14,7 +14,7 @@ from siteway.fleet.assignment import lock_vehicle_and_driver
 from siteway.fleet.models import Reservation, ReservationKind
 from siteway.fleet.reservations import save_reservation
 from siteway.trips import messages
-from siteway.trips.constants import RESERVATION_MARGIN
+from siteway.trips.constants import REFERENCE_PREFIX, RESERVATION_MARGIN
 from siteway.trips.models import Trip, TripPassenger, TripStatus, TripStop
 from siteway.trips.plans import PlannedStop, select_stop_pair, validate_plan
 from siteway.trips.selectors.planning import get_plan_locations, select_hub_requests
@@ -34,7 +34,7 @@ def create_trip(
 ) -> Trip:
     commute_requests = select_hub_requests(lock_requests(request_ids), hub_id=hub_id, request_ids=request_ids)
     validate_requests_unassigned(commute_requests)
-    trip = Trip(id=record_id, reference=generate_reference("T"), hub_id=hub_id)
+    trip = Trip(id=record_id, reference=generate_reference(REFERENCE_PREFIX), hub_id=hub_id)
     trip.vehicle, trip.driver = lock_vehicle_and_driver(vehicle_id=vehicle_id, driver_id=driver_id)
     passengers = save_plan(trip, commute_requests, stops)
 

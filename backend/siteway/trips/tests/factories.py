@@ -8,7 +8,7 @@ from siteway.commute_requests.models import RequestStatus
 from siteway.commute_requests.tests.factories import CommuteRequestFactory
 from siteway.fleet.tests.factories import VehicleFactory
 from siteway.locations.tests.factories import HubFactory, LocationFactory
-from siteway.trips.models import Trip, TripPassenger, TripStatus, TripStop
+from siteway.trips.models import ScoreBreakdown, Trip, TripPassenger, TripStatus, TripStop
 
 
 class TripFactory(factory.django.DjangoModelFactory):
@@ -70,3 +70,17 @@ class TripPassengerFactory(factory.django.DjangoModelFactory):
         location=factory.SelfAttribute("..commute_request.dropoff_location"),
         planned_at=factory.SelfAttribute("trip.planned_end_at"),
     )
+
+
+class ScoreBreakdownFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = ScoreBreakdown
+
+    trip = factory.SubFactory(TripFactory, is_closed=True)
+    mean_lateness_minutes = 0
+    lateness_penalty = 0
+    overspeed_sample_count = 0
+    overspeed_penalty = 0
+    unmarked_passenger_count = 0
+    unmarked_penalty = 0
+    tracked_ratio = 1
