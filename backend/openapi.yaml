@@ -2651,6 +2651,105 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: Error
+  /api/v1/suggestion-runs:
+    post:
+      operationId: start_suggestion_run
+      tags:
+      - suggestions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SuggestionRunCreateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SuggestionRun'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SuggestionRun'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/suggestion-runs/{run_id}:
+    get:
+      operationId: get_suggestion_run
+      parameters:
+      - in: path
+        name: run_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - suggestions
+      - trips
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SuggestionRun'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/suggestion-runs/{run_id}/trips:
+    post:
+      operationId: create_suggested_trips
+      description: Each chosen suggestion in the reply has a `trip_reference` or a
+        `refusal_message`.
+      parameters:
+      - in: path
+        name: run_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - suggestions
+      - trips
+      - requests
+      - tracking
+      - availability
+      - vehicles
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SuggestionSelectionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SuggestionRun'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
   /api/v1/trips:
     get:
       operationId: list_trips
@@ -7566,6 +7665,172 @@ components:
       - location
       - planned_at
       - sequence
+    SuggestedStop:
+      type: object
+      properties:
+        sequence:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          readOnly: true
+        location:
+          allOf:
+          - $ref: '#/components/schemas/LocationSummary'
+          readOnly: true
+        planned_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - location
+      - planned_at
+      - sequence
+    SuggestionRide:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        requestor_name:
+          type: string
+          readOnly: true
+        pickup_location:
+          allOf:
+          - $ref: '#/components/schemas/LocationSummary'
+          readOnly: true
+        dropoff_location:
+          allOf:
+          - $ref: '#/components/schemas/LocationSummary'
+          readOnly: true
+        pickup_at:
+          type: string
+          format: date-time
+          readOnly: true
+        passenger_count:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          readOnly: true
+      required:
+      - dropoff_location
+      - id
+      - passenger_count
+      - pickup_at
+      - pickup_location
+      - requestor_name
+    SuggestionRun:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        pickup_date:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+          description: Null for every date.
+        start_hour:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          readOnly: true
+        end_hour:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          readOnly: true
+          description: Exclusive.
+        status:
+          allOf:
+          - $ref: '#/components/schemas/SuggestionRunStatus'
+          readOnly: true
+        progress_percent:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          readOnly: true
+        request_count:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+        pooled_request_count:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+        distance_change_percent:
+          type: integer
+          maximum: 2147483647
+          minimum: -2147483648
+          readOnly: true
+          nullable: true
+          description: Against one direct trip for each pooled request. Negative is
+            shorter; null without trips.
+        suggestions:
+          type: array
+          items:
+            $ref: '#/components/schemas/TripSuggestion'
+          readOnly: true
+        unplaced_requests:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnplacedRide'
+          readOnly: true
+      required:
+      - distance_change_percent
+      - end_hour
+      - id
+      - pickup_date
+      - pooled_request_count
+      - progress_percent
+      - request_count
+      - start_hour
+      - status
+      - suggestions
+      - unplaced_requests
+    SuggestionRunCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        pickup_date:
+          type: string
+          format: date
+          nullable: true
+        start_hour:
+          type: integer
+          maximum: 23
+          minimum: 0
+          default: 0
+        end_hour:
+          type: integer
+          maximum: 24
+          minimum: 1
+          default: 24
+    SuggestionRunStatus:
+      enum:
+      - queued
+      - solving
+      - completed
+      - failed
+      type: string
+    SuggestionSelectionRequest:
+      type: object
+      properties:
+        suggestion_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 2000
+          minItems: 1
+      required:
+      - suggestion_ids
     TodayTrips:
       type: object
       properties:
@@ -7970,6 +8235,67 @@ components:
       - pickup_count
       - planned_at
       - sequence
+    TripSuggestion:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+          description: Also the trip's id. Send it as `id` when the builder saves
+            this suggestion.
+        planned_start_at:
+          type: string
+          format: date-time
+          readOnly: true
+        planned_end_at:
+          type: string
+          format: date-time
+          readOnly: true
+        vehicle:
+          allOf:
+          - $ref: '#/components/schemas/VehicleSummary'
+          readOnly: true
+        driver:
+          allOf:
+          - $ref: '#/components/schemas/DriverSummary'
+          readOnly: true
+        passenger_count:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          readOnly: true
+        requests:
+          type: array
+          items:
+            $ref: '#/components/schemas/SuggestionRide'
+          readOnly: true
+        stops:
+          type: array
+          items:
+            $ref: '#/components/schemas/SuggestedStop'
+          readOnly: true
+        trip_reference:
+          type: string
+          readOnly: true
+          nullable: true
+          description: Null until the trip is created.
+        refusal_message:
+          type: string
+          readOnly: true
+          nullable: true
+          description: Why the trip could not be created, if it was tried.
+      required:
+      - driver
+      - id
+      - passenger_count
+      - planned_end_at
+      - planned_start_at
+      - refusal_message
+      - requests
+      - stops
+      - trip_reference
+      - vehicle
     TripSummary:
       type: object
       properties:
@@ -8075,6 +8401,31 @@ components:
       - too_few_seats
       - payload_too_low
       type: string
+    UnplacedReason:
+      enum:
+      - pickup_window_missed
+      - too_few_seats
+      - no_driver_free
+      - no_vehicle_free
+      type: string
+    UnplacedRide:
+      type: object
+      properties:
+        request:
+          allOf:
+          - $ref: '#/components/schemas/SuggestionRide'
+          readOnly: true
+        reason:
+          allOf:
+          - $ref: '#/components/schemas/UnplacedReason'
+          readOnly: true
+        message:
+          type: string
+          readOnly: true
+      required:
+      - message
+      - reason
+      - request
     User:
       type: object
       properties:

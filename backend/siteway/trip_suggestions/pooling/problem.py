@@ -1,0 +1,130 @@
+"""The input and output of pooling. Nothing in this package reads the database, so the models may be unsaved."""
+
+import math
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+from uuid import UUID
+
+from siteway.accounts.models import User
+from siteway.commute_requests.models import CommuteRequest
+from siteway.fleet.models import Vehicle
+from siteway.locations.models import Location
+from siteway.tracking.travel_times import TravelSpeeds, estimate_travel_time
+from siteway.trips.constants import PICKUP_WINDOW
+from siteway.trips.plans import PlannedStop
+
+MINUTE = timedelta(minutes=1)
+EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
+DROPOFF_ALLOWANCE = timedelta(minutes=20)
+MAX_DETOUR_FACTOR = 1.5
+
+
+@dataclass(frozen=True, kw_only=True, eq=False)
+class BusyPeriod:
+    """Reserved work of a vehicle or driver. A location is None if it is unknown."""
+
+    starts_at: datetime
+    ends_at: datetime
+    start_location: Location | None = None
+    end_location: Location | None = None
+
+
+@dataclass(frozen=True, kw_only=True)
+class PoolingProblem:
+    """`busy_periods_by_id` is keyed by vehicle id and by driver id. No stop is planned before `starts_at`."""
+
+    commute_requests: Sequence[CommuteRequest]
+    vehicles: Sequence[Vehicle]
+    drivers: Sequence[User]
+    busy_periods_by_id: Mapping[UUID, Sequence[BusyPeriod]]
+    speeds: TravelSpeeds
+    starts_at: datetime
+
+
+@dataclass(frozen=True, kw_only=True, eq=False)
+class Demand:
+    """A request with its time windows, in whole minutes."""
+
+    commute_request: CommuteRequest
+    earliest_pickup_at: datetime
+    latest_pickup_at: datetime
+    latest_dropoff_at: datetime
+
+
+@dataclass(frozen=True, kw_only=True)
+class Slot:
+    """A period in which `vehicle` and `driver` are both free.
+
+    They are at `start_location` at `starts_at`, and must be at `end_location` at `ends_at`. None means anywhere.
+    """
+
+    vehicle: Vehicle
+    driver: User
+    starts_at: datetime
+    ends_at: datetime
+    start_location: Location | None
+    end_location: Location | None
+
+
+@dataclass(frozen=True, kw_only=True)
+class RouteStep:
+    """The pickup or the drop-off of one demand."""
+
+    demand: Demand
+    is_pickup: bool
+
+    @property
+    def location(self) -> Location:
+        commute_request = self.demand.commute_request
+        return commute_request.pickup_location if self.is_pickup else commute_request.dropoff_location
+
+    @property
+    def deadline_at(self) -> datetime:
+        return self.demand.latest_pickup_at if self.is_pickup else self.demand.latest_dropoff_at
+
+
+@dataclass(frozen=True, kw_only=True)
+class PooledStop:
+    location: Location
+    planned_at: datetime
+
+
+@dataclass(frozen=True, kw_only=True)
+class PooledTrip:
+    vehicle: Vehicle
+    driver: User
+    commute_requests: Sequence[CommuteRequest]
+    stops: Sequence[PooledStop]
+
+
+def convert_to_planned_stops(stops: Sequence[PooledStop]) -> list[PlannedStop]:
+    return [PlannedStop(location_id=stop.location.id, planned_at=stop.planned_at) for stop in stops]
+
+
+def round_down_to_minute(timestamp: datetime) -> datetime:
+    return timestamp.replace(second=0, microsecond=0)
+
+
+def round_up_to_minute(timestamp: datetime) -> datetime:
+    return round_down_to_minute(timestamp + MINUTE - timedelta.resolution)
+
+
+def estimate_leg_duration(origin: Location | None, destination: Location | None, speeds: TravelSpeeds) -> timedelta:
+    """Return the travel time rounded up to whole minutes, or zero if a location is unknown."""
+    if origin is None or destination is None:
+        return timedelta(0)
+    return math.ceil(estimate_travel_time(origin, destination, speeds) / MINUTE) * MINUTE
+
+
+def build_demand(commute_request: CommuteRequest, problem: PoolingProblem) -> Demand:
+    pickup_at = commute_request.pickup_at
+    direct_duration = estimate_travel_time(
+        commute_request.pickup_location, commute_request.dropoff_location, problem.speeds
+    )
+    return Demand(
+        commute_request=commute_request,
+        earliest_pickup_at=round_up_to_minute(max(pickup_at, problem.starts_at)),
+        latest_pickup_at=round_down_to_minute(pickup_at + PICKUP_WINDOW),
+        latest_dropoff_at=round_down_to_minute(pickup_at + DROPOFF_ALLOWANCE + MAX_DETOUR_FACTOR * direct_duration),
+    )

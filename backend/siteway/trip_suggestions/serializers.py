@@ -1,0 +1,101 @@
+from rest_framework import serializers
+
+from siteway.commute_requests.models import CommuteRequest
+from siteway.core.serializers import BoundedDateField, CreateSerializer, InputSerializer, ModelOutputSerializer
+from siteway.fleet.serializers import DriverSummarySerializer, VehicleSummarySerializer
+from siteway.locations.serializers import LocationSummarySerializer
+from siteway.trip_suggestions.constants import MAX_RUN_REQUEST_COUNT
+from siteway.trip_suggestions.models import SuggestedStop, SuggestionRun, TripSuggestion, UnplacedRequest
+from siteway.trip_suggestions.wording import format_unplaced_reason
+
+
+class SuggestionRunCreateSerializer(CreateSerializer):
+    pickup_date = BoundedDateField(allow_null=True, default=None)
+    start_hour = serializers.IntegerField(min_value=0, max_value=23, default=0)
+    end_hour = serializers.IntegerField(min_value=1, max_value=24, default=24)
+
+
+class SuggestionSelectionSerializer(InputSerializer):
+    suggestion_ids = serializers.ListField(
+        child=serializers.UUIDField(), min_length=1, max_length=MAX_RUN_REQUEST_COUNT
+    )
+
+
+class SuggestionRideSerializer(ModelOutputSerializer[CommuteRequest]):
+    requestor_name = serializers.CharField(source="requestor.name")
+    pickup_location = LocationSummarySerializer()
+    dropoff_location = LocationSummarySerializer()
+
+    class Meta:
+        model = CommuteRequest
+        fields = ["id", "requestor_name", "pickup_location", "dropoff_location", "pickup_at", "passenger_count"]
+
+
+class SuggestedStopSerializer(ModelOutputSerializer[SuggestedStop]):
+    location = LocationSummarySerializer()
+
+    class Meta:
+        model = SuggestedStop
+        fields = ["sequence", "location", "planned_at"]
+
+
+class TripSuggestionSerializer(ModelOutputSerializer[TripSuggestion]):
+    id = serializers.UUIDField(help_text="Also the trip's id. Send it as `id` when the builder saves this suggestion.")
+    vehicle = VehicleSummarySerializer()
+    driver = DriverSummarySerializer()
+    requests = SuggestionRideSerializer(source="commute_requests", many=True)
+    stops = SuggestedStopSerializer(many=True)
+    trip_reference = serializers.CharField(allow_null=True, help_text="Null until the trip is created.")
+    refusal_message = serializers.CharField(
+        source="current_refusal_message",
+        allow_null=True,
+        help_text="Why the trip could not be created, if it was tried.",
+    )
+
+    class Meta:
+        model = TripSuggestion
+        fields = [
+            "id",
+            "planned_start_at",
+            "planned_end_at",
+            "vehicle",
+            "driver",
+            "passenger_count",
+            "requests",
+            "stops",
+            "trip_reference",
+            "refusal_message",
+        ]
+
+
+class UnplacedRideSerializer(ModelOutputSerializer[UnplacedRequest]):
+    request = SuggestionRideSerializer(source="commute_request")
+    message = serializers.SerializerMethodField()
+
+    class Meta:
+        model = UnplacedRequest
+        fields = ["request", "reason", "message"]
+
+    def get_message(self, unplaced_request: UnplacedRequest) -> str:
+        return format_unplaced_reason(unplaced_request)
+
+
+class SuggestionRunSerializer(ModelOutputSerializer[SuggestionRun]):
+    suggestions = TripSuggestionSerializer(many=True)
+    unplaced_requests = UnplacedRideSerializer(many=True)
+
+    class Meta:
+        model = SuggestionRun
+        fields = [
+            "id",
+            "pickup_date",
+            "start_hour",
+            "end_hour",
+            "status",
+            "progress_percent",
+            "request_count",
+            "pooled_request_count",
+            "distance_change_percent",
+            "suggestions",
+            "unplaced_requests",
+        ]
