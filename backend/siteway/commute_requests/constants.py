@@ -9,3 +9,4 @@ MAX_LEAD_TIME = timedelta(days=14)
 URGENT_LEAD_TIME = timedelta(minutes=30)
 # An unassigned request expires this long after the later of its pickup_at and its returned_at.
 EXPIRY_DELAY = timedelta(hours=2)
+EXPIRY_REASON = "No vehicle was found in time."

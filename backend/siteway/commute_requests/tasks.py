@@ -5,7 +5,7 @@ from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 
-from siteway.commute_requests.constants import EXPIRY_DELAY
+from siteway.commute_requests.constants import EXPIRY_DELAY, EXPIRY_REASON
 from siteway.commute_requests.messages import notify_request_expired, notify_urgent_requests
 from siteway.commute_requests.models import CommuteRequest, RequestStatus
 from siteway.commute_requests.selectors import build_urgent_filter, list_unassigned_requests
@@ -40,7 +40,7 @@ def expire_unassigned_requests() -> None:
     expired_requests = list(
         lock_unassigned_requests().filter(pickup_at__lte=cutoff_at).exclude(returned_at__gt=cutoff_at)
     )
-    set_request_status(expired_requests, RequestStatus.CANCELLED, reason="No vehicle was found in time.")
+    set_request_status(expired_requests, RequestStatus.CANCELLED, reason=EXPIRY_REASON)
     for commute_request in expired_requests:
         notify_request_expired(commute_request)
         publish_request_change(commute_request)
