@@ -3,6 +3,99 @@ info:
   title: Siteway API
   version: 1.0.0
 paths:
+  /api/v1/analytics:
+    get:
+      operationId: get_analytics
+      parameters:
+      - in: query
+        name: day_count
+        schema:
+          type: integer
+          maximum: 731
+          minimum: 1
+          default: 14
+        description: The length of the range when start_date is omitted.
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+        description: Inclusive. Defaults to today in the company's time zone.
+      - in: query
+        name: hub_id
+        schema:
+          type: string
+          format: uuid
+        description: Defaults to all hubs.
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+      tags:
+      - analytics
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AnalyticsReport'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/analytics/export:
+    get:
+      operationId: export_analytics
+      parameters:
+      - in: query
+        name: day_count
+        schema:
+          type: integer
+          maximum: 731
+          minimum: 1
+          default: 14
+        description: The length of the range when start_date is omitted.
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+        description: Inclusive. Defaults to today in the company's time zone.
+      - in: query
+        name: hub_id
+        schema:
+          type: string
+          format: uuid
+        description: Defaults to all hubs.
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+      tags:
+      - analytics
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
   /api/v1/auth/login:
     post:
       operationId: sign_in
@@ -3854,12 +3947,221 @@ components:
           readOnly: true
       required:
       - access
+    AnalyticsCampaign:
+      type: object
+      description: A campaign that ran during the range, as it stood at the end of
+        the range.
+      properties:
+        start_date:
+          type: string
+          format: date
+          readOnly: true
+        end_date:
+          type: string
+          format: date
+          readOnly: true
+          description: Inclusive.
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        is_active:
+          type: boolean
+          readOnly: true
+        target_count:
+          type: integer
+          readOnly: true
+        inspected_count:
+          type: integer
+          readOnly: true
+        completion_percent:
+          type: number
+          format: double
+          readOnly: true
+      required:
+      - completion_percent
+      - end_date
+      - id
+      - inspected_count
+      - is_active
+      - start_date
+      - target_count
+      - title
+    AnalyticsChanges:
+      type: object
+      description: Each value of totals minus that of previous_totals. Null if either
+        has no data.
+      properties:
+        requests_per_day:
+          type: number
+          format: double
+          readOnly: true
+        on_time_pickup_percent:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+          description: In percentage points.
+        average_trip_score:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        open_defect_count:
+          type: integer
+          readOnly: true
+          nullable: true
+      required:
+      - average_trip_score
+      - on_time_pickup_percent
+      - open_defect_count
+      - requests_per_day
+    AnalyticsFigures:
+      type: object
+      description: The measures of one period. Null means no data. Defects and campaigns
+        are as they stood at its end.
+      properties:
+        start_date:
+          type: string
+          format: date
+          readOnly: true
+        end_date:
+          type: string
+          format: date
+          readOnly: true
+          description: Inclusive.
+        request_count:
+          type: integer
+          readOnly: true
+          description: By pickup date, in any status.
+        requests_per_day:
+          type: number
+          format: double
+          readOnly: true
+        pickup_count:
+          type: integer
+          readOnly: true
+          description: Requests whose pickup stop the vehicle reached.
+        on_time_pickup_count:
+          type: integer
+          readOnly: true
+        on_time_pickup_percent:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        unserved_request_count:
+          type: integer
+          readOnly: true
+          description: Never served, and so not part of pickup_count.
+        scored_trip_count:
+          type: integer
+          readOnly: true
+        average_trip_score:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        open_defect_count:
+          type: integer
+          readOnly: true
+          nullable: true
+          description: Null for a period in the future.
+        critical_defect_count:
+          type: integer
+          readOnly: true
+          nullable: true
+          description: Part of open_defect_count.
+        active_campaign_count:
+          type: integer
+          readOnly: true
+        campaign_target_count:
+          type: integer
+          readOnly: true
+        campaign_inspected_count:
+          type: integer
+          readOnly: true
+        campaign_completion_percent:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+      required:
+      - active_campaign_count
+      - average_trip_score
+      - campaign_completion_percent
+      - campaign_inspected_count
+      - campaign_target_count
+      - critical_defect_count
+      - end_date
+      - on_time_pickup_count
+      - on_time_pickup_percent
+      - open_defect_count
+      - pickup_count
+      - request_count
+      - requests_per_day
+      - scored_trip_count
+      - start_date
+      - unserved_request_count
+    AnalyticsReport:
+      type: object
+      properties:
+        hub_name:
+          type: string
+          readOnly: true
+          nullable: true
+          description: Null for all hubs.
+        totals:
+          allOf:
+          - $ref: '#/components/schemas/AnalyticsFigures'
+          readOnly: true
+        previous_totals:
+          allOf:
+          - $ref: '#/components/schemas/AnalyticsFigures'
+          readOnly: true
+          description: The same number of days, directly before the range.
+        changes:
+          allOf:
+          - $ref: '#/components/schemas/AnalyticsChanges'
+          readOnly: true
+        bucket_size:
+          allOf:
+          - $ref: '#/components/schemas/BucketSize'
+          readOnly: true
+        series:
+          type: array
+          items:
+            $ref: '#/components/schemas/AnalyticsFigures'
+          readOnly: true
+          description: One item for each bucket, oldest first, with no gaps.
+        campaigns:
+          type: array
+          items:
+            $ref: '#/components/schemas/AnalyticsCampaign'
+          readOnly: true
+      required:
+      - bucket_size
+      - campaigns
+      - changes
+      - hub_name
+      - previous_totals
+      - series
+      - totals
     AttentionReason:
       enum:
       - reassign
       - not_started
       - location_delayed
       - late
+      type: string
+    BucketSize:
+      enum:
+      - day
+      - week
+      - month
       type: string
     Campaign:
       type: object
