@@ -119,6 +119,7 @@ class CampaignTarget(models.Model):
     inspected_at = models.DateTimeField(null=True, help_text="The vehicle's first inspection in the campaign.")
 
     class Meta:
+        indexes = [models.Index(fields=["campaign", "inspected_at"], name="campaign_target_coverage")]
         constraints = [models.UniqueConstraint(fields=["campaign", "vehicle"], name="campaign_target_unique")]
 
     def __str__(self) -> str:

@@ -270,6 +270,7 @@ class Migration(migrations.Migration):
                 ),
             ],
             options={
+                "indexes": [models.Index(fields=["campaign", "inspected_at"], name="campaign_target_coverage")],
                 "constraints": [models.UniqueConstraint(fields=("campaign", "vehicle"), name="campaign_target_unique")],
             },
         ),

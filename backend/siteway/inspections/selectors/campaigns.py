@@ -31,7 +31,7 @@ def list_visible_campaigns(user: User) -> QuerySet[Campaign]:
 
 def build_row_count(queryset: QuerySet[Any]) -> Subquery:
     """Count in a subquery, which PostgreSQL evaluates only for the campaigns of one page."""
-    return Subquery(queryset.values(row_count=Func("id", function="COUNT", output_field=IntegerField())))
+    return Subquery(queryset.values(row_count=Func(Value(1), function="COUNT", output_field=IntegerField())))
 
 
 def list_campaigns(*, user: User, search: str = "", status: str | None = None) -> QuerySet[Campaign]:

@@ -10,7 +10,6 @@ from django.db.models import F, OuterRef, QuerySet, Subquery
 from django.http import Http404
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
-from django.utils.text import Truncator
 
 from siteway.accounts.models import User
 from siteway.fleet.models import Vehicle
@@ -56,7 +55,7 @@ def build_vehicle_rows(vehicles: QuerySet[Vehicle]) -> list[Row]:
 def compute_due_date(last_routine_inspection_at: datetime | None) -> date:
     if last_routine_inspection_at is None:
         return timezone.localdate()
-    return timezone.localdate(last_routine_inspection_at) + ROUTINE_INSPECTION_INTERVAL
+    return timezone.localdate(last_routine_inspection_at, timezone.get_default_timezone()) + ROUTINE_INSPECTION_INTERVAL
 
 
 def group_open_defects(vehicles: QuerySet[Vehicle]) -> defaultdict[UUID, list[Row]]:
@@ -72,9 +71,12 @@ def group_open_defects(vehicles: QuerySet[Vehicle]) -> defaultdict[UUID, list[Ro
     )
     rows_by_vehicle_id: defaultdict[UUID, list[Row]] = defaultdict(list)
     for row in rows:
-        remark_excerpt = Truncator(row["remark"]).chars(REMARK_EXCERPT_LENGTH)
-        rows_by_vehicle_id[row["vehicle_id"]].append({**row, "remark_excerpt": remark_excerpt})
+        rows_by_vehicle_id[row["vehicle_id"]].append({**row, "remark_excerpt": truncate_remark(row["remark"])})
     return rows_by_vehicle_id
+
+
+def truncate_remark(remark: str) -> str:
+    return remark if len(remark) <= REMARK_EXCERPT_LENGTH else f"{remark[: REMARK_EXCERPT_LENGTH - 1]}…"
 
 
 def list_worklist_campaigns(inspector: User) -> QuerySet[Campaign]:

@@ -1,3 +1,4 @@
+from django.utils import timezone
 from rest_framework import serializers
 
 from siteway.core.serializers import InputSerializer, OutputSerializer
@@ -5,11 +6,14 @@ from siteway.fleet.models import VehicleStatus, VehicleType
 from siteway.inspections.serializers.campaigns import CampaignSummarySerializer
 from siteway.inspections.serializers.templates import ChecklistItemSerializer
 
+# Without it, DateTimeField looks up the current time zone for each of a reply's thousands of timestamps.
+COMPANY_TIME_ZONE = timezone.get_default_timezone()
+
 
 class OpenDefectSerializer(ChecklistItemSerializer):
     id = serializers.UUIDField()
     remark_excerpt = serializers.CharField()
-    opened_at = serializers.DateTimeField()
+    opened_at = serializers.DateTimeField(default_timezone=COMPANY_TIME_ZONE)
 
 
 class WorklistVehicleSerializer(OutputSerializer):
@@ -19,9 +23,9 @@ class WorklistVehicleSerializer(OutputSerializer):
     hub_name = serializers.CharField()
     status = serializers.ChoiceField(VehicleStatus.choices)
     routine_due_date = serializers.DateField(help_text="Today for a vehicle without a routine inspection.")
-    last_routine_inspection_at = serializers.DateTimeField(allow_null=True)
+    last_routine_inspection_at = serializers.DateTimeField(allow_null=True, default_timezone=COMPANY_TIME_ZONE)
     odometer_km = serializers.IntegerField(allow_null=True)
-    odometer_read_at = serializers.DateTimeField(allow_null=True)
+    odometer_read_at = serializers.DateTimeField(allow_null=True, default_timezone=COMPANY_TIME_ZONE)
     open_defects = OpenDefectSerializer(many=True, help_text="Critical first.")
 
 

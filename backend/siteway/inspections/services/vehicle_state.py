@@ -55,7 +55,7 @@ def save_defects(vehicle: Vehicle, inspections: list[Inspection], records: list[
     for record in records:
         failed_results = [result_by_key[inspection.id, record.code] for inspection in record.failed_inspections]
         matches = [defect_by_result_id[result.id] for result in failed_results if result.id in defect_by_result_id]
-        save_defect(matches[0] if matches else Defect(vehicle=vehicle), record, failed_results)
+        save_defect(matches[-1] if matches else Defect(vehicle=vehicle), record, failed_results)
 
 
 def save_defect(defect: Defect, record: DefectRecord, failed_results: list[InspectionResult]) -> None:

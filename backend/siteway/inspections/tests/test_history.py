@@ -34,6 +34,18 @@ def test_vehicle_in_service_has_a_later_pass_for_each_critical_fail(records):
     assert replay_inspections(records).is_out_of_service or not has_uncleared_critical_fail
 
 
+@property_settings
+@given(records=RECORD_LISTS)
+def test_additional_inspection_never_merges_two_defects(records):
+    previous_defects = replay_inspections(records[:-1]).defects
+    previous_fails = {(defect.code, defect.failed_inspections[-1].id) for defect in previous_defects}
+
+    defects = replay_inspections(records).defects
+
+    for defect in defects:
+        assert len({(defect.code, record.id) for record in defect.failed_inspections} & previous_fails) <= 1
+
+
 def has_later_pass(records, failed_record, code):
     return any(code in record.passed_codes and record.inspected_at > failed_record.inspected_at for record in records)
 
