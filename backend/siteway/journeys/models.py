@@ -1,8 +1,9 @@
-from functools import cached_property
-
 from django.contrib.postgres.fields import ArrayField
+from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.db import models
 from django.db.models import F, Q
+from django.db.models.functions import Upper
+from django.utils.functional import cached_property
 
 from siteway.accounts.models import User
 from siteway.core.models import BaseModel
@@ -128,6 +129,7 @@ class Segment(BaseModel):
 
     class Meta:
         ordering = ["sequence"]
+        indexes = [GinIndex(OpClass(Upper("cargo"), name="gin_trgm_ops"), name="segment_cargo_search")]
         constraints = [
             models.UniqueConstraint(fields=["journey", "sequence"], name="segment_sequence_unique"),
             models.CheckConstraint(condition=~Q(origin=F("destination")), name="segment_locations_differ"),

@@ -97,16 +97,16 @@ def build_boolean_filter(condition: Q, *, expected: bool | None) -> Q:
 
 
 def build_search_filter(search: str) -> Q:
+    # With literal ids, PostgreSQL can combine the segment indexes instead of scanning the table.
     location_ids = list(list_locations(search=search).values_list("id", flat=True))
-    vehicle_ids = list(list_vehicles(search=search).values_list("id", flat=True))
     matching_segments = Segment.objects.filter(
         Q(cargo__icontains=search) | Q(origin__in=location_ids) | Q(destination__in=location_ids),
         journey=OuterRef("id"),
     )
     return (
         Q(reference__icontains=search)
-        | Q(vehicle__in=vehicle_ids)
-        | Q(driver__name__icontains=search)
+        | Q(vehicle__in=list_vehicles(search=search).values("id"))
+        | Q(driver__in=User.objects.filter(name__icontains=search))
         | Q(Exists(matching_segments))
     )
 

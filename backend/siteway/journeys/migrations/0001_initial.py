@@ -1,7 +1,9 @@
 import uuid
 
 import django.contrib.postgres.fields
+import django.contrib.postgres.indexes
 import django.db.models.deletion
+import django.db.models.functions.text
 import django.utils.timezone
 from django.conf import settings
 from django.db import migrations, models
@@ -11,6 +13,8 @@ class Migration(migrations.Migration):
     initial = True
 
     dependencies = [
+        # Installs pg_trgm, which segment_cargo_search needs.
+        ("accounts", "0003_password_codes_and_user_search"),
         ("fleet", "0001_initial"),
         ("locations", "0001_initial"),
         ("photos", "0001_initial"),
@@ -287,6 +291,15 @@ class Migration(migrations.Migration):
             constraint=models.CheckConstraint(
                 condition=models.Q(("cancellation_reason", ""), ("status", "cancelled"), _negated=True),
                 name="journey_cancellation_has_reason",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="segment",
+            index=django.contrib.postgres.indexes.GinIndex(
+                django.contrib.postgres.indexes.OpClass(
+                    django.db.models.functions.text.Upper("cargo"), name="gin_trgm_ops"
+                ),
+                name="segment_cargo_search",
             ),
         ),
         migrations.AddConstraint(

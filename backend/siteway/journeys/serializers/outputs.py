@@ -1,6 +1,5 @@
-from functools import cached_property
-
 from django.urls import reverse
+from django.utils.functional import cached_property
 from rest_framework import serializers
 
 from siteway.core.serializers import ModelOutputSerializer, OutputSerializer

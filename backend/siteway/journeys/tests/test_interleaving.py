@@ -64,7 +64,12 @@ def round_trip_journey(driver_client, origin, destination):
 
 
 # The examples can share the fixtures, because compute_result rolls back.
-@settings(derandomize=True, max_examples=30, deadline=None, suppress_health_check=list(HealthCheck))
+@settings(
+    derandomize=True,
+    max_examples=30,
+    deadline=None,
+    suppress_health_check=[HealthCheck.function_scoped_fixture, HealthCheck.too_slow],
+)
 @given(data=st.data())
 def test_result_does_not_depend_on_interleaving_or_retries(
     driver_client, origin_clerk_client, destination_clerk_client, round_trip_journey, data

@@ -31,10 +31,10 @@ def mixed_journeys(hub):
     create_sent_journey(hub=hub, reference="dispatched")
     create_conflicting_journey(hub=hub, reference="flagged")
     post_action(create_conflicting_journey(hub=hub, reference="reviewed"), "review")
-    unserviceable = create_sent_journey(hub=hub, reference="out_of_service")
+    out_of_service = create_sent_journey(hub=hub, reference="out_of_service")
     cancelled = create_sent_journey(hub=hub, reference="cancelled")
     post_cancellation(cancelled)
-    for journey in (unserviceable, cancelled):
+    for journey in (out_of_service, cancelled):
         set_out_of_service(vehicle=journey.vehicle, is_out_of_service=True)
     create_conflicting_journey(reference="other_hub")
 
