@@ -12,7 +12,6 @@ from siteway.fleet.models import Reservation
 from siteway.fleet.reservations import save_reservation
 from siteway.fleet.tests.factories import ReservationFactory
 from siteway.journeys.models import SegmentEvent
-from siteway.journeys.services.dispatch import reassign_journey
 from siteway.journeys.tests.factories import create_draft, create_sent_journey
 from siteway.journeys.tests.helpers import (
     fetch_journey,
@@ -39,8 +38,25 @@ def wait_until_blocking_another_connection():
     raise TimeoutError(f"No connection waited for a lock within {LOCK_TIMEOUT_S} s")
 
 
+def run_overlapping(first_call, second_call):
+    """Commit `first_call` only once `second_call` waits for one of its locks. Return the result of `second_call`."""
+    first_call_returned = Event()
+
+    @transaction.atomic
+    def run_first_call():
+        first_call()
+        first_call_returned.set()
+        wait_until_blocking_another_connection()
+
+    def run_second_call():
+        first_call_returned.wait(LOCK_TIMEOUT_S)
+        return second_call()
+
+    return run_concurrently(run_first_call, run_second_call)[1]
+
+
 def test_simultaneous_events_of_one_type_are_flagged_as_conflict(driver_client, origin_clerk_client, journey, segment):
-    run_concurrently(
+    run_overlapping(
         partial(post_event, driver_client, segment, "load_start", minute=1),
         partial(post_event, origin_clerk_client, segment, "load_start", minute=2),
     )
@@ -84,20 +100,10 @@ def test_cancellation_against_last_event_has_one_consistent_outcome(driver_clien
 
 
 def test_event_that_waits_for_reassignment_is_stored_as_from_former_driver(driver_client, journey, segment):
-    assignment = {"vehicle_id": journey.vehicle_id, "driver_id": DriverFactory().id}
-    journey_locked = Event()
-
-    @transaction.atomic
-    def reassign_and_hold_lock():
-        reassign_journey(journey_id=journey.id, planner=journey.planner, **assignment)
-        journey_locked.set()
-        wait_until_blocking_another_connection()
-
-    def post_event_during_reassignment():
-        journey_locked.wait(LOCK_TIMEOUT_S)
-        return post_event(driver_client, segment, "load_start")
-
-    _, response = run_concurrently(reassign_and_hold_lock, post_event_during_reassignment)
+    response = run_overlapping(
+        partial(post_reassignment, journey, driver=DriverFactory()),
+        partial(post_event, driver_client, segment, "load_start"),
+    )
 
     assert response.status_code == 201
     assert response.json()["flags"] == ["former_driver"]
