@@ -18,6 +18,7 @@ from siteway.journeys.tests.helpers import (
     post_action,
     post_cancellation,
     post_event,
+    post_reassignment,
     record_events_through,
 )
 from tests.helpers import UserClient, run_concurrently
