@@ -4754,6 +4754,64 @@ components:
       - status
       - status_changes
       - trip_id
+    CommuteRequestSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/RequestStatus'
+          readOnly: true
+        requestor_name:
+          type: string
+          readOnly: true
+        pickup_location:
+          allOf:
+          - $ref: '#/components/schemas/LocationSummary'
+          readOnly: true
+        dropoff_location:
+          allOf:
+          - $ref: '#/components/schemas/LocationSummary'
+          readOnly: true
+        pickup_at:
+          type: string
+          format: date-time
+          readOnly: true
+        passenger_count:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          readOnly: true
+        note:
+          type: string
+          readOnly: true
+        is_urgent:
+          type: boolean
+          readOnly: true
+          description: Still unassigned 30 minutes before its pickup.
+        is_returned:
+          type: boolean
+          readOnly: true
+          description: Back in the queue after it was on a trip.
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - created_at
+      - dropoff_location
+      - id
+      - is_returned
+      - is_urgent
+      - note
+      - passenger_count
+      - pickup_at
+      - pickup_location
+      - requestor_name
+      - status
     DailyScore:
       type: object
       properties:
@@ -7987,40 +8045,6 @@ components:
       - location
       - planned_at
       - sequence
-    SuggestionRide:
-      type: object
-      properties:
-        id:
-          type: string
-          format: uuid
-          readOnly: true
-        requestor_name:
-          type: string
-          readOnly: true
-        pickup_location:
-          allOf:
-          - $ref: '#/components/schemas/LocationSummary'
-          readOnly: true
-        dropoff_location:
-          allOf:
-          - $ref: '#/components/schemas/LocationSummary'
-          readOnly: true
-        pickup_at:
-          type: string
-          format: date-time
-          readOnly: true
-        passenger_count:
-          type: integer
-          maximum: 32767
-          minimum: 0
-          readOnly: true
-      required:
-      - dropoff_location
-      - id
-      - passenger_count
-      - pickup_at
-      - pickup_location
-      - requestor_name
     SuggestionRun:
       type: object
       properties:
@@ -8028,7 +8052,7 @@ components:
           type: string
           format: uuid
           readOnly: true
-        pickup_date:
+        date:
           type: string
           format: date
           readOnly: true
@@ -8045,6 +8069,10 @@ components:
           minimum: 0
           readOnly: true
           description: Exclusive.
+        search:
+          type: string
+          readOnly: true
+          maxLength: 120
         status:
           allOf:
           - $ref: '#/components/schemas/SuggestionRunStatus'
@@ -8083,27 +8111,33 @@ components:
             $ref: '#/components/schemas/UnplacedRide'
           readOnly: true
       required:
+      - date
       - distance_change_percent
       - end_hour
       - id
-      - pickup_date
       - pooled_request_count
       - progress_percent
       - request_count
+      - search
       - start_hour
       - status
       - suggestions
       - unplaced_requests
     SuggestionRunCreateRequest:
       type: object
+      description: The queue's current filters.
       properties:
         id:
           type: string
           format: uuid
-        pickup_date:
+        search:
+          type: string
+          default: ''
+          maxLength: 120
+        date:
           type: string
           format: date
-          nullable: true
+          description: Omit for every date.
         start_hour:
           type: integer
           maximum: 23
@@ -8114,6 +8148,7 @@ components:
           maximum: 24
           minimum: 1
           default: 24
+          description: Exclusive.
     SuggestionRunStatus:
       enum:
       - queued
@@ -8570,7 +8605,7 @@ components:
         requests:
           type: array
           items:
-            $ref: '#/components/schemas/SuggestionRide'
+            $ref: '#/components/schemas/CommuteRequestSummary'
           readOnly: true
         stops:
           type: array
@@ -8715,7 +8750,7 @@ components:
       properties:
         request:
           allOf:
-          - $ref: '#/components/schemas/SuggestionRide'
+          - $ref: '#/components/schemas/CommuteRequestSummary'
           readOnly: true
         reason:
           allOf:

@@ -3,6 +3,7 @@ from django.utils import timezone
 
 from siteway.accounts.models import User
 from siteway.commute_requests.models import CommuteRequest
+from siteway.core.constants import MAX_NAME_LENGTH
 from siteway.core.models import BaseModel
 from siteway.fleet.models import Vehicle
 from siteway.locations.models import Hub, Location
@@ -29,6 +30,7 @@ class SuggestionRun(BaseModel):
     pickup_date = models.DateField(null=True, help_text="Null for every date.")
     start_hour = models.PositiveSmallIntegerField()
     end_hour = models.PositiveSmallIntegerField(help_text="Exclusive.")
+    search = models.CharField(max_length=MAX_NAME_LENGTH, blank=True)
     status = models.CharField(max_length=20, choices=SuggestionRunStatus.choices, default=SuggestionRunStatus.QUEUED)
     progress_percent = models.PositiveSmallIntegerField(default=0)
     updated_at = models.DateTimeField(default=timezone.now)

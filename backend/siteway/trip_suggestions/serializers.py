@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
-from siteway.commute_requests.models import CommuteRequest
-from siteway.core.serializers import BoundedDateField, CreateSerializer, InputSerializer, ModelOutputSerializer
+from siteway.commute_requests.serializers import CommuteRequestSummarySerializer, QueueQuerySerializer
+from siteway.core.serializers import CreateSerializer, InputSerializer, ModelOutputSerializer
 from siteway.fleet.serializers import DriverSummarySerializer, VehicleSummarySerializer
 from siteway.locations.serializers import LocationSummarySerializer
 from siteway.trip_suggestions.constants import MAX_RUN_REQUEST_COUNT
@@ -9,26 +9,14 @@ from siteway.trip_suggestions.models import SuggestedStop, SuggestionRun, TripSu
 from siteway.trip_suggestions.wording import format_unplaced_reason
 
 
-class SuggestionRunCreateSerializer(CreateSerializer):
-    pickup_date = BoundedDateField(allow_null=True, default=None)
-    start_hour = serializers.IntegerField(min_value=0, max_value=23, default=0)
-    end_hour = serializers.IntegerField(min_value=1, max_value=24, default=24)
+class SuggestionRunCreateSerializer(CreateSerializer, QueueQuerySerializer):
+    """The queue's current filters."""
 
 
 class SuggestionSelectionSerializer(InputSerializer):
     suggestion_ids = serializers.ListField(
         child=serializers.UUIDField(), min_length=1, max_length=MAX_RUN_REQUEST_COUNT
     )
-
-
-class SuggestionRideSerializer(ModelOutputSerializer[CommuteRequest]):
-    requestor_name = serializers.CharField(source="requestor.name")
-    pickup_location = LocationSummarySerializer()
-    dropoff_location = LocationSummarySerializer()
-
-    class Meta:
-        model = CommuteRequest
-        fields = ["id", "requestor_name", "pickup_location", "dropoff_location", "pickup_at", "passenger_count"]
 
 
 class SuggestedStopSerializer(ModelOutputSerializer[SuggestedStop]):
@@ -43,7 +31,7 @@ class TripSuggestionSerializer(ModelOutputSerializer[TripSuggestion]):
     id = serializers.UUIDField(help_text="Also the trip's id. Send it as `id` when the builder saves this suggestion.")
     vehicle = VehicleSummarySerializer()
     driver = DriverSummarySerializer()
-    requests = SuggestionRideSerializer(source="commute_requests", many=True)
+    requests = CommuteRequestSummarySerializer(source="commute_requests", many=True)
     stops = SuggestedStopSerializer(many=True)
     trip_reference = serializers.CharField(allow_null=True, help_text="Null until the trip is created.")
     refusal_message = serializers.CharField(
@@ -69,7 +57,7 @@ class TripSuggestionSerializer(ModelOutputSerializer[TripSuggestion]):
 
 
 class UnplacedRideSerializer(ModelOutputSerializer[UnplacedRequest]):
-    request = SuggestionRideSerializer(source="commute_request")
+    request = CommuteRequestSummarySerializer(source="commute_request")
     message = serializers.SerializerMethodField()
 
     class Meta:
@@ -81,6 +69,7 @@ class UnplacedRideSerializer(ModelOutputSerializer[UnplacedRequest]):
 
 
 class SuggestionRunSerializer(ModelOutputSerializer[SuggestionRun]):
+    date = serializers.DateField(source="pickup_date", allow_null=True, help_text="Null for every date.")
     suggestions = TripSuggestionSerializer(many=True)
     unplaced_requests = UnplacedRideSerializer(many=True)
 
@@ -88,9 +77,10 @@ class SuggestionRunSerializer(ModelOutputSerializer[SuggestionRun]):
         model = SuggestionRun
         fields = [
             "id",
-            "pickup_date",
+            "date",
             "start_hour",
             "end_hour",
+            "search",
             "status",
             "progress_percent",
             "request_count",

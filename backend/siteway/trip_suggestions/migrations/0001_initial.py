@@ -25,6 +25,7 @@ class Migration(migrations.Migration):
                 ("pickup_date", models.DateField(help_text="Null for every date.", null=True)),
                 ("start_hour", models.PositiveSmallIntegerField()),
                 ("end_hour", models.PositiveSmallIntegerField(help_text="Exclusive.")),
+                ("search", models.CharField(blank=True, max_length=120)),
                 (
                     "status",
                     models.CharField(

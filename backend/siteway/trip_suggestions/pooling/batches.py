@@ -56,9 +56,11 @@ def solve_pass(
     trips = []
     for route, slot in zip(solve_routes(demands, slots, speeds), slots, strict=True):
         batch_parts = [steps for steps in split_where_empty(route) if any(step.demand in batch for step in steps)]
-        trips += extract_valid_trips(list(chain.from_iterable(batch_parts)), slot, speeds)
-    for trip in trips:
-        schedule.add_trip(trip)
+        # Trips in an earlier slot of this pass may have moved the vehicle or the driver.
+        current_slot = schedule.build_slot(slot.vehicle, slot.driver, slot.starts_at, slot.ends_at)
+        for trip in extract_valid_trips(list(chain.from_iterable(batch_parts)), current_slot, speeds):
+            schedule.add_trip(trip)
+            trips.append(trip)
     return trips
 
 

@@ -1,7 +1,7 @@
 """The input and output of pooling. Nothing in this package reads the database, so the models may be unsaved."""
 
 import math
-from collections.abc import Mapping, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
@@ -22,12 +22,12 @@ MAX_DETOUR_FACTOR = 1.5
 
 @dataclass(frozen=True, kw_only=True, eq=False)
 class BusyPeriod:
-    """Reserved work of a vehicle or driver. A location is None if it is unknown."""
+    """Reserved work of a vehicle or driver."""
 
     starts_at: datetime
     ends_at: datetime
-    start_location: Location | None = None
-    end_location: Location | None = None
+    start_location: Location
+    end_location: Location
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -53,18 +53,37 @@ class Demand:
 
 
 @dataclass(frozen=True, kw_only=True)
+class PooledStop:
+    location: Location
+    planned_at: datetime
+
+
+@dataclass(frozen=True, kw_only=True)
 class Slot:
     """A period in which `vehicle` and `driver` are both free.
 
-    They are at `start_location` at `starts_at`, and must be at `end_location` at `ends_at`. None means anywhere.
+    `previous_stops` are where and when they become free, and `next_stops` where and when they are needed again. Each
+    list has two stops if the vehicle and the driver work apart, and none if no such work is known.
     """
 
     vehicle: Vehicle
     driver: User
     starts_at: datetime
     ends_at: datetime
-    start_location: Location | None
-    end_location: Location | None
+    previous_stops: Collection[PooledStop]
+    next_stops: Collection[PooledStop]
+
+    def estimate_earliest_arrival(self, location: Location, speeds: TravelSpeeds) -> datetime:
+        arrival_times = [
+            stop.planned_at + estimate_leg_duration(stop.location, location, speeds) for stop in self.previous_stops
+        ]
+        return max([self.starts_at, *arrival_times])
+
+    def estimate_latest_departure(self, location: Location, speeds: TravelSpeeds) -> datetime:
+        departure_times = [
+            stop.planned_at - estimate_leg_duration(location, stop.location, speeds) for stop in self.next_stops
+        ]
+        return min([self.ends_at, *departure_times])
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -82,12 +101,6 @@ class RouteStep:
     @property
     def deadline_at(self) -> datetime:
         return self.demand.latest_pickup_at if self.is_pickup else self.demand.latest_dropoff_at
-
-
-@dataclass(frozen=True, kw_only=True)
-class PooledStop:
-    location: Location
-    planned_at: datetime
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -110,10 +123,8 @@ def round_up_to_minute(timestamp: datetime) -> datetime:
     return round_down_to_minute(timestamp + MINUTE - timedelta.resolution)
 
 
-def estimate_leg_duration(origin: Location | None, destination: Location | None, speeds: TravelSpeeds) -> timedelta:
-    """Return the travel time rounded up to whole minutes, or zero if a location is unknown."""
-    if origin is None or destination is None:
-        return timedelta(0)
+def estimate_leg_duration(origin: Location, destination: Location, speeds: TravelSpeeds) -> timedelta:
+    """Return the travel time rounded up to whole minutes."""
     return math.ceil(estimate_travel_time(origin, destination, speeds) / MINUTE) * MINUTE
 
 

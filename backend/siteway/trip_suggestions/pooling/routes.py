@@ -4,6 +4,7 @@ from collections.abc import Iterator, Sequence
 from dataclasses import replace
 from itertools import groupby
 
+from siteway.commute_requests.models import CommuteRequest
 from siteway.tracking.travel_times import TravelSpeeds
 from siteway.trip_suggestions.pooling.problem import (
     Demand,
@@ -15,7 +16,7 @@ from siteway.trip_suggestions.pooling.problem import (
     estimate_leg_duration,
 )
 from siteway.trips.constants import RESERVATION_MARGIN
-from siteway.trips.plans import count_passengers, find_route_error
+from siteway.trips.plans import PlannedStop, count_passengers, find_route_error, select_stop_pair
 
 
 def split_where_empty(route: Sequence[RouteStep]) -> Iterator[Sequence[RouteStep]]:
@@ -27,13 +28,22 @@ def split_where_empty(route: Sequence[RouteStep]) -> Iterator[Sequence[RouteStep
             start_index = end_index
 
 
+def is_route_valid(commute_requests: Sequence[CommuteRequest], stops: Sequence[PlannedStop]) -> bool:
+    """A trip matches requests to stops by its own rule, which can leave a second visit to a location unused."""
+    if find_route_error(commute_requests, stops):
+        return False
+    used_indexes = {index for item in commute_requests for index in select_stop_pair(item, stops)}
+    return len(used_indexes) == len(stops)
+
+
 def schedule_trip(steps: Sequence[RouteStep], slot: Slot, speeds: TravelSpeeds) -> PooledTrip | None:
     """Plan each stop as early as possible. Return None if `steps` break a limit or do not fit in `slot`."""
     commute_requests = [step.demand.commute_request for step in steps if step.is_pickup]
     if count_passengers(commute_requests) > slot.vehicle.seat_count:
         return None
     stops = []
-    origin, planned_at = slot.start_location, slot.starts_at
+    origin = steps[0].location
+    planned_at = slot.estimate_earliest_arrival(origin, speeds)
     for location, grouped_steps in groupby(steps, key=lambda step: step.location):
         stop_steps = list(grouped_steps)
         arrives_at = planned_at + estimate_leg_duration(origin, location, speeds)
@@ -42,8 +52,8 @@ def schedule_trip(steps: Sequence[RouteStep], slot: Slot, speeds: TravelSpeeds) 
             return None
         stops.append(PooledStop(location=location, planned_at=planned_at))
         origin = location
-    ends_at = planned_at + RESERVATION_MARGIN + estimate_leg_duration(origin, slot.end_location, speeds)
-    if ends_at > slot.ends_at or find_route_error(commute_requests, convert_to_planned_stops(stops)):
+    is_within_slot = planned_at + RESERVATION_MARGIN <= slot.estimate_latest_departure(origin, speeds)
+    if not is_within_slot or not is_route_valid(commute_requests, convert_to_planned_stops(stops)):
         return None
     return PooledTrip(vehicle=slot.vehicle, driver=slot.driver, commute_requests=commute_requests, stops=stops)
 
@@ -56,8 +66,8 @@ def schedule_route(route: Sequence[RouteStep], slot: Slot, speeds: TravelSpeeds)
         if trip is None:
             return None
         trips.append(trip)
-        last_stop = trip.stops[-1]
-        slot = replace(slot, starts_at=last_stop.planned_at + RESERVATION_MARGIN, start_location=last_stop.location)
+        released_at = trip.stops[-1].planned_at + RESERVATION_MARGIN
+        slot = replace(slot, previous_stops=[replace(trip.stops[-1], planned_at=released_at)])
     return trips
 
 

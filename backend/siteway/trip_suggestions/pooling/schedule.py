@@ -10,6 +10,7 @@ from siteway.fleet.models import Vehicle
 from siteway.trip_suggestions.pooling.problem import (
     BusyPeriod,
     Demand,
+    PooledStop,
     PooledTrip,
     PoolingProblem,
     Slot,
@@ -121,29 +122,22 @@ class FleetSchedule:
         return min(drivers, key=rank_driver)
 
     def build_slot(self, vehicle: Vehicle, driver: User, starts_at: datetime, ends_at: datetime) -> Slot:
-        """Build the slot for a gap. If the two work apart before or after it, allow for the travel to meet or part."""
-        speeds = self.problem.speeds
-        periods = self.list_joint_periods(vehicle, driver)
-        earlier = [period for period in periods if period.ends_at <= starts_at]
-        later = [period for period in periods if period.starts_at >= ends_at]
-        start_location = end_location = None
-        if earlier:
-            start_location = max(earlier, key=lambda period: period.ends_at).end_location
-            starts_at = max(
-                period.ends_at + estimate_leg_duration(period.end_location, start_location, speeds)
-                for period in earlier
-            )
-        if later:
-            end_location = min(later, key=lambda period: period.starts_at).start_location
-            ends_at = min(
-                period.starts_at - estimate_leg_duration(end_location, period.start_location, speeds)
-                for period in later
-            )
+        """Build the slot around a gap. It extends to the adjacent work of `vehicle` and `driver`, if there is any."""
+        previous_stops, next_stops = set(), set()
+        for periods in (self.periods_by_id[vehicle.id], self.periods_by_id[driver.id]):
+            if earlier_periods := [period for period in periods if period.ends_at <= starts_at]:
+                period = max(earlier_periods, key=lambda item: item.ends_at)
+                released_at = round_up_to_minute(max(period.ends_at, self.problem.starts_at))
+                previous_stops.add(PooledStop(location=period.end_location, planned_at=released_at))
+            if later_periods := [period for period in periods if period.starts_at >= ends_at]:
+                period = min(later_periods, key=lambda item: item.starts_at)
+                required_at = round_down_to_minute(period.starts_at)
+                next_stops.add(PooledStop(location=period.start_location, planned_at=required_at))
         return Slot(
             vehicle=vehicle,
             driver=driver,
-            starts_at=round_up_to_minute(max(starts_at, self.problem.starts_at)),
-            ends_at=round_down_to_minute(ends_at),
-            start_location=start_location,
-            end_location=end_location,
+            starts_at=max((stop.planned_at for stop in previous_stops), default=starts_at),
+            ends_at=min((stop.planned_at for stop in next_stops), default=ends_at),
+            previous_stops=previous_stops,
+            next_stops=next_stops,
         )

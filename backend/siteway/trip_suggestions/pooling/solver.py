@@ -22,7 +22,7 @@ SEAT_COST_PER_HOUR = 5
 class Node(NamedTuple):
     """A row of the duration matrix. A location has one for pickups and one for drop-offs."""
 
-    location: Location | None
+    location: Location
     is_dropoff: bool = False
 
 
@@ -38,6 +38,21 @@ def compute_duration_minutes(origin: Node, destination: Node, speeds: TravelSpee
     return duration // MINUTE
 
 
+def build_duration_matrix(nodes: Sequence[Node], slots: Sequence[Slot], speeds: TravelSpeeds) -> list[list[int]]:
+    """Build a row and a column for each node, then for each slot. A slot's route starts and ends at its own index."""
+    matrix = []
+    for origin in nodes:
+        row = [compute_duration_minutes(origin, destination, speeds) for destination in nodes]
+        for slot in slots:
+            latest_stop_at = slot.estimate_latest_departure(origin.location, speeds) - RESERVATION_MARGIN
+            row.append((slot.ends_at - latest_stop_at) // MINUTE)
+        matrix.append(row)
+    for slot in slots:
+        row = [(slot.estimate_earliest_arrival(node.location, speeds) - slot.starts_at) // MINUTE for node in nodes]
+        matrix.append(row + [0] * len(slots))
+    return matrix
+
+
 def build_shipment(demand_index: int, demand: Demand, nodes: Sequence[Node]) -> vroom.Shipment:
     def build_step(node: Node, deadline_at: datetime) -> vroom.ShipmentStep:
         window = vroom.TimeWindow(convert_to_minutes(demand.earliest_pickup_at), convert_to_minutes(deadline_at))
@@ -51,22 +66,21 @@ def build_shipment(demand_index: int, demand: Demand, nodes: Sequence[Node]) -> 
     )
 
 
-def build_vehicle(slot_index: int, slot: Slot, nodes: Sequence[Node]) -> vroom.Vehicle:
+def build_vehicle(slot_index: int, slot: Slot, matrix_index: int) -> vroom.Vehicle:
     return vroom.Vehicle(
         slot_index,
-        start=nodes.index(Node(slot.start_location)),
-        end=nodes.index(Node(slot.end_location)),
+        start=matrix_index,
+        end=matrix_index,
         capacity=[slot.vehicle.seat_count],
         time_window=vroom.TimeWindow(convert_to_minutes(slot.starts_at), convert_to_minutes(slot.ends_at)),
         costs=vroom.VehicleCosts(per_hour=BASE_COST_PER_HOUR + SEAT_COST_PER_HOUR * slot.vehicle.seat_count),
     )
 
 
-def list_nodes(demands: Sequence[Demand], slots: Sequence[Slot]) -> list[Node]:
+def list_nodes(demands: Sequence[Demand]) -> list[Node]:
     nodes = [
         *(Node(demand.commute_request.pickup_location) for demand in demands),
         *(Node(demand.commute_request.dropoff_location, is_dropoff=True) for demand in demands),
-        *(Node(location) for slot in slots for location in (slot.start_location, slot.end_location)),
     ]
     return list(dict.fromkeys(nodes))
 
@@ -76,12 +90,10 @@ def solve_routes(demands: Sequence[Demand], slots: Sequence[Slot], speeds: Trave
     routes: list[list[RouteStep]] = [[] for _ in slots]
     if not slots:
         return routes
-    nodes = list_nodes(demands, slots)
+    nodes = list_nodes(demands)
     solver_input = vroom.Input()
-    solver_input.set_durations_matrix(
-        "car", [[compute_duration_minutes(origin, destination, speeds) for destination in nodes] for origin in nodes]
-    )
-    solver_input.add_vehicle([build_vehicle(index, slot, nodes) for index, slot in enumerate(slots)])
+    solver_input.set_durations_matrix("car", build_duration_matrix(nodes, slots, speeds))
+    solver_input.add_vehicle([build_vehicle(index, slot, len(nodes) + index) for index, slot in enumerate(slots)])
     solver_input.add_job([build_shipment(index, demand, nodes) for index, demand in enumerate(demands)])
     solution = solver_input.solve(exploration_level=EXPLORATION_LEVEL, nb_threads=THREAD_COUNT)
     for row in solution.routes.itertuples():

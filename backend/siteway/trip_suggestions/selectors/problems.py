@@ -28,7 +28,13 @@ OVERDUE_ALLOWANCE = timedelta(minutes=30)
 
 
 def list_run_requests(run: SuggestionRun) -> QuerySet[CommuteRequest]:
-    return list_queue(hub_id=run.hub_id, pickup_date=run.pickup_date, start_hour=run.start_hour, end_hour=run.end_hour)
+    return list_queue(
+        hub_id=run.hub_id,
+        pickup_date=run.pickup_date,
+        start_hour=run.start_hour,
+        end_hour=run.end_hour,
+        search=run.search,
+    )
 
 
 def load_routes(reservation_ids: Collection[UUID]) -> dict[UUID, list[Location]]:
@@ -58,18 +64,16 @@ def load_busy_periods(
     now = timezone.now()
     periods_by_id = defaultdict(list)
     for reservation in reservations:
+        route = route_by_id.get(reservation.id)
+        if route is None:
+            # The trip was cancelled between the two queries.
+            continue
         starts_at, ends_at = reservation.starts_at, reservation.ends_at
         if reservation.is_running:
             # Running work may have started early or be overdue.
             starts_at = min(starts_at, now)
             ends_at = now + OVERDUE_ALLOWANCE if ends_at < now else ends_at
-        route = route_by_id.get(reservation.id)
-        period = BusyPeriod(
-            starts_at=starts_at,
-            ends_at=ends_at,
-            start_location=route[0] if route else None,
-            end_location=route[-1] if route else None,
-        )
+        period = BusyPeriod(starts_at=starts_at, ends_at=ends_at, start_location=route[0], end_location=route[-1])
         periods_by_id[reservation.vehicle_id].append(period)
         periods_by_id[reservation.driver_id].append(period)
     return periods_by_id

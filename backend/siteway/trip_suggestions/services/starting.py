@@ -12,10 +12,12 @@ from siteway.trip_suggestions.tasks import solve_suggestion_run
 
 
 @transaction.atomic
-def start_run(*, record_id: UUID, hub_id: UUID, pickup_date: date | None, start_hour: int, end_hour: int) -> None:
-    if end_hour <= start_hour:
-        raise RuleViolationError("hours_out_of_order", "The time window must end after it starts.", field="end_hour")
-    run = SuggestionRun(id=record_id, hub_id=hub_id, pickup_date=pickup_date, start_hour=start_hour, end_hour=end_hour)
+def start_run(
+    *, record_id: UUID, hub_id: UUID, start_hour: int, end_hour: int, search: str, pickup_date: date | None = None
+) -> None:
+    run = SuggestionRun(
+        id=record_id, hub_id=hub_id, pickup_date=pickup_date, start_hour=start_hour, end_hour=end_hour, search=search
+    )
     run.request_count = list_run_requests(run).count()
     if run.request_count > MAX_RUN_REQUEST_COUNT:
         message = f"Up to {MAX_RUN_REQUEST_COUNT:,} requests can be pooled at once. Choose a shorter time window."

@@ -12,7 +12,7 @@ def get_local_time(hour):
 
 def suggest_trips(client, **filters):
     """Start a run, which the eager Celery setting solves at once, and return its body."""
-    response = client.post(RUNS_PATH, {"pickup_date": TODAY, **filters})
+    response = client.post(RUNS_PATH, filters)
     assert response.status_code == 201, response.content
     return client.get(f"{RUNS_PATH}/{response.json()['id']}").json()
 

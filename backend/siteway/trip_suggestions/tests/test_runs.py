@@ -4,14 +4,13 @@ import pytest
 
 from siteway.accounts.models import User
 from siteway.commute_requests.models import RequestStatus
-from siteway.fleet.models import Vehicle, VehicleType
-from siteway.fleet.tests.factories import ReservationFactory
+from siteway.fleet.models import Reservation, Vehicle, VehicleType
 from siteway.journeys.tests.factories import create_sent_journey
 from siteway.locations.tests.factories import HubFactory
 from siteway.tracking.models import TravelSpeed
 from siteway.trip_suggestions.models import SuggestionRun
 from siteway.trip_suggestions.services import starting
-from siteway.trip_suggestions.tests.calls import RUNS_PATH, create_suggested_trips, get_local_time, suggest_trips
+from siteway.trip_suggestions.tests.calls import RUNS_PATH, TODAY, create_suggested_trips, get_local_time, suggest_trips
 from tests.helpers import count_queries
 
 
@@ -47,7 +46,7 @@ def test_run_pools_only_the_hubs_unassigned_requests_in_the_window(planner_clien
     create_request(9, status=RequestStatus.CANCELLED)
     create_request(9, hub=HubFactory())
 
-    [suggestion] = suggest_trips(planner_client, start_hour=6, end_hour=10)["suggestions"]
+    [suggestion] = suggest_trips(planner_client, date=TODAY, start_hour=6, end_hour=10)["suggestions"]
 
     assert [item["id"] for item in suggestion["requests"]] == [str(expected_request.id)]
 
@@ -61,7 +60,7 @@ def test_empty_queue_completes_without_suggestions(planner_client):
 
 def test_unplaced_request_is_listed_with_a_message(planner_client, create_request, van):
     commute_request = create_request(10)
-    ReservationFactory(vehicle=van, starts_at=get_local_time(9.5))
+    create_sent_journey(vehicle=van, planned_start_at=get_local_time(9.5))
 
     [unplaced] = suggest_trips(planner_client)["unplaced_requests"]
 
@@ -115,9 +114,10 @@ def test_pickup_allows_for_the_drive_from_the_drivers_journey(planner_client, cr
     assert list_stops(suggestion)[0] == ("North Camp", "09:20")
 
 
-def test_overdue_running_reservation_still_holds_its_vehicle(planner_client, create_request, van):
+def test_overdue_running_reservation_still_holds_its_vehicle(planner_client, create_request, van, camp):
     create_request(6)
-    ReservationFactory(vehicle=van, starts_at=get_local_time(3), is_running=True)
+    create_sent_journey(vehicle=van, segments=[{"destination": camp}])
+    Reservation.objects.update(starts_at=get_local_time(3), ends_at=get_local_time(4), is_running=True)
 
     assert suggest_trips(planner_client)["suggestions"] == []
 
@@ -135,7 +135,7 @@ def test_repeated_start_returns_the_same_run(planner_client):
 def test_start_rejects_an_empty_hour_window(planner_client):
     response = planner_client.post(RUNS_PATH, {"start_hour": 10, "end_hour": 10})
 
-    assert (response.status_code, response.json()["code"]) == (422, "hours_out_of_order")
+    assert (response.status_code, list(response.json()["field_errors"])) == (422, ["end_hour"])
 
 
 def test_start_rejects_a_queue_above_the_limit(planner_client, create_request, monkeypatch):
@@ -158,11 +158,11 @@ def test_run_of_another_hub_is_not_found(planner_client):
 def test_reading_a_run_takes_the_same_queries_for_1_suggestion_and_50(planner_client, create_request):
     create_request(5)
     create_request(8)
-    small_run = suggest_trips(planner_client, pickup_date=None)
+    small_run = suggest_trips(planner_client)
     for hour in range(9, 58):
         create_request(5)
         create_request(hour)
-    large_run = suggest_trips(planner_client, pickup_date=None)
+    large_run = suggest_trips(planner_client)
 
     query_counts = [count_queries(planner_client, f"{RUNS_PATH}/{run['id']}") for run in (small_run, large_run)]
 
