@@ -2846,8 +2846,10 @@ paths:
   /api/v1/trips:
     get:
       operationId: list_trips
-      description: '`search` matches a whole reference, or a part of a plate, a driver''s
-        name or a stop''s name.'
+      description: |-
+        `search` matches a whole reference, or a part of a plate, a driver's name or a stop's name.
+
+        Without `date`, only a reference finds a trip that is more than 30 days old.
       parameters:
       - name: cursor
         required: false

@@ -1,6 +1,8 @@
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 
+from django.contrib.postgres.fields import ArrayField
 from django.db import models
 
 from siteway.accounts.models import User
@@ -49,6 +51,7 @@ class Trip(BaseModel):
     status = models.CharField(max_length=20, choices=TripStatus.choices, default=TripStatus.ASSIGNED)
     planned_start_at = models.DateTimeField(help_text="The planned time of the first stop.")
     planned_end_at = models.DateTimeField(help_text="The planned time of the last stop.")
+    stop_location_ids = ArrayField(models.UUIDField(), default=list, help_text="Lets a search skip the stops' table.")
     started_at = models.DateTimeField(null=True)
     closed_at = models.DateTimeField(null=True)
     closed_by = models.ForeignKey(User, null=True, on_delete=models.PROTECT, related_name="+", db_index=False)
@@ -75,6 +78,12 @@ class Trip(BaseModel):
 
     def __str__(self) -> str:
         return self.reference
+
+    def set_route_fields(self, stops: Sequence["TripStop"]) -> None:
+        """Set the fields that are copies from `stops`."""
+        self.planned_start_at = stops[0].planned_at
+        self.planned_end_at = stops[-1].planned_at
+        self.stop_location_ids = [stop.location_id for stop in stops]
 
     @property
     def start_available_at(self) -> datetime:

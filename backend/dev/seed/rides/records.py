@@ -79,11 +79,10 @@ class RideRecords:
             hub_id=commute_requests[0].hub_id,
             vehicle=vehicle,
             driver=driver,
-            planned_start_at=planned_stops[0]["planned_at"],
-            planned_end_at=planned_stops[-1]["planned_at"],
             created_at=min(starts_at, timezone.now()) - self.draw_minutes(40, 120),
         )
         stops = [TripStop(trip=trip, sequence=sequence, **stop) for sequence, stop in enumerate(planned_stops, start=1)]
+        trip.set_route_fields(stops)
         passengers = []
         for commute_request in commute_requests:
             pickup_stop, dropoff_stop = (stops[index] for index in select_stop_pair(commute_request, planned_stops))

@@ -9,6 +9,6 @@ def get_time(minutes):
     return NOW + timedelta(minutes=minutes)
 
 
-def format_time(minutes):
+def format_timestamp(minutes):
     """Return get_time(minutes) as the API formats it."""
     return get_time(minutes).isoformat()

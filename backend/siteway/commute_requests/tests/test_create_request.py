@@ -4,7 +4,7 @@ import pytest
 
 from siteway.accounts.tests.factories import UserFactory
 from siteway.commute_requests.models import CommuteRequest
-from siteway.commute_requests.tests.clock import format_time, get_time
+from siteway.commute_requests.tests.clock import format_timestamp, get_time
 from siteway.commute_requests.tests.factories import CommuteRequestFactory
 from siteway.locations.tests.factories import LocationFactory
 from tests.helpers import UserClient, run_concurrently
@@ -42,7 +42,9 @@ def test_request_belongs_to_hub_of_pickup_location(requestor_client, payload):
 def test_timeline_starts_with_submission(requestor_client, payload):
     response = requestor_client.post(PATH, payload)
 
-    assert response.json()["status_changes"] == [{"status": "submitted", "occurred_at": format_time(0), "reason": ""}]
+    assert response.json()["status_changes"] == [
+        {"status": "submitted", "occurred_at": format_timestamp(0), "reason": ""}
+    ]
 
 
 def test_create_publishes_change_to_requestor_and_planners(requestor_client, planner_client, payload, published_events):

@@ -1,6 +1,6 @@
 import pytest
 
-from siteway.commute_requests.tests.clock import format_time, get_time
+from siteway.commute_requests.tests.clock import format_timestamp, get_time
 from siteway.commute_requests.tests.factories import CommuteRequestFactory
 from tests.helpers import count_queries
 
@@ -21,20 +21,23 @@ def test_queue_holds_only_submitted_requests_of_own_hub(planner_client, hub):
     create_requests(hub, 130, status="assigned")
     CommuteRequestFactory(pickup_at=get_time(10))
 
-    assert list_pickup_times(planner_client) == [format_time(120)]
+    assert list_pickup_times(planner_client) == [format_timestamp(120)]
 
 
 def test_date_filter_uses_company_day(planner_client, hub):
     midnight = 15 * 60
     create_requests(hub, midnight - 1, midnight, midnight + DAY_IN_MINUTES)
 
-    assert list_pickup_times(planner_client, date="2027-03-11") == [format_time(midnight)]
+    assert list_pickup_times(planner_client, date="2027-03-11") == [format_timestamp(midnight)]
 
 
 def test_hour_window_includes_start_and_excludes_end(planner_client, hub):
     create_requests(hub, 59, 60, 299, 300)
 
-    assert list_pickup_times(planner_client, start_hour=10, end_hour=14) == [format_time(60), format_time(299)]
+    assert list_pickup_times(planner_client, start_hour=10, end_hour=14) == [
+        format_timestamp(60),
+        format_timestamp(299),
+    ]
 
 
 def test_reversed_hour_window_is_rejected(planner_client):
@@ -46,7 +49,7 @@ def test_search_matches_requestor_and_locations(planner_client, hub, field):
     create_requests(hub, 120, **{field: "Jetty Menon"})
     create_requests(hub, 130)
 
-    assert list_pickup_times(planner_client, search="menon") == [format_time(120)]
+    assert list_pickup_times(planner_client, search="menon") == [format_timestamp(120)]
 
 
 def test_urgent_and_returned_requests_stay_on_top_under_any_filter(planner_client, hub):
@@ -56,9 +59,9 @@ def test_urgent_and_returned_requests_stay_on_top_under_any_filter(planner_clien
     rows = planner_client.get("/api/v1/requests", {"date": "2027-03-11"}).json()["results"]
 
     assert [(row["pickup_at"], row["is_urgent"], row["is_returned"]) for row in rows] == [
-        (format_time(30), True, False),
-        (format_time(3 * DAY_IN_MINUTES), False, True),
-        (format_time(DAY_IN_MINUTES), False, False),
+        (format_timestamp(30), True, False),
+        (format_timestamp(3 * DAY_IN_MINUTES), False, True),
+        (format_timestamp(DAY_IN_MINUTES), False, False),
     ]
 
 
@@ -81,7 +84,7 @@ def test_summary_totals_ignore_filters(planner_client, hub):
     summary = planner_client.get("/api/v1/requests/queue-summary", {"date": "2027-03-20"}).json()
 
     assert (summary["waiting_count"], summary["urgent_count"], summary["returned_count"]) == (4, 2, 1)
-    assert summary["earliest_urgent_pickup_at"] == format_time(18)
+    assert summary["earliest_urgent_pickup_at"] == format_timestamp(18)
     assert summary["days"] == [{"date": "2027-03-10", "request_count": 3}, {"date": "2027-03-11", "request_count": 1}]
 
 
@@ -91,9 +94,9 @@ def test_summary_totals_passengers_for_each_listed_hour(planner_client, hub):
     summary = planner_client.get("/api/v1/requests/queue-summary", {"end_hour": 11}).json()
 
     assert summary["hours"] == [
-        {"is_priority": True, "starts_at": format_time(0), "request_count": 1, "passenger_count": 2},
-        {"is_priority": False, "starts_at": format_time(0), "request_count": 1, "passenger_count": 2},
-        {"is_priority": False, "starts_at": format_time(60), "request_count": 2, "passenger_count": 4},
+        {"is_priority": True, "starts_at": format_timestamp(0), "request_count": 1, "passenger_count": 2},
+        {"is_priority": False, "starts_at": format_timestamp(0), "request_count": 1, "passenger_count": 2},
+        {"is_priority": False, "starts_at": format_timestamp(60), "request_count": 2, "passenger_count": 4},
     ]
 
 

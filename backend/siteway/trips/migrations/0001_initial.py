@@ -1,5 +1,6 @@
 import uuid
 
+import django.contrib.postgres.fields
 import django.db.models.deletion
 import django.utils.timezone
 from django.conf import settings
@@ -38,6 +39,15 @@ class Migration(migrations.Migration):
                 ),
                 ("planned_start_at", models.DateTimeField(help_text="The planned time of the first stop.")),
                 ("planned_end_at", models.DateTimeField(help_text="The planned time of the last stop.")),
+                (
+                    "stop_location_ids",
+                    django.contrib.postgres.fields.ArrayField(
+                        base_field=models.UUIDField(),
+                        default=list,
+                        help_text="Lets a search skip the stops' table.",
+                        size=None,
+                    ),
+                ),
                 ("started_at", models.DateTimeField(null=True)),
                 ("closed_at", models.DateTimeField(null=True)),
                 ("end_reason", models.TextField(blank=True, help_text="The reason given for closing or cancelling.")),

@@ -1,7 +1,7 @@
-from datetime import date
+from datetime import date, timedelta
 from uuid import UUID
 
-from django.db.models import Exists, F, OuterRef, Prefetch, Q, QuerySet, Subquery, Sum
+from django.db.models import F, OuterRef, Prefetch, Q, QuerySet, Subquery, Sum
 from django.db.models.functions import Coalesce
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
@@ -14,6 +14,9 @@ from siteway.fleet.selectors import list_vehicles
 from siteway.locations.selectors import list_locations
 from siteway.trips.constants import REFERENCE_PREFIX, START_WINDOW
 from siteway.trips.models import OPEN_TRIP_STATUSES, PassengerOutcome, Trip, TripPassenger, TripStatus, TripStop
+
+# A search by name that has no date stops this far back, which bounds the cost of one without matches.
+NAME_SEARCH_PERIOD = timedelta(days=30)
 
 PASSENGER_COUNT = Coalesce(
     Subquery(
@@ -76,27 +79,24 @@ def list_hub_trips(
             planned_start_at__gte=get_day_start(start_date), planned_start_at__lt=get_day_end(start_date)
         )
     if search:
-        trips = trips.filter(build_search_filter(search))
+        trips = search_trips(trips, search, has_date_filter=start_date is not None)
     is_ascending = start_date is not None or status in OPEN_TRIP_STATUSES
     return prefetch_summaries(trips).order_by("planned_start_at" if is_ascending else "-planned_start_at", "id")
 
 
-def build_search_filter(search: str) -> Q:
-    """Match a whole reference, with or without its prefix, or a part of a plate, a driver's name or a stop's name.
-
-    The small tables are searched first, so that the trips are filtered by indexed ids and not by text.
-    """
+def search_trips(trips: QuerySet[Trip], search: str, *, has_date_filter: bool) -> QuerySet[Trip]:
+    """Match a whole reference, with or without its prefix, or else a part of a plate, driver's name or stop's name."""
     reference_number = search.upper().removeprefix(REFERENCE_PREFIX).lstrip("- ")
-    vehicle_ids = list(list_vehicles(search=search).values_list("id", flat=True))
-    drivers = User.objects.filter(roles__contains=[Role.DRIVER], name__icontains=search)
-    search_filter = (
-        Q(reference=f"{REFERENCE_PREFIX}-{reference_number}")
-        | Q(vehicle_id__in=vehicle_ids)
-        | Q(driver_id__in=list(drivers.values_list("id", flat=True)))
+    referenced_trips = trips.filter(reference=f"{REFERENCE_PREFIX}-{reference_number}")
+    if referenced_trips.exists():
+        return referenced_trips
+    if not has_date_filter:
+        trips = trips.filter(planned_start_at__gte=timezone.now() - NAME_SEARCH_PERIOD)
+    return trips.filter(
+        Q(vehicle__in=list_vehicles(search=search).values("id"))
+        | Q(driver__in=User.objects.filter(roles__contains=[Role.DRIVER], name__icontains=search))
+        | Q(stop_location_ids__overlap=list(list_locations(search=search).values_list("id", flat=True)))
     )
-    if location_ids := list(list_locations(search=search).values_list("id", flat=True)):
-        search_filter |= Q(Exists(TripStop.objects.filter(trip=OuterRef("id"), location_id__in=location_ids)))
-    return search_filter
 
 
 def list_today_trips(driver: User) -> QuerySet[Trip]:

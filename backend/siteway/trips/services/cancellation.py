@@ -120,9 +120,8 @@ def delete_passenger(passenger: TripPassenger) -> None:
     for sequence, stop in enumerate(stops, start=1):
         stop.sequence = sequence
         stop.save(update_fields=["sequence"])
-    trip.planned_start_at = stops[0].planned_at
-    trip.planned_end_at = stops[-1].planned_at
-    trip.save(update_fields=["planned_start_at", "planned_end_at"])
+    trip.set_route_fields(stops)
+    trip.save()
     # A shorter period cannot conflict, and save_reservation would refuse a vehicle that is out of service.
     Reservation.objects.filter(id=trip.id).update(
         starts_at=trip.planned_start_at, ends_at=trip.planned_end_at + RESERVATION_MARGIN

@@ -101,16 +101,16 @@ def save_plan(
     """Validate the plan, reserve the vehicle and driver, and save `trip`, which has no stops or passengers."""
     validate_plan(commute_requests=commute_requests, stops=stops, seat_count=trip.vehicle.seat_count)
     location_by_id = get_plan_locations(commute_requests, [stop["location_id"] for stop in stops])
-    trip.planned_start_at = stops[0]["planned_at"]
-    trip.planned_end_at = stops[-1]["planned_at"]
-    save_reservation(build_reservation(trip))
-    trip.save()
-    trip_stops = TripStop.objects.bulk_create(
+    trip_stops = [
         TripStop(
             trip=trip, sequence=sequence, location=location_by_id[stop["location_id"]], planned_at=stop["planned_at"]
         )
         for sequence, stop in enumerate(stops, start=1)
-    )
+    ]
+    trip.set_route_fields(trip_stops)
+    save_reservation(build_reservation(trip))
+    trip.save()
+    TripStop.objects.bulk_create(trip_stops)
     passengers = []
     for commute_request in commute_requests:
         pickup_index, dropoff_index = select_stop_pair(commute_request, stops)

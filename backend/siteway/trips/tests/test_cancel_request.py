@@ -1,4 +1,4 @@
-from siteway.commute_requests.tests.clock import format_time, get_time
+from siteway.commute_requests.tests.clock import format_timestamp, get_time
 from siteway.fleet.models import Reservation, Vehicle
 from siteway.trips.tests.scenario import list_notification_titles
 
@@ -54,7 +54,7 @@ def test_removed_stops_shorten_trip_and_reservation(assign_trip):
 
     trip.cancel_as_requestor(0)
 
-    assert trip.get_trip()["planned_start_at"] == format_time(10)
+    assert trip.get_trip()["planned_start_at"] == format_timestamp(10)
     assert Reservation.objects.values_list("starts_at", "ends_at").get() == (get_time(10), get_time(25))
 
 

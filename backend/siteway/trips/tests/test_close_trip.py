@@ -1,6 +1,6 @@
 import pytest
 
-from siteway.commute_requests.tests.clock import format_time, get_time
+from siteway.commute_requests.tests.clock import format_timestamp, get_time
 from siteway.fleet.models import Vehicle
 from siteway.tracking.models import VehiclePosition
 from siteway.trips.tests.scenario import build_sample, list_notification_titles
@@ -33,7 +33,7 @@ def test_breakdown_explains_score(start_trip, time_machine):
         "overspeed_sample_count": 1,
         "overspeed_penalty": 10,
         "max_speed_kmh": 106,
-        "max_speed_at": format_time(4),
+        "max_speed_at": format_timestamp(4),
         "unmarked_passenger_count": 0,
         "unmarked_penalty": 0,
         "tracked_ratio": 0.5,

@@ -1,6 +1,6 @@
 import pytest
 
-from siteway.commute_requests.tests.clock import format_time, get_time
+from siteway.commute_requests.tests.clock import format_timestamp, get_time
 from siteway.fleet.models import Vehicle
 from siteway.trips.tests.scenario import list_notification_titles
 
@@ -20,7 +20,7 @@ def test_repeated_start_changes_nothing(start_trip, time_machine):
 
     response = trip.post_as_driver("start")
 
-    assert (response.status_code, response.json()["started_at"]) == (200, format_time(0))
+    assert (response.status_code, response.json()["started_at"]) == (200, format_timestamp(0))
 
 
 @pytest.mark.parametrize(("start_minutes", "expected_status_code"), [(12 * 60, 200), (12 * 60 + 1, 422)])
@@ -74,7 +74,7 @@ def test_arrival_reaches_only_one_visit_of_repeated_location(start_trip):
 
     trip.post_arrival(1)
 
-    assert trip.list_stop_values("arrived_at") == [format_time(0), None, None]
+    assert trip.list_stop_values("arrived_at") == [format_timestamp(0), None, None]
     assert trip.get_request(1)["ride"]["dropoff_stop"]["sequence"] == 3
 
 
@@ -85,7 +85,7 @@ def test_arrival_keeps_past_time_and_clamps_future_time(start_trip, time_machine
 
     trip.post_arrival(1, occurred_at=get_time(reported_minutes))
 
-    assert trip.list_stop_values("arrived_at")[0] == format_time(expected_minutes)
+    assert trip.list_stop_values("arrived_at")[0] == format_timestamp(expected_minutes)
 
 
 def test_repeated_arrival_keeps_first_time(start_trip, time_machine):
@@ -93,7 +93,7 @@ def test_repeated_arrival_keeps_first_time(start_trip, time_machine):
     trip.post_arrival(1)
     time_machine.move_to(get_time(3))
 
-    assert trip.post_arrival(1).json()["stops"][0]["arrived_at"] == format_time(0)
+    assert trip.post_arrival(1).json()["stops"][0]["arrived_at"] == format_timestamp(0)
 
 
 @pytest.mark.parametrize("sequence", [0, 3, 10**30])

@@ -1,9 +1,10 @@
 import pytest
 
 from siteway.accounts.tests.factories import UserFactory
-from siteway.commute_requests.tests.clock import format_time, get_time
+from siteway.commute_requests.tests.clock import format_timestamp, get_time
 from siteway.commute_requests.tests.factories import CommuteRequestFactory
 from siteway.core.roles import Role
+from siteway.locations.models import Location
 from siteway.trips.tests.factories import ScoreBreakdownFactory, TripPassengerFactory
 from tests.helpers import UserClient, count_queries
 
@@ -18,7 +19,7 @@ def test_open_requests_are_listed_earliest_first_with_limit(requestor_client):
 
     body = requestor_client.get("/api/v1/requests/open").json()
 
-    assert [row["pickup_at"] for row in body["requests"]] == [format_time(120), format_time(300)]
+    assert [row["pickup_at"] for row in body["requests"]] == [format_timestamp(120), format_timestamp(300)]
     assert body["max_open_request_count"] == 3
 
 
@@ -47,21 +48,49 @@ def test_trip_list_filters_and_orders_trips_of_own_hub(planner_client, hub, quer
 
     start_times = list_trip_values(planner_client, "planned_start_at", **query)
 
-    assert start_times == [format_time(hours * 60) for hours in expected_hours]
+    assert start_times == [format_timestamp(hours * 60) for hours in expected_hours]
 
 
-@pytest.mark.parametrize("search", ["T-23180", "t23180", "23180", "kt482", "adeyemi", "jetty"])
-def test_trip_search_matches_reference_plate_driver_and_stop(planner_client, hub, search):
+@pytest.mark.parametrize("search", ["T-23180", "t23180", "23180", "kt482", "adeyemi"])
+def test_trip_search_matches_reference_plate_and_driver(planner_client, hub, search):
     TripPassengerFactory(
         trip__hub=hub,
         trip__reference="T-23180",
         trip__vehicle__plate="KT 482 VN",
         trip__driver__name="Samuel Adeyemi",
-        commute_request__dropoff_location__name="Jetty 2",
     )
     TripPassengerFactory(trip__hub=hub)
 
     assert list_trip_values(planner_client, "reference", search=search) == ["T-23180"]
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_references"),
+    [
+        ({"search": "23180"}, ["T-23180"]),
+        ({"search": "kt482", "date": "2027-02-07"}, ["T-23180"]),
+        ({"search": "kt482"}, []),
+    ],
+)
+def test_search_finds_trip_older_than_30_days_only_by_reference_or_date(
+    planner_client, hub, query, expected_references
+):
+    TripPassengerFactory(
+        trip__hub=hub,
+        trip__reference="T-23180",
+        trip__vehicle__plate="KT 482 VN",
+        trip__planned_start_at=get_time(-31 * 24 * 60),
+    )
+
+    assert list_trip_values(planner_client, "reference", **query) == expected_references
+
+
+def test_trip_search_matches_current_stops(planner_client, assign_trip):
+    trip, shortened_trip = (assign_trip(rides=["AC", "BC"], route="ABC") for _ in range(2))
+    shortened_trip.cancel_as_requestor(1)
+    Location.objects.filter(name="B").update(name="Jetty 2")
+
+    assert list_trip_values(planner_client, "id", search="jetty") == [trip.id]
 
 
 def create_rides(user, ride_count, trip_status):

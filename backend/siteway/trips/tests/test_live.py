@@ -4,7 +4,7 @@ import pytest
 from django.db import connection
 from django.test.utils import CaptureQueriesContext
 
-from siteway.commute_requests.tests.clock import NOW, format_time, get_time
+from siteway.commute_requests.tests.clock import NOW, format_timestamp, get_time
 from siteway.tracking.models import VehiclePosition
 from siteway.trips.tests.scenario import build_sample, get_latitude, list_notification_titles
 from tests.helpers import count_queries
@@ -28,7 +28,12 @@ def test_requestor_sees_latest_position_and_distance_to_pickup(start_trip):
     trip.post_positions(build_sample(-0.25, 24.999), build_sample(0, 25.0))
 
     live = trip.get_live()
-    assert live["position"] == {"latitude": 25.0, "longitude": 55.0, "speed_kmh": 40, "recorded_at": format_time(0)}
+    assert live["position"] == {
+        "latitude": 25.0,
+        "longitude": 55.0,
+        "speed_kmh": 40,
+        "recorded_at": format_timestamp(0),
+    }
     assert live["distance_km"] == 5
 
 
@@ -49,7 +54,7 @@ def test_late_repeated_samples_are_stored_once_and_do_not_move_marker(start_trip
     for _ in range(2):
         trip.post_positions(*[build_sample(minutes) for minutes in range(1, 5)])
 
-    assert (trip.get_live()["position"]["recorded_at"], VehiclePosition.objects.count()) == (format_time(5), 5)
+    assert (trip.get_live()["position"]["recorded_at"], VehiclePosition.objects.count()) == (format_timestamp(5), 5)
 
 
 def test_implausible_sample_is_acknowledged_and_ignored(start_trip):

@@ -1,6 +1,6 @@
 import pytest
 
-from siteway.commute_requests.tests.clock import format_time, get_time
+from siteway.commute_requests.tests.clock import format_timestamp, get_time
 
 
 @pytest.fixture
@@ -19,9 +19,9 @@ def test_dropoff_completes_request_at_time_of_action(trip):
     trip.post_outcome("dropped", occurred_at=get_time(8))
 
     assert [(change["status"], change["occurred_at"]) for change in trip.get_request()["status_changes"]] == [
-        ("assigned", format_time(0)),
-        ("in_progress", format_time(0)),
-        ("completed", format_time(8)),
+        ("assigned", format_timestamp(0)),
+        ("in_progress", format_timestamp(0)),
+        ("completed", format_timestamp(8)),
     ]
 
 

@@ -3,7 +3,7 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from siteway.commute_requests.models import CommuteRequest
-from siteway.commute_requests.tests.clock import NOW, format_time, get_time
+from siteway.commute_requests.tests.clock import NOW, format_timestamp, get_time
 from siteway.commute_requests.tests.factories import CommuteRequestFactory
 from siteway.locations.models import Location
 from siteway.tracking.travel_times import TravelSpeeds
@@ -34,7 +34,7 @@ def list_schedule(proposal):
 
 
 def build_schedule(route, minutes):
-    return list(zip(route, map(format_time, minutes), strict=True))
+    return list(zip(route, map(format_timestamp, minutes), strict=True))
 
 
 @pytest.mark.parametrize(
@@ -65,7 +65,10 @@ def test_proposal_tells_who_boards_and_alights(get_proposal):
 def test_proposal_gives_period_to_reserve(get_proposal):
     proposal = get_proposal([("AB", 60)])
 
-    assert (proposal["reservation_starts_at"], proposal["reservation_ends_at"]) == (format_time(60), format_time(75))
+    assert (proposal["reservation_starts_at"], proposal["reservation_ends_at"]) == (
+        format_timestamp(60),
+        format_timestamp(75),
+    )
 
 
 def test_given_order_is_kept_and_timed(get_proposal):

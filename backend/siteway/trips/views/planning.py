@@ -40,7 +40,10 @@ class TripListView(TripApiView):
         response=TripSummarySerializer(many=True),
     )
     def get(self, request: Request) -> Response:
-        """`search` matches a whole reference, or a part of a plate, a driver's name or a stop's name."""
+        """`search` matches a whole reference, or a part of a plate, a driver's name or a stop's name.
+
+        Without `date`, only a reference finds a trip that is more than 30 days old.
+        """
         trips = list_hub_trips(hub_id=get_planner_hub_id(self.user), **self.parse_query(TripQuerySerializer))
         return self.build_page_response(trips, TripSummarySerializer)
 
