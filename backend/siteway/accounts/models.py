@@ -96,7 +96,8 @@ class PasswordCode(models.Model):
 
     email = models.EmailField(primary_key=True)
     requested_at = models.DateTimeField(default=timezone.now)
-    request_timestamps = ArrayField(models.DateTimeField(), default=list)
+    request_count = models.PositiveSmallIntegerField(default=0)
+    request_count_resets_at = models.DateTimeField(default=timezone.now)
     # Null when no email is pending.
     next_send_at = models.DateTimeField(null=True)
     send_attempt_count = models.PositiveIntegerField(default=0)

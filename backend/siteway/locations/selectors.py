@@ -44,14 +44,6 @@ def get_chosen_locations(location_ids: list[UUID]) -> list[Location]:
     return locations
 
 
-def get_active_hub(hub_id: UUID, *, field: str = "hub_id") -> Hub:
-    """Resolve an id from a request body. A failure is reported on `field`."""
-    hub = Hub.objects.filter(id=hub_id, is_active=True).first()
-    if hub is None:
-        raise RuleViolationError("hub_unavailable", "This hub is not in use. Choose another.", field=field)
-    return hub
-
-
 def get_active_location(location_id: UUID, *, field: str) -> Location:
     """Resolve an id from a request body. A failure is reported on `field`."""
     location = Location.objects.filter(id=location_id, is_active=True).first()

@@ -1,4 +1,3 @@
-import django.contrib.postgres.fields
 import django.contrib.postgres.indexes
 import django.db.models.functions.text
 import django.utils.timezone
@@ -19,12 +18,8 @@ class Migration(migrations.Migration):
             fields=[
                 ("email", models.EmailField(max_length=254, primary_key=True, serialize=False)),
                 ("requested_at", models.DateTimeField(default=django.utils.timezone.now)),
-                (
-                    "request_timestamps",
-                    django.contrib.postgres.fields.ArrayField(
-                        base_field=models.DateTimeField(), default=list, size=None
-                    ),
-                ),
+                ("request_count", models.PositiveSmallIntegerField(default=0)),
+                ("request_count_resets_at", models.DateTimeField(default=django.utils.timezone.now)),
                 ("next_send_at", models.DateTimeField(null=True)),
                 ("send_attempt_count", models.PositiveIntegerField(default=0)),
                 ("code_hash", models.CharField(blank=True, max_length=64)),

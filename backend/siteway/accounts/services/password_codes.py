@@ -28,16 +28,16 @@ def queue_password_codes(emails: Sequence[str]) -> None:
 
 @transaction.atomic
 def request_password_code(*, email: str) -> None:
-    now = timezone.now()
     password_code, _ = PasswordCode.objects.select_for_update().get_or_create(email=email)
-    recent_requests = [
-        requested_at for requested_at in password_code.request_timestamps if requested_at > now - CODE_REQUEST_WINDOW
-    ]
-    if len(recent_requests) >= MAX_CODE_REQUEST_COUNT:
+    now = timezone.now()
+    if password_code.request_count_resets_at <= now:
+        password_code.request_count = 0
+        password_code.request_count_resets_at = now + CODE_REQUEST_WINDOW
+    if password_code.request_count >= MAX_CODE_REQUEST_COUNT:
         raise RateLimitError(
             "too_many_code_requests", "Too many codes were asked for. Use the latest one, or try again in an hour."
         )
-    password_code.request_timestamps = [*recent_requests, now]
+    password_code.request_count += 1
     password_code.save()
     queue_password_codes([email])
     enqueue_on_commit(send_pending_password_codes)

@@ -1,6 +1,7 @@
 import uuid
 
 import pytest
+from django.utils import timezone
 from rest_framework.test import APIClient
 
 from siteway.accounts.selectors import list_active_administrators
@@ -128,7 +129,7 @@ def test_refresh_token_stays_revoked_after_reactivation(administrator_client):
 
 
 def test_update_publishes_profile_change_to_that_user(administrator_client, published_events):
-    user = UserFactory()
+    user = UserFactory(last_login=timezone.now())
 
     update_user(administrator_client, user, is_commute_entitled=True)
 

@@ -34,7 +34,7 @@ def announce_user_changes(changes: Sequence[UserChange]) -> None:
             title=f"{driver.name} can no longer drive",
             body=f"{cause}, so {describe_work(reservation)} needs another driver.",
         )
-    updated_ids = [change.user.id for change in changes if change.previous]
+    signed_in_ids = [change.user.id for change in changes if change.user.last_login]
     publish_change(topics=ASSIGNMENT_TOPICS, audience=select_planners_and_drivers(reservations))
-    publish_change(topics=[Topic.PROFILE], audience=Q(id__in=updated_ids))
+    publish_change(topics=[Topic.PROFILE], audience=Q(id__in=signed_in_ids))
     publish_change(topics=[Topic.USERS], audience=select_role(Role.ADMINISTRATOR))
