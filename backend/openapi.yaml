@@ -5178,8 +5178,6 @@ components:
         old_value:
           type: string
           readOnly: true
-          nullable: true
-          description: Null for a new record.
         new_value:
           type: string
           readOnly: true
@@ -5374,11 +5372,16 @@ components:
         label:
           type: string
           readOnly: true
+        summary:
+          type: string
+          readOnly: true
+          description: The values of a created record.
         cell_changes:
           type: array
           items:
             $ref: '#/components/schemas/ImportCellChange'
           readOnly: true
+          description: Only for an updated record.
         cell_errors:
           type: array
           items:
@@ -5396,6 +5399,7 @@ components:
       - label
       - outcome
       - row_number
+      - summary
     ImportStatus:
       enum:
       - checking

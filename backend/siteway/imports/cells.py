@@ -12,13 +12,19 @@ from siteway.imports.errors import InvalidCellError
 from siteway.imports.name_index import References
 from siteway.imports.text import normalize_keyword, normalize_text, truncate_text
 
+CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\x7f-\x9f]")
+DECIMAL_PATTERN = re.compile(r"[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?", re.IGNORECASE)
+
 
 class TextCell:
     # What an empty cell means in an optional column. `empty` leaves the stored value or the default.
     blank_value: Any = empty
 
     def parse_text(self, text: str, references: References) -> Any:
-        return normalize_text(text)
+        normalized_text = normalize_text(text)
+        if CONTROL_CHARACTER_PATTERN.search(normalized_text):
+            raise InvalidCellError("This cell holds an invisible character. Retype it.")
+        return normalized_text
 
     def format_value(self, value: Any, references: References) -> str:
         """Equal values must give equal text, because changes are detected by comparing it."""
@@ -30,13 +36,13 @@ class IdentifierCell(TextCell):
     TEXT_MARKER_PATTERN = re.compile(r"""="(.*)"|'(\d+)""")
     CONVERTED_PATTERN = re.compile(r"\d([.,]\d+)?E\+\d+|\d{4}-\d\d-\d\d \d\d:\d\d:\d\d", re.IGNORECASE)
 
-    def parse_text(self, text: str, references: References) -> str:
+    def parse_text(self, text: str, references: References) -> Any:
         if self.CONVERTED_PATTERN.fullmatch(text):
             raise InvalidCellError(
                 "The spreadsheet turned this into a date or a rounded number. Format the column as text and retype it."
             )
         marked = self.TEXT_MARKER_PATTERN.fullmatch(text)
-        return normalize_text(marked.expand(r"\1\2") if marked else text)
+        return super().parse_text(marked.expand(r"\1\2") if marked else text, references)
 
 
 class BooleanCell(TextCell):
@@ -53,32 +59,33 @@ class BooleanCell(TextCell):
 
 class IntegerCell(TextCell):
     AMBIGUOUS_PATTERN = re.compile(r"\d{1,3}[.,]\d{3}")
-    # Optional groups of thousands, then an optional fraction of zeros after the other separator: "1.200,00".
-    INTEGER_PATTERN = re.compile(
-        r"(?P<digits>-?\d{1,12}|\d{1,3}(?P<group>[.,])\d{3}((?P=group)\d{3}){0,2})((?!(?P=group))[.,]0+)?"
-    )
+    # Groups of thousands, then an optional fraction after the other separator: "1.200,00".
+    GROUPED_PATTERN = re.compile(r"\d{1,3}(?P<separator>[.,])\d{3}((?P=separator)\d{3})*((?!(?P=separator))[.,]\d+)?")
+
+    def __init__(self, *, unit: str = "") -> None:
+        self.unit = unit
 
     def parse_text(self, text: str, references: References) -> int:
-        number = re.sub(r"[\s'’]", "", text)
-        if self.AMBIGUOUS_PATTERN.fullmatch(number):
+        digits = re.sub(r"[\s'’]", "", text).lower().removesuffix(self.unit)
+        if self.AMBIGUOUS_PATTERN.fullmatch(digits):
             raise InvalidCellError(
-                f"{number} could mean thousands or a decimal. Write a whole number with no separator, such as 1200."
+                f"{digits} could mean thousands or a decimal. Write a whole number with no separator, such as 1200."
             )
-        match = self.INTEGER_PATTERN.fullmatch(number)
-        if match is None:
+        if grouped := self.GROUPED_PATTERN.fullmatch(digits):
+            digits = digits.replace(grouped["separator"], "")
+        number = parse_decimal(digits)
+        if number is None or not number.is_integer():
             raise InvalidCellError("Write a whole number.")
-        return int(re.sub("[.,]", "", match["digits"]))
+        return int(number)
 
 
 class CoordinateCell(TextCell):
-    DECIMAL_PATTERN = re.compile(r"[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?", re.IGNORECASE)
-
     def parse_text(self, text: str, references: References) -> float:
         # No coordinate reaches 1,000, so a comma is always the decimal separator.
-        number = text.replace(",", ".").replace("\N{MINUS SIGN}", "-").removesuffix("°")
-        if not self.DECIMAL_PATTERN.fullmatch(number):
+        number = parse_decimal(text.removesuffix("°"))
+        if number is None:
             raise InvalidCellError("Write decimal degrees, such as 4.8156 or -7.0498.")
-        return float(number)
+        return number
 
     def format_value(self, value: Any, references: References) -> str:
         return format(Decimal(str(value)), "f")
@@ -140,6 +147,11 @@ class LocationListCell(TextCell):
 
     def format_value(self, value: Any, references: References) -> str:
         return "; ".join(sorted(references.locations.record_by_id[location_id].name for location_id in value))
+
+
+def parse_decimal(text: str) -> float | None:
+    digits = text.replace(",", ".").replace("\N{MINUS SIGN}", "-")
+    return float(digits) if DECIMAL_PATTERN.fullmatch(digits) else None
 
 
 def split_list(text: str, *, separators: str) -> list[str]:

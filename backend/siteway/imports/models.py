@@ -76,6 +76,7 @@ class ImportRow(models.Model):
     row_number = models.PositiveIntegerField(help_text="As a spreadsheet shows it.")
     outcome = models.CharField(max_length=10, choices=ImportOutcome.choices)
     label = models.TextField(blank=True)
+    summary = models.TextField(blank=True, help_text="The values of a created record.")
     # The stored record that the row matches.
     record_id = models.UUIDField(null=True)
     cell_changes = models.JSONField()

@@ -14,7 +14,7 @@ RecordT = TypeVar("RecordT", bound=User | Location | Vehicle)
 
 class CellChange(TypedDict):
     column: str
-    old_value: str | None
+    old_value: str
     new_value: str
 
 

@@ -4,13 +4,9 @@ from collections.abc import Iterable
 from copy import copy
 from typing import Any
 
-from openpyxl.cell.cell import ERROR_CODES
-from rest_framework.exceptions import ValidationError
-from rest_framework.fields import empty
-
 from siteway.core.errors import RuleViolationError
-from siteway.core.exception_handler import flatten_validation_detail
 from siteway.core.saving import assign_fields
+from siteway.imports.cell_validation import CellValidator, ValidCell
 from siteway.imports.columns import Column
 from siteway.imports.errors import InvalidCellError
 from siteway.imports.importers.base import Importer
@@ -21,8 +17,7 @@ from siteway.imports.reading.tables import TableRow
 class RowPlanner:
     def __init__(self, importer: Importer[Any]) -> None:
         self.importer = importer
-        # One instance serves every row, because building a serializer's fields costs more than validating.
-        self.serializer = importer.serializer_class(partial=True)
+        self.cell_validator = CellValidator(importer)
         self.required_columns = importer.list_required_columns()
         self.first_row_by_key: dict[str, PlannedRow[Any]] = {}
 
@@ -36,11 +31,11 @@ class RowPlanner:
         if source.has_surplus_cells:
             row.add_error(None, "This row has more cells than the header. Look for a stray value or separator.")
             return row
-        values = self.validate_values(row, self.parse_cells(row))
-        if key := values.get(self.importer.key_column.field):
-            self.match_record(row, self.importer.normalize_key(key))
+        cell_by_column = self.validate_cells(row)
+        if key_cell := cell_by_column.get(self.importer.key_column):
+            self.match_record(row, self.importer.normalize_key(key_cell.value))
         if not row.errors:
-            self.apply_values(row, values)
+            self.apply_cells(row, cell_by_column)
         if row.is_saved:
             try:
                 self.importer.validate_row(row)
@@ -48,32 +43,15 @@ class RowPlanner:
                 row.add_error(self.importer.get_column(error.field), error.message)
         return row
 
-    def parse_cells(self, row: PlannedRow[Any]) -> dict[str, Any]:
-        values = {}
+    def validate_cells(self, row: PlannedRow[Any]) -> dict[Column, ValidCell]:
+        cell_by_column = {}
         for column, text in row.source.text_by_column.items():
             try:
-                values[column.field] = self.parse_cell(column, text)
+                if cell := self.cell_validator.validate_cell(column, text):
+                    cell_by_column[column] = cell
             except InvalidCellError as error:
                 row.add_error(column, str(error))
-        return {field: value for field, value in values.items() if value is not empty}
-
-    def parse_cell(self, column: Column, text: str) -> Any:
-        if text in ERROR_CODES:
-            raise InvalidCellError("This cell holds a spreadsheet error. Correct its formula.")
-        if text:
-            return column.cell_type.parse_text(text, self.importer.references)
-        if column in self.required_columns:
-            raise InvalidCellError("Fill in this cell.")
-        return column.cell_type.blank_value
-
-    def validate_values(self, row: PlannedRow[Any], values: dict[str, Any]) -> dict[str, Any]:
-        """Return the values that the API's serializer accepts, and add an error to `row` for each other one."""
-        try:
-            return dict(self.serializer.run_validation(values))
-        except ValidationError as error:
-            for path, message in flatten_validation_detail(error.detail):
-                row.add_error(self.importer.get_column(path.split(".")[0]), message)
-            return {field: value for field, value in values.items() if field not in error.detail}
+        return cell_by_column
 
     def match_record(self, row: PlannedRow[Any], key: str) -> None:
         first_row = self.first_row_by_key.setdefault(key, row)
@@ -97,20 +75,20 @@ class RowPlanner:
             if column not in row.source.text_by_column:
                 row.add_error(column, f"This {row.record._meta.verbose_name} is new, so the file needs this column.")
 
-    def apply_values(self, row: PlannedRow[Any], values: dict[str, Any]) -> None:
+    def apply_cells(self, row: PlannedRow[Any], cell_by_column: dict[Column, ValidCell]) -> None:
         for column in self.importer.columns:
+            cell = cell_by_column.get(column)
             # A matched record keeps the stored spelling of its key.
-            if column.field not in values or (row.previous and column is self.importer.key_column):
+            if cell is None or (row.previous and column is self.importer.key_column):
                 continue
-            old_text = self.format_stored_value(row, column)
-            new_text = column.cell_type.format_value(values[column.field], self.importer.references)
-            if new_text != (old_text or ""):
-                row.changed_values[column.field] = values[column.field]
-                row.changes.append({"column": column.header, "old_value": old_text, "new_value": new_text})
+            old_value = self.format_stored_value(row, column)
+            if cell.formatted_value != old_value:
+                row.changed_values[column.field] = cell.value
+                row.changes.append({"column": column.header, "old_value": old_value, "new_value": cell.formatted_value})
         assign_fields(row.record, row.changed_values)
 
-    def format_stored_value(self, row: PlannedRow[Any], column: Column) -> str | None:
+    def format_stored_value(self, row: PlannedRow[Any], column: Column) -> str:
         if row.previous is None:
-            return None
+            return ""
         stored_value = self.importer.get_stored_value(row.previous, column.field)
         return column.cell_type.format_value(stored_value, self.importer.references)

@@ -54,7 +54,7 @@ class ImportRowQuerySerializer(InputSerializer):
 
 class ImportCellChangeSerializer(OutputSerializer):
     column = serializers.CharField()
-    old_value = serializers.CharField(allow_null=True, help_text="Null for a new record.")
+    old_value = serializers.CharField()
     new_value = serializers.CharField()
 
 
@@ -65,12 +65,12 @@ class ImportCellErrorSerializer(OutputSerializer):
 
 
 class ImportRowSerializer(ModelOutputSerializer[ImportRow]):
-    cell_changes = ImportCellChangeSerializer(many=True)
+    cell_changes = ImportCellChangeSerializer(many=True, help_text="Only for an updated record.")
     cell_errors = ImportCellErrorSerializer(many=True)
 
     class Meta:
         model = ImportRow
-        fields = ["row_number", "outcome", "label", "cell_changes", "cell_errors", "affected_work_count"]
+        fields = ["row_number", "outcome", "label", "summary", "cell_changes", "cell_errors", "affected_work_count"]
 
 
 class ImportGuideQuerySerializer(InputSerializer):

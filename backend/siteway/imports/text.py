@@ -5,6 +5,8 @@ from siteway.core.constants import MAX_NAME_LENGTH
 
 # Copying from a web page or a chat leaves these invisible characters around a value.
 PADDING_PATTERN = re.compile("[\u200b\u200e\u200f\ufeff]")
+# Autocorrect replaces apostrophes and hyphens with these.
+PLAIN_PUNCTUATION = str.maketrans("‘’‐‑–—", "''----")
 
 
 def strip_padding(text: str) -> str:
@@ -16,7 +18,7 @@ def normalize_text(text: str) -> str:
 
 
 def normalize_name(name: str) -> str:
-    return normalize_text(name).lower()
+    return normalize_text(name).translate(PLAIN_PUNCTUATION).lower()
 
 
 def normalize_keyword(keyword: str) -> str:

@@ -49,7 +49,7 @@ class VehicleImporter(Importer[Vehicle]):
         Column(
             header="Payload (kg)",
             field="payload_kg",
-            cell_type=IntegerCell(),
+            cell_type=IntegerCell(unit="kg"),
             description="Whole kilograms.",
             example="1200",
             aliases=["Payload"],
@@ -66,7 +66,7 @@ class VehicleImporter(Importer[Vehicle]):
     ]
 
     def normalize_key(self, key: str) -> str:
-        return normalize_plate(key)
+        return normalize_plate(super().normalize_key(key))
 
     def validate_row(self, row: PlannedRow[Vehicle]) -> None:
         row.record.hub = self.references.hubs.record_by_id[row.record.hub_id]

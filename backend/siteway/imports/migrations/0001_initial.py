@@ -115,6 +115,7 @@ class Migration(migrations.Migration):
                     ),
                 ),
                 ("label", models.TextField(blank=True)),
+                ("summary", models.TextField(blank=True, help_text="The values of a created record.")),
                 ("record_id", models.UUIDField(null=True)),
                 ("cell_changes", models.JSONField()),
                 ("cell_errors", models.JSONField()),

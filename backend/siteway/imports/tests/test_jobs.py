@@ -58,6 +58,12 @@ def test_rows_can_be_filtered_by_outcome(administrator_client):
     assert [row["label"] for row in list_rows(administrator_client, job, outcome="refused")] == ["XX 1"]
 
 
+def test_preview_summarizes_created_record(administrator_client):
+    [row] = list_rows(administrator_client, preview_file(administrator_client, "vehicles", VEHICLES_CSV))
+
+    assert row["summary"] == "Plate: KT 482 VN · Type: Van · Seats: 8 · Payload (kg): 1200 · Hub: North"
+
+
 def test_preview_names_ignored_columns(administrator_client):
     job = preview_file(administrator_client, "vehicles", "Plate,Seats,Colour\nKT 1,8,Red")
 

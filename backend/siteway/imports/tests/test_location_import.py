@@ -16,12 +16,12 @@ def test_semicolon_file_with_decimal_commas_is_imported(administrator_client, hu
     )
 
 
-def test_location_matches_by_name_in_any_case(administrator_client):
-    LocationFactory(name="Pipe Yard")
+def test_location_name_matches_despite_case_spacing_and_apostrophe(administrator_client):
+    LocationFactory(name="King's Yard")
 
-    import_file(administrator_client, "locations", "Name,Latitude\nPIPE  YARD,5.5")
+    import_file(administrator_client, "locations", "Name,Latitude\nKING’S  YARD,5.5")
 
-    assert Location.objects.values_list("name", "latitude").get() == ("Pipe Yard", 5.5)
+    assert Location.objects.values_list("name", "latitude").get() == ("King's Yard", 5.5)
 
 
 @pytest.mark.parametrize(
