@@ -9,8 +9,11 @@ from siteway.core.topics import Topic
 from siteway.trip_suggestions.constants import ENQUEUE_RETRY_DELAY, PROGRESS_TIMEOUT, RUN_RETENTION
 from siteway.trip_suggestions.models import SuggestionRun, SuggestionRunStatus, TripSuggestion
 from siteway.trip_suggestions.pooling import batches
+from siteway.trip_suggestions.selectors.problems import load_problem
+from siteway.trip_suggestions.services.results import complete_run
 from siteway.trip_suggestions.tasks import solve_suggestion_run, sweep_suggestion_runs
 from siteway.trip_suggestions.tests.calls import create_suggested_trips, suggest_trips
+from siteway.trip_suggestions.tests.problems import solve_problem
 from siteway.trips.models import Trip
 
 SECOND = timedelta(seconds=1)
@@ -44,6 +47,15 @@ def test_solver_error_fails_the_run(queued_run, monkeypatch):
         solve_suggestion_run(str(queued_run.id))
 
     assert SuggestionRun.objects.get().status == SuggestionRunStatus.FAILED
+
+
+def test_result_is_discarded_if_the_run_timed_out_meanwhile(queued_run):
+    problem = load_problem(queued_run)
+    SuggestionRun.objects.update(status=SuggestionRunStatus.FAILED)
+
+    complete_run(queued_run, problem, solve_problem(problem))
+
+    assert not TripSuggestion.objects.exists()
 
 
 @pytest.mark.parametrize(
