@@ -103,6 +103,8 @@ REST_FRAMEWORK = {
     "DEFAULT_METADATA_CLASS": None,
     "EXCEPTION_HANDLER": "siteway.core.exception_handler.handle_exception",
     "URL_FORMAT_OVERRIDE": None,
+    # An error message can echo a lone surrogate from the input, which UTF-8 cannot encode.
+    "UNICODE_JSON": False,
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
 }
 SPECTACULAR_SETTINGS = {

@@ -46,3 +46,13 @@ def test_unknown_path_answers_in_error_format():
 
 def test_unsupported_method_answers_405(administrator_client):
     assert administrator_client.delete("/api/v1/hubs").status_code == 405
+
+
+def test_cursor_with_invalid_position_answers_404(requestor_client):
+    assert requestor_client.get("/api/v1/notifications?cursor=cD1hYmM=").status_code == 404
+
+
+def test_lone_surrogate_in_choice_answers_422(administrator_client):
+    response = administrator_client.post("/api/v1/vehicles", '{"type": "\\ud800"}', content_type="application/json")
+
+    assert response.status_code == 422
