@@ -16,6 +16,7 @@ class RequestStatus(models.TextChoices):
     NO_SHOW = "no_show"
 
 
+WAITING_REQUEST_STATUSES = [RequestStatus.SUBMITTED, RequestStatus.ASSIGNED]
 OPEN_REQUEST_STATUSES = [RequestStatus.SUBMITTED, RequestStatus.ASSIGNED, RequestStatus.IN_PROGRESS]
 
 
@@ -32,11 +33,21 @@ class CommuteRequest(BaseModel):
     status = models.CharField(max_length=20, choices=RequestStatus.choices, default=RequestStatus.SUBMITTED)
     returned_at = models.DateTimeField(null=True, help_text="When the request last came back from a trip.")
     is_alert_sent = models.BooleanField(default=False)
+    # Stored with the change that causes them, so that analytics read one index and join no table.
+    is_pickup_on_time = models.BooleanField(null=True, help_text="Null until its trip reaches the pickup stop.")
+    is_unserved = models.BooleanField(default=False, help_text="Cancelled by a planner, or after its pickup time.")
 
     class Meta:
         indexes = [
             models.Index(fields=["requestor", "-pickup_at"], name="request_by_requestor"),
-            models.Index(fields=["hub", "pickup_at"], name="request_by_hub"),
+            models.Index(
+                fields=["hub", "pickup_at"], include=["is_pickup_on_time", "is_unserved"], name="request_by_hub"
+            ),
+            models.Index(
+                fields=["hub", "pickup_at"],
+                condition=models.Q(status__in=WAITING_REQUEST_STATUSES),
+                name="request_waiting",
+            ),
             models.Index(
                 fields=["hub", "pickup_at"], condition=models.Q(status=RequestStatus.SUBMITTED), name="request_queue"
             ),
@@ -56,7 +67,7 @@ class CommuteRequest(BaseModel):
 
     @property
     def can_requestor_cancel(self) -> bool:
-        return self.status in (RequestStatus.SUBMITTED, RequestStatus.ASSIGNED)
+        return self.status in WAITING_REQUEST_STATUSES
 
     @property
     def is_urgent(self) -> bool:

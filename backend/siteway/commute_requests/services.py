@@ -93,12 +93,14 @@ def set_request_status(
     *,
     reason: str = "",
     occurred_at: datetime | None = None,
+    is_unserved: bool = False,
 ) -> None:
     """Update the locked `commute_requests` that are not in `status` yet, and extend their timelines."""
     changed_requests = [commute_request for commute_request in commute_requests if commute_request.status != status]
     for commute_request in changed_requests:
         commute_request.status = status
-    CommuteRequest.objects.bulk_update(changed_requests, ["status"])
+        commute_request.is_unserved = is_unserved
+    CommuteRequest.objects.bulk_update(changed_requests, ["status", "is_unserved"])
     RequestStatusChange.objects.bulk_create(
         RequestStatusChange(
             commute_request=commute_request, status=status, reason=reason, occurred_at=occurred_at or timezone.now()

@@ -40,7 +40,7 @@ def expire_unassigned_requests() -> None:
     expired_requests = list(
         lock_unassigned_requests().filter(pickup_at__lte=cutoff_at).exclude(returned_at__gt=cutoff_at)
     )
-    set_request_status(expired_requests, RequestStatus.CANCELLED, reason=EXPIRY_REASON)
+    set_request_status(expired_requests, RequestStatus.CANCELLED, reason=EXPIRY_REASON, is_unserved=True)
     for commute_request in expired_requests:
         notify_request_expired(commute_request)
         publish_request_change(commute_request)

@@ -65,7 +65,7 @@ class Trip(BaseModel):
 
     class Meta:
         indexes = [
-            models.Index(fields=["hub", "planned_start_at"], name="trip_by_hub"),
+            models.Index(fields=["hub", "planned_start_at"], include=["score"], name="trip_by_hub"),
             models.Index(fields=["hub", "status", "planned_start_at"], name="trip_by_hub_and_status"),
             models.Index(fields=["driver", "status", "closed_at"], name="trip_by_driver"),
         ]

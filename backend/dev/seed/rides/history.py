@@ -100,6 +100,7 @@ class HistoryBuilder:
         elif self.draw_boolean(EXPIRY_PROBABILITY):
             expired_at = commute_request.pickup_at + EXPIRY_DELAY
             self.records.set_status(commute_request, RequestStatus.CANCELLED, expired_at, EXPIRY_REASON)
+            commute_request.is_unserved = True
 
     def list_free_resources(self, resources: Sequence[ResourceT], first_request: CommuteRequest) -> list[ResourceT]:
         starts_at = first_request.pickup_at

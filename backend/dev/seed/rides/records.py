@@ -17,6 +17,7 @@ from siteway.trips.constants import REFERENCE_PREFIX
 from siteway.trips.models import PassengerOutcome, ScoreBreakdown, Trip, TripPassenger, TripStatus, TripStop
 from siteway.trips.plans import select_stop_pair
 from siteway.trips.proposals import propose_stops
+from siteway.trips.services.punctuality import refresh_pickup_punctuality
 
 BOARDING_TIME = timedelta(seconds=40)
 
@@ -121,3 +122,4 @@ class RideRecords:
         TripStop.objects.bulk_create(stop for item in self.seeded_trips for stop in item.stops)
         TripPassenger.objects.bulk_create(passenger for item in self.seeded_trips for passenger in item.passengers)
         ScoreBreakdown.objects.bulk_create(self.score_breakdowns)
+        refresh_pickup_punctuality(self.commute_requests)

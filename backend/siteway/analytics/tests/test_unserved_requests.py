@@ -33,6 +33,23 @@ def test_own_cancellation_is_unserved_only_after_pickup_time(manager_client, pic
     assert get_unserved_request_count(manager_client) == expected_count
 
 
+def test_planner_cancellation_is_unserved_even_before_pickup_time(planner_client, hub):
+    [commute_request] = create_requests(f"{TODAY} 17:00", hub=hub)
+
+    cancel_request(request_id=commute_request.id, user=planner_client.user, reason="No vehicle is free")
+
+    assert get_unserved_request_count(planner_client) == 1
+
+
+def test_request_cancelled_after_arrival_is_unserved_and_no_pickup(planner_client, hub):
+    passenger = create_pickup(f"{TODAY} 11:50", delay_s=0, trip__hub=hub)
+
+    cancel_request(request_id=passenger.commute_request_id, user=planner_client.user, reason="A seat is broken")
+
+    totals = get_report(planner_client, TODAY, TODAY)["totals"]
+    assert (totals["unserved_request_count"], totals["pickup_count"]) == (1, 0)
+
+
 @pytest.mark.parametrize("status", [RequestStatus.SUBMITTED, RequestStatus.ASSIGNED])
 @pytest.mark.parametrize(("pickup_time", "expected_count"), [("10:00", 1), ("10:30", 0)])
 def test_waiting_request_is_unserved_two_hours_after_pickup_time(manager_client, status, pickup_time, expected_count):

@@ -44,6 +44,14 @@ class Migration(migrations.Migration):
                 ),
                 ("is_alert_sent", models.BooleanField(default=False)),
                 (
+                    "is_pickup_on_time",
+                    models.BooleanField(help_text="Null until its trip reaches the pickup stop.", null=True),
+                ),
+                (
+                    "is_unserved",
+                    models.BooleanField(default=False, help_text="Cancelled by a planner, or after its pickup time."),
+                ),
+                (
                     "dropoff_location",
                     models.ForeignKey(
                         db_index=False,
@@ -120,7 +128,17 @@ class Migration(migrations.Migration):
         ),
         migrations.AddIndex(
             model_name="commuterequest",
-            index=models.Index(fields=["hub", "pickup_at"], name="request_by_hub"),
+            index=models.Index(
+                fields=["hub", "pickup_at"], include=("is_pickup_on_time", "is_unserved"), name="request_by_hub"
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="commuterequest",
+            index=models.Index(
+                condition=models.Q(("status__in", ["submitted", "assigned"])),
+                fields=["hub", "pickup_at"],
+                name="request_waiting",
+            ),
         ),
         migrations.AddIndex(
             model_name="commuterequest",

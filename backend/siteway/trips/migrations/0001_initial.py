@@ -243,7 +243,7 @@ class Migration(migrations.Migration):
         ),
         migrations.AddIndex(
             model_name="trip",
-            index=models.Index(fields=["hub", "planned_start_at"], name="trip_by_hub"),
+            index=models.Index(fields=["hub", "planned_start_at"], include=("score",), name="trip_by_hub"),
         ),
         migrations.AddIndex(
             model_name="trip",

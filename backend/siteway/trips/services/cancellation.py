@@ -18,6 +18,7 @@ from siteway.trips.models import PassengerOutcome, Trip, TripPassenger, TripStat
 from siteway.trips.services.closing import release_passengers
 from siteway.trips.services.events import publish_reservation_change, select_trip_audience
 from siteway.trips.services.locking import lock_current_passengers, lock_trip, validate_trip_status
+from siteway.trips.services.punctuality import refresh_pickup_punctuality
 from siteway.trips.services.route import refresh_route
 
 
@@ -65,8 +66,10 @@ def cancel_locked_request(commute_request: CommuteRequest, trip: Trip | None, *,
     if commute_request.status == RequestStatus.CANCELLED:
         return
     validate_cancellation(commute_request, user=user, reason=reason)
-    set_request_status([commute_request], RequestStatus.CANCELLED, reason=reason)
-    if commute_request.requestor_id != user.id:
+    is_cancelled_by_planner = commute_request.requestor_id != user.id
+    is_unserved = is_cancelled_by_planner or timezone.now() >= commute_request.pickup_at
+    set_request_status([commute_request], RequestStatus.CANCELLED, reason=reason, is_unserved=is_unserved)
+    if is_cancelled_by_planner:
         notify_request_cancelled(commute_request, reason)
     if trip is None:
         publish_request_change(commute_request)
@@ -108,6 +111,7 @@ def mark_passenger_cancelled(passenger: TripPassenger) -> None:
     passenger.outcome_at = timezone.now()
     passenger.is_current = False
     passenger.save()
+    refresh_pickup_punctuality([passenger.commute_request])
 
 
 def delete_passenger(passenger: TripPassenger) -> None:

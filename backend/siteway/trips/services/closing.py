@@ -19,6 +19,7 @@ from siteway.trips.scoring import SPEED_LIMIT_KMH, compute_score_components
 from siteway.trips.selectors.trips import is_trip_driver, list_visible_trips
 from siteway.trips.services.events import publish_reservation_change, select_trip_audience
 from siteway.trips.services.locking import build_status_error, lock_current_passengers, lock_trip
+from siteway.trips.services.punctuality import refresh_pickup_punctuality
 
 
 @transaction.atomic
@@ -87,4 +88,6 @@ def save_score_breakdown(trip: Trip, passengers: Sequence[TripPassenger], tracke
 def release_passengers(passengers: Sequence[TripPassenger], *, reason: str) -> None:
     """Return the locked requests of `passengers` to the queue, and keep the rows as the trip's record."""
     TripPassenger.objects.filter(id__in=[passenger.id for passenger in passengers]).update(is_current=False)
-    return_requests_to_queue([passenger.commute_request for passenger in passengers], reason=reason)
+    commute_requests = [passenger.commute_request for passenger in passengers]
+    refresh_pickup_punctuality(commute_requests)
+    return_requests_to_queue(commute_requests, reason=reason)

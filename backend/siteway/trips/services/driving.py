@@ -9,7 +9,7 @@ from django.utils import timezone
 
 from siteway.accounts.models import User
 from siteway.commute_requests.models import RequestStatus
-from siteway.commute_requests.services import set_request_status
+from siteway.commute_requests.services import lock_requests, set_request_status
 from siteway.core.company_time import clamp_to_now, format_date_time
 from siteway.core.errors import RuleViolationError
 from siteway.fleet.reservations import activate_trip_reservation
@@ -23,6 +23,7 @@ from siteway.trips.services.locking import (
     validate_trip_accepts_driver_actions,
     validate_trip_status,
 )
+from siteway.trips.services.punctuality import refresh_pickup_punctuality
 from siteway.trips.services.route import refresh_route
 
 # An arrival that waited longer than this in the outbox is not announced, because the vehicle may have left.
@@ -73,6 +74,7 @@ def record_arrival(*, trip_id: UUID, driver: User, sequence: int, occurred_at: d
 
     stop.arrived_at = clamp_to_now(occurred_at)
     stop.save(update_fields=["arrived_at"])
+    refresh_pickup_punctuality(lock_requests(stop.pickups.values_list("commute_request_id", flat=True)))
     refresh_route(trip)
     if timezone.now() - stop.arrived_at <= MAX_ARRIVAL_NOTICE_AGE:
         waiting_passengers = trip.passengers.filter(pickup_stop=stop, outcome=PassengerOutcome.PENDING, is_current=True)

@@ -15,6 +15,7 @@ from siteway.trips.messages import notify_passenger_no_show
 from siteway.trips.models import PassengerOutcome, TripPassenger, TripStatus
 from siteway.trips.services.events import publish_progress_change
 from siteway.trips.services.locking import lock_trip, validate_trip_accepts_driver_actions
+from siteway.trips.services.punctuality import refresh_pickup_punctuality
 from siteway.trips.services.route import refresh_route
 
 
@@ -59,6 +60,7 @@ def record_outcome(
         if outcome == DriverOutcome.NO_SHOW:
             notify_passenger_no_show(passenger)
     passenger.save()
+    refresh_pickup_punctuality([passenger.commute_request])
     refresh_route(trip)
     publish_progress_change(trip)
 
