@@ -1,0 +1,90 @@
+import { createContext, use, useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { StyleSheet, View } from "react-native";
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { colors, sizes, spacing } from "@/theme";
+
+import { BackdropGradient } from "./backdrop-gradient";
+import { useRefreshControl } from "./use-refresh-control";
+
+const ActionBarHeightContext = createContext<[number, (height: number) => void]>([0, () => undefined]);
+
+interface ScreenProps {
+  /** Usually a header, then a ScrollBody, DataList or QueryView, then an optional ActionBar. */
+  children: ReactNode;
+  /** The content reaches under the status bar and across the whole width, as a map does. */
+  isEdgeToEdge?: boolean;
+}
+
+export function Screen({ children, isEdgeToEdge }: ScreenProps): ReactElement {
+  const { top, left, right } = useSafeAreaInsets();
+  const actionBarHeightState = useState(0);
+  return (
+    <View style={[styles.screen, { paddingLeft: left, paddingRight: right }]}>
+      <BackdropGradient />
+      <View style={isEdgeToEdge ? styles.screen : [styles.column, { paddingTop: top }]}>
+        <ActionBarHeightContext value={actionBarHeightState}>{children}</ActionBarHeightContext>
+      </View>
+    </View>
+  );
+}
+
+interface ScrollBodyProps {
+  children: ReactNode;
+  /** Enables pull to refresh. */
+  onRefresh?: () => unknown;
+  ref?: Ref<KeyboardAwareScrollViewRef>;
+}
+
+/** Scrolls its children, and keeps the focused field above the keyboard and the ActionBar. */
+export function ScrollBody({ children, onRefresh, ref }: ScrollBodyProps): ReactElement {
+  const [actionBarHeight] = use(ActionBarHeightContext);
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAwareScrollView
+      ref={ref}
+      tabIndex={0}
+      bottomOffset={actionBarHeight + spacing.xxl}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={useRefreshControl(onRefresh)}
+      contentContainerStyle={[styles.body, { paddingBottom: bottom + spacing.xl }]}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+/** Holds the screen's primary action above the home indicator, or above the keyboard. */
+export function ActionBar({ children }: { children: ReactNode }): ReactElement {
+  const [, setActionBarHeight] = use(ActionBarHeightContext);
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardStickyView offset={{ opened: bottom }}>
+      <View
+        onLayout={({ nativeEvent }) => setActionBarHeight(nativeEvent.layout.height - bottom)}
+        style={[styles.actionBar, { paddingBottom: bottom + spacing.md }]}
+      >
+        {children}
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  column: { flex: 1, width: "100%", maxWidth: sizes.maxContentWidth, alignSelf: "center" },
+  body: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
+  actionBar: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.sheet,
+  },
+});

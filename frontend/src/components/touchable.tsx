@@ -1,0 +1,13 @@
+import type { ReactElement } from "react";
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+
+export interface TouchableProps extends Omit<PressableProps, "style"> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A Pressable with the app's press feedback and the button role. */
+export function Touchable({ style, ...props }: TouchableProps): ReactElement {
+  return <Pressable role="button" style={({ pressed }) => [style, pressed && styles.pressed]} {...props} />;
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.65 } });
