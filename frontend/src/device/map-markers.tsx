@@ -1,0 +1,60 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Icon } from "@/components/icon";
+import { Text } from "@/components/text";
+import { colors, getTranslucentColor, radius, spacing } from "@/theme";
+
+import type { MapStop, MapVehicle } from "./device-services";
+
+// Each marker has a fixed size and is centred on its coordinate.
+export const STOP_MARKER_SIZE = { width: 190, height: 88 };
+export const VEHICLE_MARKER_SIZE = { width: 56, height: 56 };
+
+export function StopMarkerView({ stop }: { stop: MapStop }): ReactElement {
+  return (
+    <View style={styles.stop}>
+      <View style={styles.stopLabel}>
+        <Text variant="tab" numberOfLines={1} ellipsizeMode="middle" allowFontScaling={false}>
+          {stop.label}
+        </Text>
+      </View>
+      <View style={styles.stopDot} />
+    </View>
+  );
+}
+
+export function VehicleMarkerView({ vehicle }: { vehicle: MapVehicle }): ReactElement {
+  return (
+    <View style={[styles.vehicleHalo, { backgroundColor: getTranslucentColor(vehicle.tone, 0.18) }]}>
+      <View style={[styles.vehicleDot, { backgroundColor: colors[vehicle.tone] }]}>
+        <Icon name={vehicle.icon} color="onAccent" />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stop: { ...STOP_MARKER_SIZE, alignItems: "center", justifyContent: "center" },
+  stopLabel: {
+    position: "absolute",
+    top: 2,
+    maxWidth: "100%",
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: 8,
+    borderWidth: 1,
+    borderColor: colors.track,
+    backgroundColor: colors.raisedSurface,
+  },
+  stopDot: {
+    width: 16,
+    height: 16,
+    borderRadius: radius.pill,
+    borderWidth: 4,
+    borderColor: colors.primary,
+    backgroundColor: colors.background,
+  },
+  vehicleHalo: { ...VEHICLE_MARKER_SIZE, borderRadius: radius.pill, alignItems: "center", justifyContent: "center" },
+  vehicleDot: { width: 38, height: 38, borderRadius: radius.pill, alignItems: "center", justifyContent: "center" },
+});

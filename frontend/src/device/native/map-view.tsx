@@ -1,0 +1,105 @@
+import Constants from "expo-constants";
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import GoogleMap, { Marker, Polyline, PROVIDER_GOOGLE, type MapStyleElement } from "react-native-maps";
+
+import { colors } from "@/theme";
+
+import type { MapVehicle, MapViewProps } from "../device-services";
+import { StopMarkerView, VehicleMarkerView } from "../map-markers";
+import { useAnimatedCoordinate } from "../use-animated-coordinate";
+
+// react-native-maps has no tile error event, so a map that has not loaded by then counts as failed.
+const LOAD_TIMEOUT_MS = 12_000;
+const EDGE_PADDING = 72;
+const MAX_ZOOM_LEVEL = 17;
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+
+const MAP_STYLE: MapStyleElement[] = [
+  { elementType: "geometry", stylers: [{ color: colors.mapLand }] },
+  { elementType: "labels.text.fill", stylers: [{ color: colors.tertiary }] },
+  { elementType: "labels.text.stroke", stylers: [{ color: colors.mapLand }] },
+  { elementType: "labels.icon", stylers: [{ visibility: "off" }] },
+  { featureType: "poi", stylers: [{ visibility: "off" }] },
+  { featureType: "road", elementType: "geometry", stylers: [{ color: colors.mapRoad }] },
+  { featureType: "road.highway", elementType: "geometry", stylers: [{ color: colors.mapHighway }] },
+  { featureType: "water", elementType: "geometry", stylers: [{ color: colors.mapWater }] },
+];
+
+function VehicleMarker({ vehicle, onPress }: { vehicle: MapVehicle; onPress: () => void }): ReactElement {
+  const coordinate = useAnimatedCoordinate(vehicle.coordinate);
+  return (
+    <Marker
+      coordinate={coordinate}
+      anchor={CENTER_ANCHOR}
+      zIndex={1}
+      accessibilityLabel={vehicle.label}
+      onPress={onPress}
+    >
+      <VehicleMarkerView vehicle={vehicle} />
+    </Marker>
+  );
+}
+
+export function NativeMapView({
+  stops,
+  vehicles = [],
+  route = [],
+  topInset = 0,
+  onVehiclePress,
+  onLoadFailure,
+}: MapViewProps): ReactElement | null {
+  // The Google Maps SDK crashes without a key.
+  const hasApiKey = Constants.expoConfig?.extra?.hasGoogleMapsApiKey === true;
+  const mapRef = useRef<GoogleMap>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const markers = [...stops, ...vehicles];
+  const firstCoordinate = markers[0]?.coordinate;
+
+  const reportLoadFailure = useEffectEvent(onLoadFailure);
+  useEffect(() => {
+    if (isLoaded) return;
+    const timer = setTimeout(() => reportLoadFailure(), hasApiKey ? LOAD_TIMEOUT_MS : 0);
+    return () => clearTimeout(timer);
+  }, [isLoaded, hasApiKey]);
+
+  const fitMarkers = useEffectEvent(() => {
+    const edgePadding = { top: topInset + EDGE_PADDING, right: EDGE_PADDING, bottom: EDGE_PADDING, left: EDGE_PADDING };
+    const coordinates = markers.map((marker) => marker.coordinate);
+    if (coordinates.length > 0) mapRef.current?.fitToCoordinates(coordinates, { edgePadding });
+  });
+  // A vehicle's movement does not refit the map, which would undo the user's own panning.
+  const fitKey = JSON.stringify([stops.map((stop) => stop.coordinate), vehicles.map((vehicle) => vehicle.id)]);
+  useEffect(() => {
+    if (isLoaded) fitMarkers();
+  }, [isLoaded, fitKey]);
+
+  if (!hasApiKey) return null;
+  return (
+    <GoogleMap
+      ref={mapRef}
+      provider={PROVIDER_GOOGLE}
+      style={styles.map}
+      customMapStyle={MAP_STYLE}
+      initialRegion={firstCoordinate && { ...firstCoordinate, latitudeDelta: 0.1, longitudeDelta: 0.1 }}
+      maxZoomLevel={MAX_ZOOM_LEVEL}
+      toolbarEnabled={false}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      moveOnMarkerPress={false}
+      onMapLoaded={() => setIsLoaded(true)}
+    >
+      {route.length > 1 && <Polyline coordinates={route} strokeColor={colors.accent} strokeWidth={3} />}
+      {stops.map((stop) => (
+        <Marker key={stop.id} coordinate={stop.coordinate} anchor={CENTER_ANCHOR} accessibilityLabel={stop.label}>
+          <StopMarkerView stop={stop} />
+        </Marker>
+      ))}
+      {vehicles.map((vehicle) => (
+        <VehicleMarker key={vehicle.id} vehicle={vehicle} onPress={() => onVehiclePress?.(vehicle.id)} />
+      ))}
+    </GoogleMap>
+  );
+}
+
+const styles = StyleSheet.create({ map: { flex: 1 } });
