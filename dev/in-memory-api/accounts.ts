@@ -1,0 +1,68 @@
+import { http } from "msw";
+
+import type {
+  AccessToken,
+  PrivacyNotice,
+  Profile,
+  RefreshTokenRequest,
+  Role,
+  SignInRequest,
+  TokenPair,
+} from "@/api/generated";
+
+import accounts from "../accounts.json";
+import { createCollection } from "./collection";
+import { locations, NORTH_HUB } from "./company";
+import { buildApiUrl, replyWithError, replyWithNoContent, replyWithRow } from "./replies";
+
+const PRIVACY_NOTICE: PrivacyNotice = {
+  version: 1,
+  text: "# What we record\nYour requests.",
+  published_at: "2027-01-04T09:00:00Z",
+};
+
+/** One profile for each test login. Its id, and both of its tokens, are the part of its email before the "@". */
+export const profiles = createCollection<Profile>(
+  accounts.map((account, index) => ({
+    id: account.email.replace(/@.*/, ""),
+    name: account.name,
+    email: account.email,
+    employee_number: `E-${20401 + index}`,
+    roles: account.roles as Role[],
+    hub_id: NORTH_HUB.id,
+    hub_name: NORTH_HUB.name,
+    locations: locations.listRows().filter((location) => account.locations?.includes(location.name)),
+    is_commute_entitled: account.is_commute_entitled ?? false,
+    has_accepted_privacy_notice: true,
+    time_zone: "Asia/Kolkata",
+  })),
+);
+
+export function findCaller(request: Request): Profile | undefined {
+  return profiles.findRow(request.headers.get("Authorization")?.replace("Bearer ", ""));
+}
+
+export const accountHandlers = [
+  http.post<never, SignInRequest>(buildApiUrl("/auth/login"), async ({ request }) => {
+    const { email, password } = await request.json();
+    if (!accounts.some((account) => account.email === email && account.password === password)) {
+      return replyWithError(401, "invalid_credentials", "The email or password is not right.");
+    }
+    const token = email.replace(/@.*/, "");
+    return replyWithRow({ access: token, refresh: token } satisfies TokenPair);
+  }),
+  http.post<never, RefreshTokenRequest>(buildApiUrl("/auth/refresh"), async ({ request }) =>
+    replyWithRow({ access: (await request.json()).refresh } satisfies AccessToken),
+  ),
+  http.post(buildApiUrl("/auth/logout"), replyWithNoContent),
+  http.get(buildApiUrl("/me"), ({ request }) => {
+    const profile = findCaller(request);
+    return profile ? replyWithRow(profile) : replyWithError(401, "not_authenticated", "Sign in again.");
+  }),
+  http.get(buildApiUrl("/privacy/notice"), () => replyWithRow(PRIVACY_NOTICE)),
+  http.post(buildApiUrl("/privacy/ack"), ({ request }) => {
+    const profile = findCaller(request);
+    if (profile) profiles.saveRows({ ...profile, has_accepted_privacy_notice: true });
+    return replyWithRow(PRIVACY_NOTICE);
+  }),
+];

@@ -1,0 +1,1 @@
+export { InboxTab as default } from "@/features/notifications/inbox-screen";

@@ -1,0 +1,3 @@
+export { AppLayout as default } from "@/shell/app-layout";
+
+export const unstable_settings = { anchor: "(tabs)" };

@@ -1,0 +1,1 @@
+export { PrivacyConsentScreen as default } from "@/features/auth/privacy-screens";

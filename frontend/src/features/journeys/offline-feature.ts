@@ -1,0 +1,3 @@
+import type { OfflineFeature } from "@/offline/offline-feature";
+
+export const journeysOfflineFeature: OfflineFeature = { resources: [], outboxHandlers: [] };

@@ -1,0 +1,10 @@
+import { drivingOfflineFeature } from "@/features/driving/offline-feature";
+import { inspectionsOfflineFeature } from "@/features/inspections/offline-feature";
+import { journeysOfflineFeature } from "@/features/journeys/offline-feature";
+import type { OfflineFeature } from "@/offline/offline-feature";
+
+export const OFFLINE_FEATURES: OfflineFeature[] = [
+  drivingOfflineFeature,
+  journeysOfflineFeature,
+  inspectionsOfflineFeature,
+];

@@ -1,0 +1,24 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+
+import { useGetInboxSummaryQuery } from "@/api/generated";
+import { IconButton } from "@/components/icon-button";
+
+export function useUnreadCount(): number {
+  return (
+    useGetInboxSummaryQuery(undefined, { pollingInterval: 30_000, skipPollingIfUnfocused: true }).data?.unread_count ??
+    0
+  );
+}
+
+export function InboxButton(): ReactElement {
+  const unreadCount = useUnreadCount();
+  return (
+    <IconButton
+      icon="notifications-outline"
+      accessibilityLabel={unreadCount > 0 ? `Inbox, ${unreadCount} new` : "Inbox"}
+      hasBadge={unreadCount > 0}
+      onPress={() => router.push("/notifications")}
+    />
+  );
+}
