@@ -1,0 +1,123 @@
+import { useEffect, useEffectEvent, useId, useState, type ReactElement, type ReactNode } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+
+import type { Coordinate, MapViewProps } from "@/device/device-services";
+import { StopMarkerView, VehicleMarkerView } from "@/device/map-markers";
+import { useAnimatedCoordinate } from "@/device/use-animated-coordinate";
+import { colors } from "@/theme";
+
+import { getPreviewSettings } from "../preview-settings";
+
+const HORIZONTAL_PADDING = 96;
+const VERTICAL_PADDING = 56;
+const MIN_SPAN_DEGREES = 0.01;
+
+type Projection = (coordinate: Coordinate) => { left: number; top: number };
+
+function createProjection(
+  coordinates: Coordinate[],
+  size: { width: number; height: number },
+  topInset: number,
+): Projection {
+  const measureAxis = (axis: keyof Coordinate): { center: number; span: number } => {
+    const values = coordinates.map((coordinate) => coordinate[axis]);
+    const [min, max] = [Math.min(...values), Math.max(...values)];
+    return { center: (min + max) / 2, span: Math.max(max - min, MIN_SPAN_DEGREES) };
+  };
+  const [latitudes, longitudes] = [measureAxis("latitude"), measureAxis("longitude")];
+  const scale = Math.min(
+    (size.width - 2 * HORIZONTAL_PADDING) / longitudes.span,
+    (size.height - topInset - 2 * VERTICAL_PADDING) / latitudes.span,
+  );
+  return ({ latitude, longitude }) => ({
+    left: size.width / 2 + (longitude - longitudes.center) * scale,
+    top: (size.height + topInset) / 2 - (latitude - latitudes.center) * scale,
+  });
+}
+
+function Marker({
+  coordinate,
+  project,
+  children,
+}: {
+  coordinate: Coordinate;
+  project: Projection;
+  children: ReactNode;
+}): ReactElement {
+  return <View style={[styles.marker, project(useAnimatedCoordinate(coordinate))]}>{children}</View>;
+}
+
+/** Places the markers by their coordinates on an invented street grid. */
+export function DrawnMapView({
+  stops,
+  vehicles = [],
+  route = [],
+  topInset = 0,
+  onVehiclePress,
+  onLoadFailure,
+}: MapViewProps): ReactElement {
+  const patternId = useId();
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  const project = createProjection(
+    [...stops, ...vehicles].map((marker) => marker.coordinate),
+    size,
+    topInset,
+  );
+
+  const reportLoadFailure = useEffectEvent(onLoadFailure);
+  useEffect(() => {
+    if (getPreviewSettings().isMapFailing) reportLoadFailure();
+  }, []);
+
+  return (
+    <View onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)} style={styles.map}>
+      <svg aria-hidden width="100%" height="100%" style={{ position: "absolute" }}>
+        <pattern id={patternId} width={150} height={150} patternUnits="userSpaceOnUse" patternTransform="rotate(-17)">
+          <path
+            d="M45 0v150M95 0v150M125 0v150M0 40h150M0 85h150M0 118h150"
+            stroke={colors.mapRoad}
+            strokeWidth={1.5}
+          />
+          <path d="M3 0v150M0 3h150" stroke={colors.mapHighway} strokeWidth={5} />
+        </pattern>
+        <rect width="100%" height="100%" fill={`url(#${patternId})`} />
+        <svg viewBox="0 0 100 100" preserveAspectRatio="none">
+          <path d="M100 52C78 62 82 86 60 100H100Z" fill={colors.mapWater} />
+        </svg>
+        <polyline
+          points={route
+            .map(project)
+            .map(({ left, top }) => `${left},${top}`)
+            .join(" ")}
+          fill="none"
+          stroke={colors.accent}
+          strokeWidth={3.5}
+          strokeDasharray="1 8"
+          strokeLinecap="round"
+        />
+      </svg>
+      {stops.map((stop) => (
+        <Marker key={stop.id} coordinate={stop.coordinate} project={project}>
+          <StopMarkerView stop={stop} />
+        </Marker>
+      ))}
+      {vehicles.map((vehicle) => (
+        <Marker key={vehicle.id} coordinate={vehicle.coordinate} project={project}>
+          <Pressable
+            testID="vehicle-marker"
+            role="button"
+            aria-label={vehicle.label}
+            onPress={() => onVehiclePress?.(vehicle.id)}
+          >
+            <VehicleMarkerView vehicle={vehicle} />
+          </Pressable>
+        </Marker>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, overflow: "hidden", backgroundColor: colors.mapLand },
+  marker: { position: "absolute", width: 0, height: 0, alignItems: "center", justifyContent: "center" },
+});

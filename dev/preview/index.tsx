@@ -1,0 +1,13 @@
+import "@expo/metro-runtime";
+
+import { registerApp } from "@/shell/register-app";
+
+import { browserDeviceServices } from "./devices/browser-device-services";
+import { injectApiFaults } from "./inject-api-faults";
+import { mountPanel } from "./panel/mount-panel";
+import { getApiUrl } from "./preview-settings";
+
+injectApiFaults();
+const store = registerApp({ deviceServices: browserDeviceServices, apiUrl: getApiUrl() });
+// Automated browsers set the switches themselves, and their screenshots show only the app.
+if (!navigator.webdriver) mountPanel(store);

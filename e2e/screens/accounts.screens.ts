@@ -1,0 +1,25 @@
+import { describeScreen, DETAIL_STATES, LIST_STATES } from "../support/describe-screen";
+
+describeScreen("sign-in", {
+  login: null,
+  open: (page) => page.getByRole("button", { name: "Sign in" }).waitFor(),
+  otherStates: { invalid: { act: (page) => page.getByRole("button", { name: "Sign in" }).click() } },
+});
+
+describeScreen("more", {
+  login: "multirole",
+  open: (page) => page.goto("/more").then(() => page.getByText("Working as").waitFor()),
+  otherStates: { "sign-out": { act: (page) => page.getByRole("button", { name: "Sign out" }).click() } },
+});
+
+describeScreen("privacy-notice", {
+  login: "employee",
+  open: (page) => page.goto("/privacy").then(() => page.getByText("Who sees it").waitFor()),
+  dataStates: DETAIL_STATES,
+});
+
+describeScreen("inbox", {
+  login: "employee",
+  open: (page) => page.getByRole("tab", { name: "Inbox" }).click(),
+  dataStates: LIST_STATES,
+});
