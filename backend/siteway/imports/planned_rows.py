@@ -47,7 +47,7 @@ class PlannedRow(Generic[RecordT]):
 
     @property
     def is_saved(self) -> bool:
-        return self.outcome in (ImportOutcome.CREATED, ImportOutcome.UPDATED)
+        return bool(self.changes) and not self.errors
 
     def add_error(self, column: Column | None, message: str) -> None:
         value = truncate_text(self.source.text_by_column.get(column, "")) if column else ""

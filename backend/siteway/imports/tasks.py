@@ -1,3 +1,4 @@
+import gc
 from uuid import UUID
 
 from celery import shared_task
@@ -10,7 +11,12 @@ from siteway.imports.processing import process_job
 
 @shared_task
 def process_import_job(job_id: str) -> None:
-    process_job(UUID(job_id))
+    # Every row stays referenced until the job ends, so collections free almost nothing but cost a third of its time.
+    gc.disable()
+    try:
+        process_job(UUID(job_id))
+    finally:
+        gc.enable()
 
 
 @shared_task

@@ -118,8 +118,9 @@ class UserImporter(Importer[User]):
         user = row.record
         user.hub = self.references.hubs.record_by_id[user.hub_id] if user.hub_id else None
         validate_user(user, row.previous)
-        added_ids = set(row.changed_values.get("location_ids", [])) - self.location_ids_by_user_id[user.id]
-        validate_added_locations([self.references.locations.record_by_id[location_id] for location_id in added_ids])
+        if location_ids := row.changed_values.get("location_ids"):
+            added_ids = set(location_ids) - self.location_ids_by_user_id[user.id]
+            validate_added_locations([self.references.locations.record_by_id[location_id] for location_id in added_ids])
 
     def review_rows(self, rows: Sequence[PlannedRow[User]]) -> None:
         self.refuse_duplicate_emails(rows)
