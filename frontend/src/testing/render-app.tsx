@@ -41,7 +41,7 @@ export async function waitForPromise<Value>(promise: Promise<Value>) {
   let isSettled = false;
   const markSettled = () => (isSettled = true);
   promise.then(markSettled, markSettled);
-  while (!isSettled) await advanceTime(1);
+  while (!isSettled) await advanceTime(20);
   return promise;
 }
 
