@@ -1,0 +1,74 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import Constants from "expo-constants";
+
+import { NativeMapView } from "./map-view";
+
+jest.mock("expo-constants", () => ({ expoConfig: { extra: {} } }));
+jest.mock("react-native-maps", () => {
+  const { useImperativeHandle } = jest.requireActual("react");
+  const { View } = jest.requireActual("react-native");
+  function GoogleMap({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ fitToCoordinates: mockFitToCoordinates }));
+    return <View testID="google-map" {...props} />;
+  }
+  return { __esModule: true, default: GoogleMap, Marker: () => null, Polyline: () => null };
+});
+
+const mockFitToCoordinates = jest.fn();
+const onLoadFailure = jest.fn();
+
+function buildMap(vehicleLatitude = 4.8) {
+  const stop = { id: "stop", label: "North Camp", coordinate: { latitude: 4.9, longitude: 7 } };
+  const vehicle = {
+    id: "van",
+    label: "Van",
+    icon: "bus",
+    tone: "accent",
+    coordinate: { latitude: vehicleLatitude, longitude: 7 },
+  };
+  return <NativeMapView stops={[stop]} vehicles={[vehicle]} onLoadFailure={onLoadFailure} />;
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+  Constants.expoConfig.extra.hasGoogleMapsApiKey = true;
+});
+
+afterEach(() => jest.useRealTimers());
+
+test("without an API key the map fails without mounting the SDK", () => {
+  Constants.expoConfig.extra.hasGoogleMapsApiKey = false;
+
+  render(buildMap());
+  act(() => jest.advanceTimersByTime(1));
+
+  expect(onLoadFailure).toHaveBeenCalled();
+  expect(screen.queryByTestId("google-map")).toBeNull();
+});
+
+test("a map whose tiles never load fails after the timeout", () => {
+  render(buildMap());
+
+  act(() => jest.advanceTimersByTime(12_000));
+
+  expect(onLoadFailure).toHaveBeenCalled();
+});
+
+test("a loaded map does not fail", () => {
+  render(buildMap());
+
+  fireEvent(screen.getByTestId("google-map"), "mapLoaded");
+  act(() => jest.advanceTimersByTime(12_000));
+
+  expect(onLoadFailure).not.toHaveBeenCalled();
+});
+
+test("a moving vehicle does not refit the map", () => {
+  render(buildMap());
+  fireEvent(screen.getByTestId("google-map"), "mapLoaded");
+
+  screen.rerender(buildMap(4.81));
+
+  expect(mockFitToCoordinates).toHaveBeenCalledTimes(1);
+});
