@@ -19,15 +19,19 @@ interface ScreenProps {
   children: ReactNode;
   /** The content reaches under the status bar and across the whole width, as a map does. */
   isEdgeToEdge?: boolean;
+  /** The content takes the whole width of a tablet, as a dashboard does. */
+  isFullWidth?: boolean;
 }
 
-export function Screen({ children, isEdgeToEdge }: ScreenProps): ReactElement {
+export function Screen({ children, isEdgeToEdge, isFullWidth }: ScreenProps): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   const actionBarHeightState = useState(0);
   return (
     <View style={[styles.screen, { paddingLeft: left, paddingRight: right }]}>
       <BackdropGradient />
-      <View style={isEdgeToEdge ? styles.screen : [styles.column, { paddingTop: top }]}>
+      <View
+        style={isEdgeToEdge ? styles.screen : [styles.column, isFullWidth && styles.fullWidth, { paddingTop: top }]}
+      >
         <ActionBarHeightContext value={actionBarHeightState}>{children}</ActionBarHeightContext>
       </View>
     </View>
@@ -78,6 +82,7 @@ export function ActionBar({ children }: { children: ReactNode }): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   column: { flex: 1, width: "100%", maxWidth: sizes.maxContentWidth, alignSelf: "center" },
+  fullWidth: { maxWidth: "100%" },
   body: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
   actionBar: {
     gap: spacing.sm,
