@@ -1,3 +1,9 @@
-import type { HttpHandler } from "msw";
+import { http } from "msw";
 
-export const drivingHandlers: HttpHandler[] = [];
+import type { TodayTrips } from "@/api/generated";
+
+import { buildApiUrl, replyWithRow } from "./replies";
+
+export const drivingHandlers = [
+  http.get(buildApiUrl("/trips/today"), () => replyWithRow({ trips: [] } satisfies TodayTrips)),
+];
