@@ -8,6 +8,7 @@ import type { AppStore } from "@/shell/store";
 import accounts from "../../accounts.json";
 import type { ApiFault } from "../../api-faults";
 import { getPreviewSettings, updatePreviewSettings, type PreviewSettings } from "../preview-settings";
+import { SimulatedDriversSwitch } from "./simulated-drivers-switch";
 
 const LABEL_BY_FAULT: Record<ApiFault, string> = {
   none: "Answers normally",
@@ -46,6 +47,8 @@ function Panel({ store }: { store: AppStore }): ReactElement {
           </button>
         ))}
         {errorMessage}
+        <strong>Live tracking</strong>
+        <SimulatedDriversSwitch />
         <strong>Server</strong>
         <select
           value={settings.apiFault}
