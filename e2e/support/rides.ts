@@ -53,3 +53,14 @@ export function uploadPosition(
     positions: [{ latitude, longitude, speed_kmh: 40, recorded_at }],
   });
 }
+
+export function recordArrival({ trip, driver }: TestTrip, stopSequence: number) {
+  return driver.api.post(`/trips/${trip.id}/stops/${stopSequence}/arrive`);
+}
+
+export function recordOutcome(
+  { trip, driver, commuteRequest }: TestTrip,
+  outcome: "picked_up" | "dropped" | "no_show",
+) {
+  return driver.api.post(`/trips/${trip.id}/passengers/${commuteRequest.id}/outcome`, { outcome });
+}

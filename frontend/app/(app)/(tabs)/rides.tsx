@@ -1,1 +1,1 @@
-export { InboxTab as default } from "@/features/notifications/inbox-screen";
+export { RidesScreen as default } from "@/features/commute-requests/home/rides-screen";

@@ -1,0 +1,1 @@
+export { RequestDetailRoute as default } from "@/features/commute-requests/detail/request-detail-screen";

@@ -1,0 +1,113 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { randomUUID } from "expo-crypto";
+import { useState, type ReactElement } from "react";
+import { Controller, useForm, useWatch } from "react-hook-form";
+
+import { useCreateRequestMutation, useListOpenRequestsQuery } from "@/api/generated";
+import { useFormSubmit } from "@/api/use-form-submit";
+import { Button } from "@/components/button";
+import { DiscardGuard } from "@/components/discard-guard";
+import { ErrorMessage } from "@/components/field";
+import { ActionBar, ScrollBody } from "@/components/screen";
+import { FormTextField } from "@/components/text-field";
+import { useShowToast } from "@/components/toast";
+import { usePollingOptions } from "@/hooks/use-polling-options";
+import { formatDateTime } from "@/utils/format-time";
+import { playSuccessHaptic } from "@/utils/haptics";
+import { MAX_NOTE_LENGTH } from "@/utils/limits";
+import { navigateToTab } from "@/utils/navigation";
+
+import { OpenLimitBanner } from "./booking-notices";
+import { PassengerCountField } from "./passenger-count-field";
+import { PickupTimeField } from "./pickup-time-field";
+import { requestSchema, type RequestFormValues, type ValidRequestValues } from "./request-schema";
+import { RouteField, type RouteValue } from "./route-field";
+
+/** Returns the limit of open requests if it is reached. A save that timed out may have created `requestId` itself. */
+function useReachedLimit(requestId: string): number | null {
+  const { data } = useListOpenRequestsQuery(undefined, usePollingOptions());
+  if (!data) return null;
+  const otherRequestCount = data.requests.filter(({ id }) => id !== requestId).length;
+  return otherRequestCount >= data.max_open_request_count ? data.max_open_request_count : null;
+}
+
+export function RequestForm({ initialValues }: { initialValues: RequestFormValues }): ReactElement {
+  const [requestId] = useState(randomUUID);
+  const reachedLimit = useReachedLimit(requestId);
+  const [createRequest] = useCreateRequestMutation();
+  const showToast = useShowToast();
+  const form = useForm({ resolver: zodResolver(requestSchema), defaultValues: initialValues, mode: "onChange" });
+  const { errors, isDirty, isSubmitted } = form.formState;
+  const [pickup, dropoff] = useWatch({ control: form.control, name: ["pickup", "dropoff"] });
+
+  function changeRoute(route: RouteValue): void {
+    form.setValue("pickup", route.pickup, { shouldDirty: true });
+    form.setValue("dropoff", route.dropoff, { shouldDirty: true });
+    // A location that is still to be chosen is no error before the first submit.
+    if (isSubmitted || (route.pickup && route.dropoff)) void form.trigger(["pickup", "dropoff"]);
+  }
+
+  async function saveRequest({ pickup, dropoff, ...values }: ValidRequestValues): Promise<void> {
+    const body = { ...values, id: requestId, pickup_location_id: pickup.id, dropoff_location_id: dropoff.id };
+    const savedRequest = await createRequest({ commuteRequestCreateRequest: body }).unwrap();
+    playSuccessHaptic();
+    const message = `${formatDateTime(savedRequest.pickup_at)} from ${savedRequest.pickup_location.name}`;
+    showToast({ title: "Ride requested", message });
+    navigateToTab("/rides");
+  }
+
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, saveRequest, {
+    pickup_location_id: "pickup",
+    dropoff_location_id: "dropoff",
+  });
+
+  return (
+    <>
+      <ScrollBody>
+        {reachedLimit !== null && <OpenLimitBanner maxCount={reachedLimit} />}
+        <RouteField
+          value={{ pickup, dropoff }}
+          onChange={changeRoute}
+          errorMessage={errors.pickup?.message ?? errors.dropoff?.message}
+        />
+        <Controller
+          control={form.control}
+          name="pickup_at"
+          render={({ field, fieldState }) => (
+            <PickupTimeField value={field.value} onChange={field.onChange} errorMessage={fieldState.error?.message} />
+          )}
+        />
+        <Controller
+          control={form.control}
+          name="passenger_count"
+          render={({ field, fieldState }) => (
+            <PassengerCountField
+              value={field.value}
+              onChange={field.onChange}
+              errorMessage={fieldState.error?.message}
+            />
+          )}
+        />
+        <FormTextField
+          control={form.control}
+          name="note"
+          label="Note for the planner"
+          hint="Optional"
+          placeholder="Luggage, access needs, gate…"
+          multiline
+          maxLength={MAX_NOTE_LENGTH}
+        />
+      </ScrollBody>
+      <ActionBar>
+        <ErrorMessage message={errorMessage} />
+        <Button
+          label={errorMessage ? "Retry" : "Request ride"}
+          isLoading={isSubmitting}
+          isDisabled={reachedLimit !== null}
+          onPress={submitForm}
+        />
+      </ActionBar>
+      <DiscardGuard hasUnsavedChanges={isDirty && !isSubmitting} />
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import dayjs from "dayjs";
+
+import type { CommuteRequestDetail, LiveState, Ride } from "@/api/generated";
+import { toCalendarDate } from "@/utils/company-time";
+import { joinDetails } from "@/utils/format-text";
+import { formatDuration, formatRelativeDate, formatShortDateTime, formatTime } from "@/utils/format-time";
+
+import { getRouteStop, getTargetStopKind, type RouteStop } from "./route-stops";
+import { getTrackingStatus } from "./tracking/tracking-status";
+
+const ON_TIME_TOLERANCE_MINUTES = 5;
+
+/** The one fact that the requestor opens a ride for. */
+export interface Headline {
+  caption: string;
+  value: string;
+  detail?: string;
+  /** The value no longer holds, or may not. */
+  isOutdated?: boolean;
+}
+
+function buildTimeHeadline(label: string, instant: string): Headline {
+  return { caption: joinDetails(label, formatRelativeDate(toCalendarDate(instant))), value: formatTime(instant) };
+}
+
+function buildAssignedHeadline({ pickup_at: requestedAt }: CommuteRequestDetail, ride: Ride): Headline {
+  const plannedAt = ride.pickup_stop.planned_at;
+  const isAsRequested = dayjs(plannedAt).isSame(requestedAt, "minute");
+  const detail = isAsRequested ? undefined : `You asked for ${formatShortDateTime(requestedAt)}`;
+  return { ...buildTimeHeadline("Pickup", plannedAt), detail };
+}
+
+function buildCompletedHeadline(ride: Ride): Headline {
+  const droppedAt = ride.outcome_at ?? ride.dropoff_stop.planned_at;
+  const durationMinutes = dayjs(droppedAt).diff(ride.picked_up_at ?? droppedAt, "minute", true);
+  const detail = durationMinutes >= 1 ? `The ride took ${formatDuration(durationMinutes)}` : undefined;
+  return { ...buildTimeHeadline("Dropped off", droppedAt), detail };
+}
+
+function describeDeviation(stop: RouteStop, plannedAt: string): string | undefined {
+  const delayMinutes = dayjs(stop.expectedAt).diff(plannedAt, "minute");
+  if (delayMinutes > ON_TIME_TOLERANCE_MINUTES) return `${formatDuration(delayMinutes)} later than planned`;
+  const isEarlyForPickup = stop.kind === "pickup" && delayMinutes < -ON_TIME_TOLERANCE_MINUTES;
+  return isEarlyForPickup ? `It is early. Your pickup stays at ${formatTime(plannedAt)}.` : undefined;
+}
+
+function buildRunningHeadline(
+  commuteRequest: CommuteRequestDetail,
+  ride: Ride,
+  liveState: LiveState | undefined,
+  now: Date,
+): Headline {
+  const stop = getRouteStop(commuteRequest, getTargetStopKind(commuteRequest), liveState);
+  const { name } = stop.location;
+  const isPickup = stop.kind === "pickup";
+  const plannedAt = ride[`${stop.kind}_stop`].planned_at;
+  const expectedAt = stop.expectedAt ?? plannedAt;
+  const detail = describeDeviation(stop, plannedAt);
+  if (stop.isReached) {
+    const caption = isPickup ? `Your ${ride.vehicle.type} is at ${name}` : `You are at ${name}`;
+    return { caption, value: "Arrived", detail };
+  }
+
+  switch (getTrackingStatus(commuteRequest, liveState, now)) {
+    case "waiting":
+      return { caption: `Planned arrival at ${name}`, value: formatTime(plannedAt) };
+    case "delayed": {
+      const caption = liveState?.position ? `Last estimate for ${name}` : `Planned arrival at ${name}`;
+      return { caption, value: formatTime(expectedAt), isOutdated: true };
+    }
+    case "live": {
+      const remainingMinutes = Math.max(1, dayjs(expectedAt).diff(now, "minute", true));
+      const caption = isPickup ? `Arrives at ${name} in` : `You reach ${name} in`;
+      return { caption, value: formatDuration(remainingMinutes), detail };
+    }
+  }
+}
+
+export function buildHeadline(
+  commuteRequest: CommuteRequestDetail,
+  liveState: LiveState | undefined,
+  now: Date,
+): Headline {
+  const { status, ride } = commuteRequest;
+  if (ride && status === "assigned") return buildAssignedHeadline(commuteRequest, ride);
+  if (ride && status === "in_progress") return buildRunningHeadline(commuteRequest, ride, liveState, now);
+  if (ride && status === "completed") return buildCompletedHeadline(ride);
+  return { ...buildTimeHeadline("Requested pickup", commuteRequest.pickup_at), isOutdated: status !== "submitted" };
+}
