@@ -1,0 +1,24 @@
+import type { LocationSummary } from "@/api/generated";
+import type { MapStop, MapViewProps } from "@/device/device-services";
+import { joinDetails } from "@/utils/format-text";
+import { formatTime } from "@/utils/format-time";
+
+export type MapMarkers = Pick<MapViewProps, "stops" | "vehicles" | "route">;
+
+/** A location that is several stops gets one marker, with the first time that `getLabelTime` returns for them. */
+export function buildRouteMarkers<Stop extends { location: LocationSummary }>(
+  stops: Stop[],
+  getLabelTime: (stop: Stop) => string | null,
+): MapMarkers {
+  const route = stops.map((stop) => stop.location);
+  const locationById = new Map(route.map((location) => [location.id, location]));
+  const markers = [...locationById.values()].map((location): MapStop => {
+    const labelTime = stops
+      .filter((stop) => stop.location.id === location.id)
+      .map(getLabelTime)
+      .find(Boolean);
+    const label = joinDetails(location.name, labelTime && formatTime(labelTime));
+    return { id: location.id, coordinate: location, label };
+  });
+  return { stops: markers, route };
+}

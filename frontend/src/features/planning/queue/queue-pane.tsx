@@ -1,0 +1,72 @@
+import type { ReactElement } from "react";
+
+import type { CommuteRequest, ProposedStop } from "@/api/generated";
+import { Card } from "@/components/card";
+import { ErrorMessage } from "@/components/field";
+import { ScreenHeader } from "@/components/screen-header";
+import { Timeline, type TimelineStep } from "@/components/timeline";
+import type { MapStop } from "@/device/device-services";
+import { formatCount, joinDetails } from "@/utils/format-text";
+import { formatTime } from "@/utils/format-time";
+
+import { useGetTripProposalQuery } from "../builder/proposal-api";
+import { buildRouteMarkers } from "../map/markers";
+import { MapPane } from "../map/map-pane";
+import { describeStopCounts, formatStopPeriod } from "../wording";
+
+/** One marker for each pickup location, with the number of people who wait there. */
+function buildPickupMarkers(requests: CommuteRequest[]): MapStop[] {
+  const locationById = new Map(requests.map(({ pickup_location }) => [pickup_location.id, pickup_location]));
+  return [...locationById.values()].map((location) => {
+    const passengerCount = requests
+      .filter((request) => request.pickup_location.id === location.id)
+      .reduce((total, request) => total + request.passenger_count, 0);
+    return { id: location.id, coordinate: location, label: `${location.name} · ${passengerCount}` };
+  });
+}
+
+function buildStopStep(stop: ProposedStop): TimelineStep {
+  return {
+    state: "upcoming",
+    title: stop.location.name,
+    subtitle: describeStopCounts(stop),
+    trailing: formatTime(stop.planned_at),
+  };
+}
+
+interface QueuePaneProps {
+  requests: CommuteRequest[];
+  selectedRequests: CommuteRequest[];
+}
+
+/** The tablet's second pane: where people wait, or the route that the selected requests would take. */
+export function QueuePane({ requests, selectedRequests }: QueuePaneProps): ReactElement {
+  const hasSelection = selectedRequests.length > 0;
+  const { data: proposal, error } = useGetTripProposalQuery(
+    { request_ids: selectedRequests.map((request) => request.id), stops: [] },
+    { skip: !hasSelection },
+  );
+
+  if (!hasSelection || !proposal || error) {
+    return (
+      <MapPane
+        markers={{ stops: buildPickupMarkers(requests) }}
+        header={<ScreenHeader title="Where people are waiting" subtitle="Select requests to preview their route." />}
+      >
+        <ErrorMessage message={error?.message} />
+      </MapPane>
+    );
+  }
+
+  const subtitle = joinDetails(formatCount(proposal.stops.length, "stop"), formatStopPeriod(proposal.stops));
+  return (
+    <MapPane
+      markers={buildRouteMarkers(proposal.stops, (stop) => stop.planned_at)}
+      header={<ScreenHeader title="Proposed route" subtitle={subtitle} />}
+    >
+      <Card>
+        <Timeline steps={proposal.stops.map(buildStopStep)} />
+      </Card>
+    </MapPane>
+  );
+}

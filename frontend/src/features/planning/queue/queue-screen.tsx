@@ -1,0 +1,116 @@
+import { router } from "expo-router";
+import { useMemo, useState, type ReactElement } from "react";
+
+import { api, useGetQueueSummaryQuery, type CommuteRequest } from "@/api/generated";
+import { usePagedQuery } from "@/api/paging";
+import { Banner } from "@/components/banner";
+import { Button } from "@/components/button";
+import { DataList } from "@/components/data-list";
+import { Column, Row } from "@/components/layout";
+import { buildCell, buildSection, type ListCell } from "@/components/list-sections";
+import { ActionBar, Screen } from "@/components/screen";
+import { SplitView } from "@/components/split-view";
+import { Text } from "@/components/text";
+import { useNow } from "@/hooks/use-now";
+import { usePollingOptions } from "@/hooks/use-polling-options";
+import { getToday } from "@/utils/company-time";
+import { formatCount } from "@/utils/format-text";
+
+import { RequestSheet } from "../request-sheet";
+import { groupRequestsByHour } from "./hour-groups";
+import { ALL_DAY, type QueueFilter } from "./queue-filter";
+import { QueueHeader } from "./queue-header";
+import { buildEmptyQueueState, describePriorityRequests } from "./queue-messages";
+import { QueuePane } from "./queue-pane";
+import { RequestCard } from "./request-card";
+import { useRequestSelection } from "./use-request-selection";
+
+function openTripBuilder(requests: CommuteRequest[]): void {
+  router.push({ pathname: "/trip/new", params: { requestIds: requests.map((request) => request.id).join(",") } });
+}
+
+function SelectionBar({ requests }: { requests: CommuteRequest[] }): ReactElement {
+  const passengerCount = requests.reduce((total, request) => total + request.passenger_count, 0);
+  return (
+    <ActionBar>
+      <Row>
+        <Column gap="none" isFlexible aria-live="polite">
+          <Text variant="strong">{requests.length} selected</Text>
+          <Text variant="caption">{formatCount(passengerCount, "passenger")}</Text>
+        </Column>
+        <Button label="Create trip" icon="add" onPress={() => openTripBuilder(requests)} />
+      </Row>
+    </ActionBar>
+  );
+}
+
+export function QueueScreen(): ReactElement {
+  const now = useNow();
+  const today = getToday();
+  const [filter, setFilter] = useState<QueueFilter>({ date: today, ...ALL_DAY });
+  // The tab stays mounted across midnight.
+  if (filter.date && filter.date < today) setFilter({ ...filter, date: today });
+
+  const pollingOptions = usePollingOptions();
+  const query = usePagedQuery(
+    api.endpoints.listRequests,
+    { scope: "queue", ...filter },
+    { topics: ["requests"], ...pollingOptions },
+  );
+  const { data: summary, refetch: refetchSummary } = useGetQueueSummaryQuery(filter, pollingOptions);
+  const requests = query.currentData;
+  const hourGroups = useMemo(
+    () => groupRequestsByHour(requests ?? [], summary?.hours ?? [], filter.date),
+    [requests, summary, filter.date],
+  );
+  const { selectedRequests, toggleRequest } = useRequestSelection(requests);
+  const [openRequestId, setOpenRequestId] = useState<string | null>(null);
+
+  const renderRequest = (request: CommuteRequest): ReactElement => (
+    <RequestCard
+      request={request}
+      isSelected={selectedRequests.includes(request)}
+      onToggle={() => toggleRequest(request.id)}
+      onOpen={() => setOpenRequestId(request.id)}
+    />
+  );
+
+  function buildCells([firstRequest]: CommuteRequest[]): ListCell[] {
+    const hourCells = hourGroups.flatMap(({ title, requests: rows, passengerCount }) => {
+      const trailing = passengerCount === undefined ? undefined : formatCount(passengerCount, "passenger");
+      return buildSection({ title, trailing, rows, renderRow: renderRequest, layout: "cards" });
+    });
+    const bannerTexts = summary && describePriorityRequests(summary, now);
+    if (!bannerTexts || !firstRequest) return hourCells;
+    const banner = <Banner tone="warning" {...bannerTexts} onPress={() => openTripBuilder([firstRequest])} />;
+    return [buildCell("priority-banner", banner), ...hourCells];
+  }
+
+  return (
+    <SplitView
+      detail={requests?.length ? <QueuePane requests={requests} selectedRequests={selectedRequests} /> : null}
+      placeholder={{
+        icon: "map-outline",
+        title: "No pickups to show",
+        message: "Waiting requests appear on a map here.",
+      }}
+    >
+      <Screen>
+        <QueueHeader
+          filter={filter}
+          summary={summary}
+          hasRequests={Boolean(requests?.length)}
+          onFilterChange={setFilter}
+        />
+        <DataList
+          query={{ ...query, refetch: () => Promise.all([query.refetch(), refetchSummary()]) }}
+          subject="the queue"
+          buildCells={buildCells}
+          emptyState={buildEmptyQueueState(filter, summary?.days ?? [], setFilter)}
+        />
+        {selectedRequests.length > 0 && <SelectionBar requests={selectedRequests} />}
+        {openRequestId !== null && <RequestSheet requestId={openRequestId} onClose={() => setOpenRequestId(null)} />}
+      </Screen>
+    </SplitView>
+  );
+}
