@@ -12,7 +12,7 @@ function buildPoints(...values: (number | null)[]) {
 async function tapChart(x: number) {
   fireEvent(screen.getByRole("img"), "layout", { nativeEvent: { layout: { width: 330 } } });
   // GestureDetector registers the callbacks of a new render asynchronously.
-  await act(() => new Promise((resolve) => setTimeout(resolve)));
+  await act(() => new Promise((resolve) => setImmediate(resolve)));
   act(() => fireGestureHandler(getByGestureTestId("chart-tap"), [{ x }]));
 }
 
@@ -72,8 +72,8 @@ test.each([
   { values: [null, 80], expected: "Rate: 80%, 2 Jan" },
   { values: [null], expected: "Rate: No data" },
   { values: [], expected: "Rate: No data" },
-])("screen readers get a summary of $values", ({ values, expected }) => {
+])("screen readers get a summary of $values", async ({ values, expected }) => {
   render(<LineChart title="Rate" unit="%" points={buildPoints(...values)} />);
 
-  expect(screen.getByRole("img")).toHaveAccessibleName(expected);
+  expect(await screen.findByRole("img")).toHaveAccessibleName(expected);
 });
