@@ -1,0 +1,1 @@
+export { AssignedJourneyScreen as default } from "@/features/journeys/recording/assigned-journey-screen";

@@ -1,0 +1,1 @@
+export { SegmentRoute as default } from "@/features/journeys/recording/segment-screen";

@@ -1,0 +1,1 @@
+export { FixEventScreen as default } from "@/features/journeys/recording/fix-event-screen";
