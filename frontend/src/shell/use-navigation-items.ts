@@ -2,6 +2,7 @@ import { router, usePathname } from "expo-router";
 import { useEffect, useState } from "react";
 import { BackHandler, Platform } from "react-native";
 
+import { useGetQueueSummaryQuery } from "@/api/generated";
 import { useSession } from "@/api/use-session";
 import type { IconName } from "@/components/icon";
 import { useAppSelector } from "@/hooks/use-store";
@@ -38,6 +39,7 @@ export function useNavigationItems(): NavigationItem[] {
   const pathname = usePathname();
   const badgeCountByTab: Partial<Record<TabName, number>> = {
     inbox: useUnreadCount(),
+    queue: useGetQueueSummaryQuery({}, { skip: !tabNames.includes("queue") }).data?.waiting_count,
     outbox: useAppSelector(selectUnsentCount),
   };
 

@@ -14,10 +14,12 @@ interface DriverFieldProps {
   period: Pick<ListDriverOptionsApiArg, "startsAt" | "endsAt" | "excludedId">;
   value: DriverSummary | null;
   onChange: (driver: DriverSummary) => void;
+  /** Follows the availability, such as "score 97". */
+  note?: string;
   errorMessage?: string;
 }
 
-export function DriverField({ period, value, onChange, errorMessage }: DriverFieldProps): ReactElement {
+export function DriverField({ period, value, onChange, note, errorMessage }: DriverFieldProps): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [searchText, setSearchText] = useState("");
   const search = useDebouncedValue(isPickerOpen ? searchText : "");
@@ -32,7 +34,7 @@ export function DriverField({ period, value, onChange, errorMessage }: DriverFie
         hint={describeAvailableCount(query.currentData, Boolean(query.fetchNextPage))}
         leading={value ? <Avatar name={value.name} /> : <Badge icon="person-outline" tone="info" />}
         title={value?.name ?? "Choose a driver"}
-        subtitle={selectedOption && joinDetails(describeAvailability(selectedOption), selectedOption.hub_name)}
+        subtitle={selectedOption && joinDetails(describeAvailability(selectedOption), note ?? selectedOption.hub_name)}
         isUnavailable={Boolean(selectedOption?.unavailable_reason)}
         errorMessage={errorMessage}
         onPress={() => setIsPickerOpen(true)}
