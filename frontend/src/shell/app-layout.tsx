@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 
 import { Column, Row } from "@/components/layout";
+import { useInterruptedSegmentForm } from "@/features/journeys/recording/draft-recovery";
 import { useNotificationToasts } from "@/features/notifications/use-notification-toasts";
 import { useIsWideLayout } from "@/hooks/use-is-wide-layout";
 
@@ -11,6 +12,7 @@ import { Sidebar } from "./sidebar";
 export function AppLayout(): ReactElement {
   const isWide = useIsWideLayout();
   useNotificationToasts();
+  useInterruptedSegmentForm();
   return (
     <Row gap="none" align="stretch" isFlexible>
       {isWide && <Sidebar />}
