@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { BarChart } from "./bar-chart";
@@ -13,7 +14,8 @@ async function tapChart(x: number) {
   fireEvent(screen.getByRole("img"), "layout", { nativeEvent: { layout: { width: 330 } } });
   // GestureDetector registers the callbacks of a new render asynchronously.
   await act(() => new Promise((resolve) => setImmediate(resolve)));
-  act(() => fireGestureHandler(getByGestureTestId("chart-tap"), [{ x }]));
+  const events = [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, x }));
+  act(() => fireGestureHandler(getByGestureTestId("chart-tap"), events));
 }
 
 test.each([
@@ -54,9 +56,9 @@ test("the latest value is selected at first", () => {
 test("a tap shows the value of the nearest point", async () => {
   render(<BarChart title="Requests" points={buildPoints(12, 30, 8)} />);
 
-  await tapChart(60);
+  await tapChart(150);
 
-  expect(screen.getByText("1 Jan · 12")).toBeVisible();
+  expect(screen.getByText("2 Jan · 30")).toBeVisible();
 });
 
 test("a tap on a gap shows No data", async () => {
