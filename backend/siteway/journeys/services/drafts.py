@@ -47,6 +47,9 @@ def replace_draft(
     segment_plans: Sequence[SegmentPlan],
 ) -> None:
     journey = get_journey_for_update(journey_id=journey_id, planner=planner)
+    # A client that lost the reply to its send repeats this call first, when the journey is no longer a draft.
+    if (journey.vehicle_id, journey.driver_id) == (vehicle_id, driver_id) and has_segment_plans(journey, segment_plans):
+        return
     validate_is_draft(journey)
     journey.segments.all().delete()
     save_draft(journey, vehicle_id=vehicle_id, driver_id=driver_id, segment_plans=segment_plans)
@@ -80,6 +83,11 @@ def save_draft(
     journey.save()
     Segment.objects.bulk_create(segments)
     publish_journey_change(journey)
+
+
+def has_segment_plans(journey: Journey, segment_plans: Sequence[SegmentPlan]) -> bool:
+    stored_plans = journey.segments.order_by("sequence").values(*segment_plans[0])
+    return list(stored_plans) == list(segment_plans)
 
 
 def get_driver(driver_id: UUID) -> User:

@@ -151,6 +151,20 @@ def test_sent_journey_cannot_be_updated(planner_client, journey, build_plan):
     assert get_error(response) == (422, "journey_already_sent")
 
 
+@pytest.mark.parametrize(("segment_changes", "expected_status"), [({}, 200), ({"planned_quantity": "7"}, 422)])
+def test_update_after_send_succeeds_only_with_sent_values(
+    planner_client, driver_client, hub, build_plan, segment_changes, expected_status
+):
+    path = f"/api/v1/journeys/{create_draft(hub=hub).id}"
+    assignment = {"vehicle_id": VehicleFactory(payload_kg=9000).id, "driver_id": driver_client.user.id}
+    planner_client.put(path, {**assignment, "segments": [build_plan()]})
+    planner_client.post(f"{path}/send")
+
+    response = planner_client.put(path, {**assignment, "segments": [build_plan(**segment_changes)]})
+
+    assert response.status_code == expected_status
+
+
 def test_discarded_draft_leaves_list(planner_client, hub):
     draft = create_draft(hub=hub)
 

@@ -92,7 +92,7 @@ class JourneyDetailView(JourneyView):
         response=JourneySerializer,
     )
     def put(self, request: Request, journey_id: UUID) -> Response:
-        """Replace a draft. The segments take the order of the list and get new ids."""
+        """Replace a draft, whose segments get new ids. The stored values are accepted again after it is sent."""
         drafts.replace_draft(journey_id=journey_id, planner=self.user, **self.parse_body(JourneyDraftSerializer))
         return self.build_journey_response(journey_id)
 
