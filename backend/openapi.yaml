@@ -1702,8 +1702,8 @@ paths:
           description: Error
     put:
       operationId: update_journey
-      description: Replace a draft. The segments take the order of the list and get
-        new ids.
+      description: Replace a draft, whose segments get new ids. The stored values
+        are accepted again after it is sent.
       parameters:
       - in: path
         name: journey_id

@@ -1,0 +1,1 @@
+export { JourneyListScreen as default } from "@/features/journeys/planning/list/journey-list-screen";

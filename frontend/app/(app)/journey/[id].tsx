@@ -1,0 +1,1 @@
+export { JourneyDetailRoute as default } from "@/features/journeys/planning/detail/journey-detail-screen";

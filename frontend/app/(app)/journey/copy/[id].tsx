@@ -1,0 +1,1 @@
+export { CopyJourneyScreen as default } from "@/features/journeys/planning/editor/editor-screens";

@@ -1,0 +1,1 @@
+export { DraftJourneyScreen as default } from "@/features/journeys/planning/editor/editor-screens";
