@@ -20,7 +20,7 @@ class QuerysetOrderPagination(CursorPagination):
     # Rows that tie on the first ordering field are paged by offset, and a shift change makes thousands tie.
     offset_cutoff = 100_000
 
-    def paginate_queryset(self, queryset: QuerySet[Any, Any], request: Request, view: Any = None) -> list[Any] | None:
+    def paginate_queryset(self, queryset: Any, request: Request, view: Any = None) -> list[Any] | None:
         try:
             return super().paginate_queryset(queryset, request, view)
         except (ValidationError, ValueError, DataError) as error:

@@ -9,7 +9,7 @@ from django.db.models import Case, F, OuterRef, Q, QuerySet, Subquery, Value, Wh
 
 from siteway.accounts.models import User
 from siteway.core.roles import Role
-from siteway.fleet.models import Reservation, Vehicle
+from siteway.fleet.models import Reservation, Vehicle, VehicleType
 from siteway.fleet.selectors import list_vehicles
 
 
@@ -59,14 +59,15 @@ def list_vehicle_options(
         When(seat_count__lt=passenger_count, then=Value(UnavailableReason.TOO_FEW_SEATS)),
         When(payload_kg__lt=weight_kg, then=Value(UnavailableReason.PAYLOAD_TOO_LOW)),
     )
-    # Passengers get the smallest vehicle that fits; cargo gets trucks first.
-    size_ordering = "seat_count" if passenger_count else "-payload_kg"
+    # Passengers get the smallest vehicle that fits and is not a truck. Cargo gets the smallest truck that fits.
+    size_ordering = ["is_truck", "seat_count"] if passenger_count else ["-is_truck", "payload_kg"]
     return (
         list_vehicles(search=search, is_active=True)
         .filter(Q(id=option_id) if option_id else Q())
         .annotate(**schedule)
         .annotate(unavailable_reason=unavailable_reason, rank=build_rank(hub_id))
-        .order_by("rank", size_ordering, "plate")
+        .alias(is_truck=Q(type=VehicleType.TRUCK))
+        .order_by("rank", *size_ordering, "plate")
     )
 
 

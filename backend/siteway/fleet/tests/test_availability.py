@@ -45,9 +45,10 @@ def test_reservation_being_edited_does_not_make_option_busy(planner_client):
 def test_vehicles_are_ordered_by_availability_then_hub_then_size(planner_client, hub):
     VehicleFactory(plate="TOO SMALL", hub=hub, seat_count=2)
     VehicleFactory(plate="OTHER HUB", seat_count=4)
+    VehicleFactory(plate="TRUCK", hub=hub, seat_count=4, type="truck")
     VehicleFactory(plate="LARGE", hub=hub, seat_count=20)
     VehicleFactory(plate="SMALLEST", hub=hub, seat_count=4)
 
     options = list_options(planner_client, "vehicles", passenger_count=4)
 
-    assert [option["plate"] for option in options] == ["SMALLEST", "LARGE", "OTHER HUB", "TOO SMALL"]
+    assert [option["plate"] for option in options] == ["SMALLEST", "LARGE", "TRUCK", "OTHER HUB", "TOO SMALL"]
