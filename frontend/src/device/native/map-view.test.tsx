@@ -64,11 +64,15 @@ test("a loaded map does not fail", () => {
   expect(onLoadFailure).not.toHaveBeenCalled();
 });
 
-test("a moving vehicle does not refit the map", () => {
+test.each([
+  ["follows a moving vehicle", false, 2],
+  ["stays where the user panned it", true, 1],
+])("the map %s", (_title, isGesture, expectedFitCount) => {
   render(buildMap());
   fireEvent(screen.getByTestId("google-map"), "mapLoaded");
+  fireEvent(screen.getByTestId("google-map"), "regionChangeComplete", {}, { isGesture });
 
   screen.rerender(buildMap(4.81));
 
-  expect(mockFitToCoordinates).toHaveBeenCalledTimes(1);
+  expect(mockFitToCoordinates).toHaveBeenCalledTimes(expectedFitCount);
 });

@@ -68,11 +68,14 @@ export function NativeMapView({
     const coordinates = markers.map((marker) => marker.coordinate);
     if (coordinates.length > 0) mapRef.current?.fitToCoordinates(coordinates, { edgePadding });
   });
-  // A vehicle's movement does not refit the map, which would undo the user's own panning.
-  const fitKey = JSON.stringify([stops.map((stop) => stop.coordinate), vehicles.map((vehicle) => vehicle.id)]);
+  // The map follows moving vehicles until the user pans it, and again once it shows other markers.
+  const markerIds = markers.map((marker) => marker.id).join();
+  const [pannedMarkerIds, setPannedMarkerIds] = useState<string>();
+  const isFollowing = isLoaded && pannedMarkerIds !== markerIds;
+  const coordinatesKey = JSON.stringify(markers.map((marker) => marker.coordinate));
   useEffect(() => {
-    if (isLoaded) fitMarkers();
-  }, [isLoaded, fitKey]);
+    if (isFollowing) fitMarkers();
+  }, [isFollowing, coordinatesKey]);
 
   if (!hasApiKey) return null;
   return (
@@ -87,6 +90,7 @@ export function NativeMapView({
       rotateEnabled={false}
       pitchEnabled={false}
       moveOnMarkerPress={false}
+      onRegionChangeComplete={(_region, { isGesture }) => isGesture && setPannedMarkerIds(markerIds)}
       onMapLoaded={() => setIsLoaded(true)}
     >
       {route.length > 1 && <Polyline coordinates={route} strokeColor={colors.accent} strokeWidth={3} />}

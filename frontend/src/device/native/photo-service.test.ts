@@ -20,12 +20,10 @@ beforeEach(() => {
   resizeImage.mockClear();
   const jpegFile = new File(Paths.cache, "manipulated.jpg");
   jpegFile.create({ overwrite: true });
-  jest
-    .mocked(ImageManipulator.manipulate)
-    .mockReturnValue({
-      resize: resizeImage,
-      renderAsync: async () => ({ saveAsync: async () => ({ uri: jpegFile.uri }) }),
-    });
+  jest.mocked(ImageManipulator.manipulate).mockReturnValue({
+    resize: resizeImage,
+    renderAsync: async () => ({ saveAsync: async () => ({ uri: jpegFile.uri }) }),
+  });
   jest.mocked(ImagePicker.requestCameraPermissionsAsync).mockResolvedValue({ granted: false });
   jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue(buildPickerResult());
 });
