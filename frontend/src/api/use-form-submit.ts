@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { get, type FieldPath, type FieldValues, type UseFormReturn } from "react-hook-form";
 
 import { useAsyncAction } from "@/hooks/use-async-action";
@@ -7,6 +8,8 @@ import { toApiError } from "./api-error";
 interface FormSubmit {
   submitForm(): Promise<void>;
   isSubmitting: boolean;
+  /** For DiscardGuard. It is false during and after a save, so that the save can navigate away. */
+  hasUnsavedChanges: boolean;
   /** A failure that belongs to no field. Show it beside the submit button, which then serves as Retry. */
   errorMessage: string | undefined;
 }
@@ -20,9 +23,12 @@ export function useFormSubmit<Values extends FieldValues, Output>(
   saveValues: (values: Output) => Promise<unknown>,
   formFieldByApiField: Record<string, FieldPath<Values>> = {},
 ): FormSubmit {
+  const [isSaved, setIsSaved] = useState(false);
+
   async function saveAndReportErrors(values: Output): Promise<void> {
     try {
       await saveValues(values);
+      setIsSaved(true);
     } catch (cause) {
       const error = toApiError(cause);
       const fieldErrors = Object.entries(error.field_errors);
@@ -37,5 +43,6 @@ export function useFormSubmit<Values extends FieldValues, Output>(
   }
 
   const { runAction, isRunning, errorMessage } = useAsyncAction(() => form.handleSubmit(saveAndReportErrors)());
-  return { submitForm: runAction, isSubmitting: isRunning, errorMessage };
+  const hasUnsavedChanges = form.formState.isDirty && !isRunning && !isSaved;
+  return { submitForm: runAction, isSubmitting: isRunning, hasUnsavedChanges, errorMessage };
 }

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from "react";
 
 import { ConfirmSheet } from "./confirm-sheet";
 
-/** Asks before the user leaves an edited form. Pass `isDirty && !isSubmitting`, so that a save can navigate away. */
+/** Asks before the user leaves an edited form. useFormSubmit provides `hasUnsavedChanges`. */
 export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }): ReactElement | null {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
