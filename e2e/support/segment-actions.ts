@@ -1,0 +1,15 @@
+import type { Page } from "@playwright/test";
+import path from "node:path";
+
+const PHOTO_PATH = path.join(__dirname, "../../frontend/assets/icon.png");
+
+export function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole("button", { name, exact: true }).last().click();
+}
+
+export async function takePhoto(page: Page) {
+  const fileChooser = page.waitForEvent("filechooser");
+  await pressButton(page, "Take a photo");
+  await (await fileChooser).setFiles(PHOTO_PATH);
+  await page.getByRole("button", { name: "Remove photo" }).waitFor();
+}
