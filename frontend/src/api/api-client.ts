@@ -71,6 +71,21 @@ export class ApiClient {
     return response;
   }
 
+  /** Sends a call that revokes the current tokens, and stores the pair in its reply. */
+  async replaceTokens(config: AxiosRequestConfig): Promise<void> {
+    const credentials = this.credentials;
+    if (!credentials) throw new Error("replaceTokens was called while no user is signed in");
+    await this.refreshAccessToken(credentials);
+    const replacement = this.sendWithToken<TokenPair>(config, credentials.access)
+      .then(({ data }) => void Object.assign(credentials, data))
+      .finally(() => this.refreshByCredentials.delete(credentials));
+    // A call that gets 401 meanwhile waits for the new pair, because refreshing the revoked one would end the session.
+    const settledReplacement = replacement.catch(() => undefined);
+    this.refreshByCredentials.set(credentials, settledReplacement);
+    await replacement;
+    if (this.credentials === credentials) await this.saveCredentials(credentials);
+  }
+
   /** Concurrent callers share one refresh. */
   private refreshAccessToken(credentials: Credentials): Promise<void> {
     const refresh =
