@@ -1,0 +1,140 @@
+import type { CommuteRequestDetail, SuggestionRun, Trip, TripStop, TripSuggestion } from "@/api/generated";
+
+import { DRIVER, HEAD_OFFICE, NORTH_CAMP, VAN } from "./company";
+
+/** Returns the timestamp of `time` ("HH:mm") on the tests' date. */
+export function buildTimestamp(time: string): string {
+  return `2027-01-08T${time}:00+05:30`;
+}
+
+export function buildQueuedRequest(overrides: Partial<CommuteRequestDetail> = {}): CommuteRequestDetail {
+  return {
+    id: "queued-request",
+    status: "submitted",
+    requestor_name: "Ravi Menon",
+    pickup_location: NORTH_CAMP,
+    dropoff_location: HEAD_OFFICE,
+    pickup_at: buildTimestamp("09:00"),
+    passenger_count: 3,
+    note: "",
+    is_urgent: false,
+    is_returned: false,
+    created_at: buildTimestamp("06:00"),
+    trip_id: null,
+    can_requestor_cancel: true,
+    status_changes: [{ status: "submitted", occurred_at: buildTimestamp("06:00"), reason: "" }],
+    ride: null,
+    ...overrides,
+  };
+}
+
+const PICKUP_STOP: TripStop = {
+  sequence: 1,
+  location: NORTH_CAMP,
+  planned_at: buildTimestamp("09:00"),
+  estimated_arrival_at: null,
+  arrived_at: null,
+  is_skipped: false,
+  pickup_count: 3,
+  dropoff_count: 0,
+};
+const DROPOFF_STOP: TripStop = {
+  ...PICKUP_STOP,
+  sequence: 2,
+  location: HEAD_OFFICE,
+  planned_at: buildTimestamp("09:20"),
+  pickup_count: 0,
+  dropoff_count: 3,
+};
+const PLAN = {
+  vehicle: VAN,
+  driver: DRIVER,
+  passenger_count: 3,
+  planned_start_at: PICKUP_STOP.planned_at,
+  planned_end_at: DROPOFF_STOP.planned_at,
+  stops: [PICKUP_STOP, DROPOFF_STOP],
+};
+
+/** An assigned trip that carries the default queued request. */
+export function buildHubTrip(overrides: Partial<Trip> = {}): Trip {
+  const request = buildQueuedRequest();
+  return {
+    ...PLAN,
+    id: "hub-trip",
+    reference: "T-2319",
+    status: "assigned",
+    started_at: null,
+    closed_at: null,
+    route: {
+      origin_name: NORTH_CAMP.name,
+      destination_name: HEAD_OFFICE.name,
+      stop_count: 2,
+      reached_stop_count: 0,
+      next_stop: null,
+      delay_minutes: 0,
+    },
+    position: null,
+    attention_reasons: [],
+    is_reassignment_required: false,
+    reassignment_reason: null,
+    score: null,
+    score_breakdown: null,
+    start_available_at: buildTimestamp("00:00"),
+    end_reason: "",
+    passengers: [
+      {
+        request_id: request.id,
+        name: request.requestor_name,
+        passenger_count: request.passenger_count,
+        note: request.note,
+        requested_pickup_at: request.pickup_at,
+        pickup_stop_sequence: 1,
+        dropoff_stop_sequence: 2,
+        outcome: "pending",
+        outcome_at: null,
+        picked_up_at: null,
+      },
+    ],
+    ...overrides,
+  };
+}
+
+/** A trip on its way to the first stop, which it is expected to reach at 07:48. */
+export function buildRunningHubTrip(overrides: Partial<Trip> = {}): Trip {
+  return buildHubTrip({
+    status: "in_progress",
+    started_at: buildTimestamp("07:30"),
+    route: { ...buildHubTrip().route, next_stop: { ...PICKUP_STOP, estimated_arrival_at: buildTimestamp("07:48") } },
+    position: { latitude: 4.87, longitude: 7.03, speed_kmh: 52, recorded_at: buildTimestamp("07:41") },
+    ...overrides,
+  });
+}
+
+export function buildSuggestion(overrides: Partial<TripSuggestion> = {}): TripSuggestion {
+  return {
+    ...PLAN,
+    id: "suggestion",
+    requests: [buildQueuedRequest()],
+    trip_reference: null,
+    refusal_message: null,
+    ...overrides,
+  };
+}
+
+export function buildSuggestionRun(overrides: Partial<SuggestionRun> = {}): SuggestionRun {
+  return {
+    id: "run",
+    date: "2027-01-08",
+    start_hour: 0,
+    end_hour: 24,
+    search: "",
+    status: "completed",
+    progress_percent: 100,
+    request_count: 12,
+    pooled_request_count: 11,
+    distance_change_percent: -41,
+    suggestions: [buildSuggestion()],
+    unplaced_requests: [],
+    ...overrides,
+  };
+}

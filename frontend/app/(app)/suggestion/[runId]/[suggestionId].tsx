@@ -1,0 +1,1 @@
+export { SuggestedTripScreen as default } from "@/features/planning/builder/new-trip-screens";

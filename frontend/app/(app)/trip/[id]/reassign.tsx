@@ -1,0 +1,1 @@
+export { ReassignTripScreen as default } from "@/features/planning/builder/edit-trip-screens";

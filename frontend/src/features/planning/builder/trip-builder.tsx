@@ -1,0 +1,98 @@
+import type { ReactElement, ReactNode } from "react";
+
+import type { Trip, TripPlanRequest, TripProposal } from "@/api/generated";
+import { Button } from "@/components/button";
+import { DiscardGuard } from "@/components/discard-guard";
+import { ErrorMessage } from "@/components/field";
+import type { QueryState } from "@/components/query-state";
+import { QueryView } from "@/components/query-view";
+import { ActionBar, Screen } from "@/components/screen";
+import { ScreenHeader } from "@/components/screen-header";
+import { StateMessage } from "@/components/state-message";
+import { useShowToast } from "@/components/toast";
+import { formatCount, joinDetails } from "@/utils/format-text";
+import { playSuccessHaptic } from "@/utils/haptics";
+import { navigateBack } from "@/utils/navigation";
+
+import { formatStopPeriod } from "../wording";
+import { TripFields } from "./trip-fields";
+import type { TripFormValues } from "./trip-form";
+import { useTripForm } from "./use-trip-form";
+
+interface TripBuilderProps {
+  title: string;
+  tripId: string;
+  defaultValues: TripFormValues;
+  saveTrip(plan: TripPlanRequest): Promise<Trip>;
+  /** Replaces the stop and request fields, so that only the vehicle and the driver can change. */
+  fixedRoute?: ReactNode;
+}
+
+function describeProposal({ requests, passenger_count, stops }: TripProposal): string {
+  return joinDetails(
+    formatCount(requests.length, "request"),
+    formatCount(passenger_count, "passenger"),
+    formatStopPeriod(stops),
+  );
+}
+
+export function TripBuilder({ title, tripId, defaultValues, saveTrip, fixedRoute }: TripBuilderProps): ReactElement {
+  const showToast = useShowToast();
+  const form = useTripForm(tripId, defaultValues, async (plan) => {
+    const trip = await saveTrip(plan);
+    playSuccessHaptic();
+    showToast({ title: `Trip ${trip.reference} saved`, message: joinDetails(trip.driver.name, trip.vehicle.plate) });
+    navigateBack();
+  });
+  const latestProposal = form.proposalQuery.currentData;
+
+  return (
+    <Screen>
+      <ScreenHeader title={title} subtitle={latestProposal && describeProposal(latestProposal)} />
+      <QueryView query={form.proposalQuery} subject="the stops">
+        {(proposal) => (
+          <>
+            <TripFields tripId={tripId} form={form} proposal={proposal} fixedRoute={fixedRoute} />
+            <ActionBar>
+              <ErrorMessage message={form.errorMessage} />
+              <Button
+                label="Save and notify"
+                isLoading={form.isSubmitting}
+                isDisabled={form.isProposalStale || proposal.error !== null}
+                onPress={form.submitForm}
+              />
+            </ActionBar>
+          </>
+        )}
+      </QueryView>
+      <DiscardGuard hasUnsavedChanges={form.isDirty && !form.isSubmitting} />
+    </Screen>
+  );
+}
+
+interface BuilderPlaceholderProps {
+  title: string;
+  /** Loads the record that the builder starts from. */
+  query: QueryState<unknown>;
+  /** Shown once `query` has loaded a record that cannot be edited. */
+  lockedMessage: string;
+}
+
+export function BuilderPlaceholder({ title, query, lockedMessage }: BuilderPlaceholderProps): ReactElement {
+  return (
+    <Screen>
+      <ScreenHeader title={title} />
+      <QueryView query={query} subject="the trip">
+        {() => (
+          <StateMessage
+            icon="lock-closed-outline"
+            tone="neutral"
+            title="This trip can no longer be changed"
+            message={lockedMessage}
+            action={{ label: "Go back", variant: "secondary", onPress: navigateBack }}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

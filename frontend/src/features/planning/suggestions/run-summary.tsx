@@ -1,0 +1,73 @@
+import type { ReactElement } from "react";
+
+import type { SuggestionRun, UnplacedRide } from "@/api/generated";
+import { Banner } from "@/components/banner";
+import { Row } from "@/components/layout";
+import { ListRow } from "@/components/list-row";
+import { buildCell, buildSection, type ListCell } from "@/components/list-sections";
+import { RouteText } from "@/components/route-text";
+import { StatTile } from "@/components/stat-tile";
+import { Text } from "@/components/text";
+import { formatCount, formatNumber, joinDetails } from "@/utils/format-text";
+
+/** "−41%", "+3%" or "Same" */
+function formatDistanceChange(percent: number): string {
+  if (percent === 0) return "Same";
+  return `${percent < 0 ? "−" : "+"}${Math.abs(percent)}%`;
+}
+
+export function RunTotals({ run }: { run: SuggestionRun }): ReactElement {
+  return (
+    <Row gap="sm" align="stretch">
+      <StatTile
+        tone="accent"
+        label="Pooled"
+        value={`${formatNumber(run.pooled_request_count)} of ${formatNumber(run.request_count)}`}
+        caption={`requests, in ${formatCount(run.suggestions.length, "trip")}`}
+      />
+      {run.distance_change_percent !== null && (
+        <StatTile
+          tone="info"
+          label="Distance"
+          value={formatDistanceChange(run.distance_change_percent)}
+          caption="against one trip each"
+        />
+      )}
+    </Row>
+  );
+}
+
+function UnplacedRow({ request, message }: UnplacedRide): ReactElement {
+  return (
+    <ListRow
+      title={<RouteText names={[request.pickup_location.name, request.dropoff_location.name]} />}
+      subtitle={
+        <>
+          <Text variant="caption">
+            {joinDetails(request.requestor_name, formatCount(request.passenger_count, "passenger"))}
+          </Text>
+          <Text variant="caption" color="warning">
+            {message}
+          </Text>
+        </>
+      }
+    />
+  );
+}
+
+export function buildUnplacedCells(unplacedRides: UnplacedRide[]): ListCell[] {
+  if (unplacedRides.length === 0) return [];
+  const banner = (
+    <Banner
+      tone="warning"
+      icon="information-circle"
+      title={`${formatCount(unplacedRides.length, "request stays", "requests stay")} in the queue`}
+      message="Try another time, or another hub’s vehicle or driver."
+    />
+  );
+  const rows = unplacedRides.map((ride) => ({ id: ride.request.id, ...ride }));
+  return [
+    buildCell("unplaced-banner", banner),
+    ...buildSection({ key: "unplaced", rows, renderRow: (ride) => <UnplacedRow {...ride} /> }),
+  ];
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import type { TripSummary } from "@/api/generated";
+import { Card } from "@/components/card";
+import { Column, Row } from "@/components/layout";
+import { Pill } from "@/components/pill";
+import { Plate } from "@/components/plate";
+import { ProgressBar } from "@/components/progress-bar";
+import { RouteText } from "@/components/route-text";
+import { Text } from "@/components/text";
+import { useNow } from "@/hooks/use-now";
+import { joinDetails } from "@/utils/format-text";
+import { formatTime } from "@/utils/format-time";
+
+import { describeSeatUse } from "../wording";
+import { describeProgress, getTripPill, isTripRunning } from "./trip-status";
+
+function describeTrip(trip: TripSummary, now: Date): string {
+  if (trip.reassignment_reason) return trip.reassignment_reason;
+  if (isTripRunning(trip)) return joinDetails(trip.driver.name, describeProgress(trip, now));
+  const outcome = trip.score === null ? describeSeatUse(trip) : `score ${trip.score}`;
+  return joinDetails(trip.reference, trip.driver.name, outcome);
+}
+
+interface TripCardProps {
+  trip: TripSummary;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function TripCard({ trip, isSelected, onPress }: TripCardProps): ReactElement {
+  const now = useNow();
+  const { route } = trip;
+  const pill = getTripPill(trip);
+  const borderTone = pill.tone === "danger" ? "danger" : undefined;
+  return (
+    <Card tone={isSelected ? "accent" : borderTone} onPress={onPress} style={styles.card}>
+      <Row gap="sm" justify="space-between" isWrapping>
+        <Plate plate={trip.vehicle.plate} />
+        <Pill {...pill} />
+      </Row>
+      <Column gap="none">
+        <RouteText names={[`${formatTime(trip.planned_start_at)} ${route.origin_name}`, route.destination_name]} />
+        <Text variant="caption">{describeTrip(trip, now)}</Text>
+      </Column>
+      {isTripRunning(trip) && (
+        <ProgressBar
+          accessibilityLabel="Stops reached"
+          fraction={route.reached_stop_count / route.stop_count}
+          tone={pill.tone}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: 10 } });

@@ -1,0 +1,36 @@
+import type { Trip, TripSummary } from "@/api/generated";
+import type { MapVehicle } from "@/device/device-services";
+import { joinDetails } from "@/utils/format-text";
+import { formatTime } from "@/utils/format-time";
+import { VEHICLE_TYPES } from "@/widgets/vehicle-types";
+
+import { buildRouteMarkers, type MapMarkers } from "../map/markers";
+import { getTripPill } from "./trip-status";
+
+function buildVehicleMarker(trip: TripSummary, isMuted: boolean): MapVehicle | null {
+  if (!trip.position) return null;
+  const { next_stop } = trip.route;
+  const arrival =
+    next_stop?.estimated_arrival_at && `${next_stop.location.name} at ${formatTime(next_stop.estimated_arrival_at)}`;
+  const { tone, label } = getTripPill(trip);
+  return {
+    id: trip.id,
+    coordinate: { latitude: trip.position.latitude, longitude: trip.position.longitude },
+    label: joinDetails(trip.vehicle.plate, arrival, label),
+    icon: VEHICLE_TYPES[trip.vehicle.type].icon,
+    tone: isMuted && trip.attention_reasons.length === 0 ? "neutral" : tone,
+  };
+}
+
+/** Marks the vehicles of `boardTrips`, and the vehicle and route of `selectedTrip`. */
+export function buildTripMarkers(boardTrips: TripSummary[], selectedTrip?: Trip): MapMarkers {
+  const otherVehicles = boardTrips
+    .filter((trip) => trip.id !== selectedTrip?.id)
+    .map((trip) => buildVehicleMarker(trip, selectedTrip !== undefined));
+  const selectedVehicle = selectedTrip ? buildVehicleMarker(selectedTrip, false) : null;
+  const usedStops = selectedTrip?.stops.filter((stop) => !stop.is_skipped) ?? [];
+  return {
+    ...buildRouteMarkers(usedStops, (stop) => stop.estimated_arrival_at),
+    vehicles: [...otherVehicles, selectedVehicle].filter((vehicle) => vehicle !== null),
+  };
+}

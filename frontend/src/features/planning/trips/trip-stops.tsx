@@ -1,0 +1,50 @@
+import type { ReactElement } from "react";
+
+import type { Trip, TripStop } from "@/api/generated";
+import { Card } from "@/components/card";
+import { Row } from "@/components/layout";
+import { Section } from "@/components/section";
+import { Text } from "@/components/text";
+import { Timeline, type TimelineStep } from "@/components/timeline";
+import { toCalendarDate } from "@/utils/company-time";
+import { formatRelativeDate, formatTime } from "@/utils/format-time";
+
+import { describeStopCounts } from "../wording";
+
+function getStopState(trip: Trip, stop: TripStop): TimelineStep["state"] {
+  if (stop.arrived_at) return "done";
+  if (stop.is_skipped || trip.status === "cancelled") return "skipped";
+  if (trip.status === "closed") return "failed";
+  return stop.sequence === trip.route.next_stop?.sequence ? "current" : "upcoming";
+}
+
+function buildStopStep(trip: Trip, stop: TripStop): TimelineStep {
+  const state = getStopState(trip, stop);
+  const arrivalAt = stop.arrived_at ?? stop.estimated_arrival_at;
+  const activity = state === "failed" ? "Not reached" : describeStopCounts(stop) || "No longer needed";
+  return {
+    state,
+    title: stop.location.name,
+    trailing: formatTime(arrivalAt ?? stop.planned_at),
+    subtitle: (
+      <Row gap="xs" justify="space-between" isWrapping>
+        <Text variant="caption">{activity}</Text>
+        {arrivalAt !== null && (
+          <Text variant="caption" color="tertiary">
+            planned {formatTime(stop.planned_at)}
+          </Text>
+        )}
+      </Row>
+    ),
+  };
+}
+
+export function TripStops({ trip }: { trip: Trip }): ReactElement {
+  return (
+    <Section title="Stops" trailing={formatRelativeDate(toCalendarDate(trip.planned_start_at))}>
+      <Card>
+        <Timeline steps={trip.stops.map((stop) => buildStopStep(trip, stop))} />
+      </Card>
+    </Section>
+  );
+}
