@@ -7,6 +7,8 @@ import { useProfile } from "@/api/use-session";
 import { Button } from "@/components/button";
 import { ErrorMessage } from "@/components/field";
 import { ScreenHeader } from "@/components/screen-header";
+import { useIsWideLayout } from "@/hooks/use-is-wide-layout";
+import { sizes } from "@/theme";
 import { formatNumber, joinDetails } from "@/utils/format-text";
 import { InboxButton } from "@/widgets/inbox-button";
 
@@ -14,7 +16,9 @@ import { useSuggestionStart } from "../suggestions/use-suggestion-start";
 import type { QueueFilter } from "./queue-filter";
 import { QueueFilterChips } from "./queue-filter-chips";
 
-const FULL_BUTTON_MIN_WINDOW_WIDTH = 360;
+// Below these header widths, the button would make the subtitle wrap.
+const BUTTON_ICON_MIN_WIDTH = 390;
+const FULL_LABEL_MIN_WIDTH = 370;
 
 interface QueueHeaderProps {
   filter: QueueFilter;
@@ -26,7 +30,7 @@ interface QueueHeaderProps {
 export function QueueHeader({ filter, summary, hasRequests, onFilterChange }: QueueHeaderProps): ReactElement {
   const { hub_name } = useProfile();
   const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < FULL_BUTTON_MIN_WINDOW_WIDTH;
+  const headerWidth = (useIsWideLayout() ? sizes.listPaneWidth : width) / fontScale;
   const { runAction, isRunning, errorMessage } = useSuggestionStart(filter, router.push);
 
   return (
@@ -38,9 +42,9 @@ export function QueueHeader({ filter, summary, hasRequests, onFilterChange }: Qu
         <>
           {hasRequests && (
             <Button
-              label={isNarrow ? "Suggest" : "Suggest trips"}
+              label={headerWidth < FULL_LABEL_MIN_WIDTH ? "Suggest" : "Suggest trips"}
               accessibilityLabel="Suggest trips"
-              icon={isNarrow ? undefined : "git-merge-outline"}
+              icon={headerWidth < BUTTON_ICON_MIN_WIDTH ? undefined : "git-merge-outline"}
               variant="secondary"
               isCompact
               isLoading={isRunning}

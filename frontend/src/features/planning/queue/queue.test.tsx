@@ -1,0 +1,118 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { emitSocketEvent } from "@/testing/fake-socket";
+import { renderApp } from "@/testing/render-app";
+
+import { queuedRequests } from "../../../../../dev/in-memory-api/planning";
+import { buildQueuedRequest, buildTimestamp } from "../../../../../dev/in-memory-api/planning-samples";
+import { listReceivedRequests, setApiFault } from "../../../../../dev/in-memory-api/server";
+
+const RAVI_REQUEST = buildQueuedRequest();
+const GRACE_REQUEST = buildQueuedRequest({ id: "grace", requestor_name: "Grace Obi", passenger_count: 2 });
+const TOMORROW_REQUEST = buildQueuedRequest({ pickup_at: "2027-01-09T06:30:00+05:30" });
+
+async function renderQueue(requests = [RAVI_REQUEST, GRACE_REQUEST]) {
+  queuedRequests.saveRows(...requests);
+  await renderApp("/queue", { login: "planner" });
+}
+
+async function enterCancellationReason(reason: string) {
+  fireEvent.press(await screen.findByLabelText("Details of Ravi Menon’s request"));
+  fireEvent.press(await screen.findByText("Cancel request"));
+  fireEvent.changeText(screen.getByLabelText("Reason"), reason);
+}
+
+test("a queue of 1,000 requests mounts only the visible rows", async () => {
+  const requests = Array.from({ length: 1000 }, (_, index) => buildQueuedRequest({ id: `request-${index}` }));
+
+  await renderQueue(requests);
+  await screen.findByText("3,000 passengers");
+
+  // The 900-point viewport holds 15 rows, and the list mounts a margin beyond it.
+  const mountedRowCount = screen.getAllByRole("checkbox").length;
+  expect(mountedRowCount).toBeGreaterThanOrEqual(14);
+  expect(mountedRowCount).toBeLessThan(30);
+});
+
+test("a time window chip requests that window of the queue", async () => {
+  await renderQueue();
+
+  fireEvent.press(await screen.findByText("06–10"));
+  await screen.findByText("Ravi Menon");
+
+  expect(listReceivedRequests("GET", "/requests").at(-1)?.query).toEqual({
+    scope: "queue",
+    date: "2027-01-08",
+    start_hour: "6",
+    end_hour: "10",
+  });
+});
+
+test.each([
+  [{ is_urgent: true, pickup_at: buildTimestamp("08:00") }, "1 pickup is due in 18 minutes"],
+  [{ is_urgent: true, pickup_at: buildTimestamp("07:30") }, "1 pickup is 12 minutes overdue"],
+  [{ is_returned: true }, "1 request is back in the queue"],
+])("a request with %j shows the banner %j", async (overrides, expectedTitle) => {
+  await renderQueue([buildQueuedRequest(overrides)]);
+
+  expect(await screen.findByText(expectedTitle)).toBeVisible();
+});
+
+test("an empty day leads to the next day that has requests", async () => {
+  await renderQueue([TOMORROW_REQUEST]);
+
+  fireEvent.press(await screen.findByText("Show Sat 9 Jan"));
+
+  expect(await screen.findByText("Ravi Menon")).toBeVisible();
+});
+
+test("the date sheet counts the requests of each day", async () => {
+  await renderQueue([TOMORROW_REQUEST]);
+
+  fireEvent.press(await screen.findByText("Today"));
+
+  expect(await screen.findByRole("radio", { name: /Tomorrow/ })).toHaveTextContent(/1 request$/);
+});
+
+test("a selected request that leaves the queue is deselected", async () => {
+  await renderQueue();
+  fireEvent.press(await screen.findByText("Ravi Menon"));
+  fireEvent.press(screen.getByText("Grace Obi"));
+  await screen.findByText("2 selected");
+
+  queuedRequests.saveRows({ ...RAVI_REQUEST, status: "assigned" });
+  await emitSocketEvent({ type: "changed", topics: ["requests"] });
+
+  expect(await screen.findByText("1 selected")).toBeVisible();
+});
+
+test("Create trip opens the builder with only the selected requests", async () => {
+  await renderQueue();
+
+  fireEvent.press(await screen.findByText("Grace Obi"));
+  fireEvent.press(screen.getByText("Create trip"));
+
+  expect(await screen.findByText("1 request · 2 passengers · 09:00–09:10")).toBeVisible();
+});
+
+test("cancelling a request sends the reason", async () => {
+  await renderQueue();
+  await enterCancellationReason("The site is closed");
+
+  fireEvent.press(screen.getByText("Cancel and notify"));
+  await screen.findByText("Request cancelled");
+
+  const [cancellation] = listReceivedRequests("POST", `/requests/${RAVI_REQUEST.id}/cancel`);
+  expect(cancellation?.body).toEqual({ reason: "The site is closed" });
+});
+
+test("a refused cancellation keeps the reason", async () => {
+  await renderQueue();
+  await enterCancellationReason("The site is closed");
+
+  setApiFault("422");
+  fireEvent.press(screen.getByText("Cancel and notify"));
+
+  expect(await screen.findByText("The server refused this change.")).toBeVisible();
+  expect(screen.getByLabelText("Reason")).toHaveDisplayValue("The site is closed");
+});
