@@ -75,7 +75,10 @@ export async function renderApp(url: string, { login = "", deviceServices = crea
   async function restartApp(restartUrl = url) {
     screen.unmount();
     stopApp?.();
+    // clearAllTimers also resets the fake clock.
+    const nowMs = Date.now();
     jest.clearAllTimers();
+    jest.setSystemTime(nowMs);
     return launchApp(restartUrl, deviceServices);
   }
 
