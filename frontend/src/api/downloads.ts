@@ -25,10 +25,27 @@ export const { useGetPhotoDataUriQuery } = baseApi.injectEndpoints({
   }),
 });
 
-/** Downloads the CSV file at `url` and opens the system's share sheet with it. */
-export function shareCsvFile(fileName: string, url: string, params?: Record<string, unknown>): AppThunk<Promise<void>> {
+const MEDIA_TYPE_BY_FORMAT = {
+  csv: "text/csv",
+  xlsx: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+};
+
+export type SpreadsheetFormat = keyof typeof MEDIA_TYPE_BY_FORMAT;
+
+/** Downloads the file at `url` and opens the system's share sheet with it. */
+export function shareSpreadsheet(
+  fileName: string,
+  format: SpreadsheetFormat,
+  url: string,
+  params?: Record<string, unknown>,
+): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { deviceServices }) => {
     const buffer = await dispatch(sendRequest<ArrayBuffer>({ url, params, responseType: "arraybuffer" }));
-    await deviceServices.files.shareFile({ name: fileName, mimeType: "text/csv", content: new Uint8Array(buffer) });
+    const mimeType = MEDIA_TYPE_BY_FORMAT[format];
+    await deviceServices.files.shareFile({ name: fileName, mimeType, content: new Uint8Array(buffer) });
   };
+}
+
+export function shareCsvFile(fileName: string, url: string, params?: Record<string, unknown>): AppThunk<Promise<void>> {
+  return shareSpreadsheet(fileName, "csv", url, params);
 }

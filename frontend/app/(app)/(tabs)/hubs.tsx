@@ -1,0 +1,1 @@
+export { HubListScreen as default } from "@/features/admin/hubs/hub-screens";

@@ -1,0 +1,1 @@
+export { LocationListScreen as default } from "@/features/admin/locations/location-screens";

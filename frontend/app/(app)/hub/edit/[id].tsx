@@ -1,0 +1,1 @@
+export { EditHubRoute as default } from "@/features/admin/hubs/hub-editor";

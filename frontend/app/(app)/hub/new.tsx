@@ -1,0 +1,1 @@
+export { HubEditor as default } from "@/features/admin/hubs/hub-editor";

@@ -1,0 +1,1 @@
+export { ImportGuideScreen as default } from "@/features/admin/import/import-guide-screen";

@@ -1,0 +1,1 @@
+export { ImportJobScreen as default } from "@/features/admin/import/import-job-screen";

@@ -1,0 +1,1 @@
+export { LocationDetailRoute as default } from "@/features/admin/locations/location-screens";

@@ -1,0 +1,1 @@
+export { EditLocationRoute as default } from "@/features/admin/locations/location-editor";

@@ -1,0 +1,1 @@
+export { LocationEditor as default } from "@/features/admin/locations/location-editor";

@@ -1,0 +1,1 @@
+export { PrivacyEditorScreen as default } from "@/features/admin/privacy-editor-screen";

@@ -1,0 +1,1 @@
+export { UserDetailRoute as default } from "@/features/admin/users/user-detail-screen";

@@ -1,0 +1,1 @@
+export { EditUserRoute as default } from "@/features/admin/users/user-editor";

@@ -1,0 +1,1 @@
+export { UserEditor as default } from "@/features/admin/users/user-editor";

@@ -1,0 +1,1 @@
+export { VehicleDetailRoute as default } from "@/features/admin/vehicles/vehicle-screens";

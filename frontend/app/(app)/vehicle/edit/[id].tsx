@@ -1,0 +1,1 @@
+export { EditVehicleRoute as default } from "@/features/admin/vehicles/vehicle-editor";

@@ -1,0 +1,1 @@
+export { VehicleEditor as default } from "@/features/admin/vehicles/vehicle-editor";

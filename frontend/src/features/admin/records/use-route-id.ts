@@ -1,0 +1,5 @@
+import { useLocalSearchParams } from "expo-router";
+
+export function useRouteId(): string {
+  return useLocalSearchParams<{ id: string }>().id;
+}
