@@ -1,0 +1,1 @@
+export { EditTemplateScreen as default } from "@/features/campaigns/templates/template-editor-screens";

@@ -1,0 +1,1 @@
+export { TemplateListScreen as default } from "@/features/campaigns/templates/template-list-screen";

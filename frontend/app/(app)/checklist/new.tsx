@@ -1,0 +1,1 @@
+export { NewTemplateScreen as default } from "@/features/campaigns/templates/template-editor-screens";

@@ -1,0 +1,182 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { http, HttpResponse } from "msw";
+
+import { advanceTime, renderApp } from "@/testing/render-app";
+
+import { buildCampaign, campaigns, INSPECTOR } from "../../../../../dev/in-memory-api/campaigns";
+import { TRUCK, VAN } from "../../../../../dev/in-memory-api/company";
+import { buildApiUrl, replyWithError, replyWithPage } from "../../../../../dev/in-memory-api/replies";
+import { inMemoryApi, listReceivedRequests, setApiFault } from "../../../../../dev/in-memory-api/server";
+
+async function pressControl(name, role = "button") {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await advanceTime(0);
+}
+
+async function enterText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTime(0);
+}
+
+async function fillDraft() {
+  await renderApp("/campaign/new", { login: "hse" });
+  await enterText("Title", "Brake week");
+  await enterText("Focus", "Pads and discs.");
+  await pressControl("Checklist: Choose");
+  await pressControl(/Tyre check/, "radio");
+}
+
+async function fillPublishableDraft() {
+  await fillDraft();
+  await pressControl("Inspectors: Choose");
+  await pressControl(/Grace Obi/, "checkbox");
+  await pressControl(/^Done/);
+}
+
+async function confirmPublish() {
+  await pressControl("Publish");
+  await pressControl("Publish campaign");
+}
+
+function overrideNextPost(path, buildReply) {
+  inMemoryApi.use(http.post(buildApiUrl(path), buildReply, { once: true }));
+}
+
+test("Save draft stores a campaign without inspectors and does not publish it", async () => {
+  await fillDraft();
+
+  await pressControl("Save draft");
+
+  expect(await screen.findByText("Draft saved")).toBeVisible();
+  expect(campaigns.listRows()).toMatchObject([
+    { title: "Brake week", status: "draft", start_date: "2027-01-08", vehicle_ids: null, inspector_ids: [] },
+  ]);
+});
+
+test("Publish names every field that blocks it", async () => {
+  await renderApp("/campaign/new", { login: "hse" });
+  await pressControl("Chosen vehicles", "radio");
+
+  await pressControl("Publish");
+
+  expect(await screen.findByText("Check the title, focus, checklist, vehicles and inspectors.")).toBeVisible();
+  expect(screen.queryByText("Publish this campaign?")).toBeNull();
+});
+
+test("a start date after the end date shows an error", async () => {
+  await renderApp("/campaign/new", { login: "hse" });
+
+  await pressControl(/^First day/);
+  fireEvent(screen.getByTestId("date-time-picker"), "confirm", new Date("2027-02-01T12:00:00+05:30"));
+
+  expect(await screen.findByText("The last day cannot be before the first day.")).toBeVisible();
+});
+
+test("a type shortcut adds its vehicles to those already chosen", async () => {
+  await fillDraft();
+  await pressControl("Chosen vehicles", "radio");
+  await pressControl("Vehicles: Choose");
+  await pressControl(/KT 117 VN/, "checkbox");
+  await pressControl(/^Done/);
+  inMemoryApi.use(http.get(buildApiUrl("/vehicles"), () => replyWithPage([TRUCK])));
+
+  await pressControl("Add all trucks");
+  await screen.findByText("2 vehicles");
+  await pressControl("Save draft");
+
+  await screen.findByText("Draft saved");
+  expect(campaigns.listRows()).toMatchObject([{ vehicle_ids: [VAN.id, TRUCK.id] }]);
+});
+
+test("an edit after a refused publish updates the same campaign", async () => {
+  await fillPublishableDraft();
+  overrideNextPost("/campaigns/:id/publish", () =>
+    replyWithError(422, "inspectors_required", "Refused.", { inspector_ids: ["Choose an active inspector."] }),
+  );
+  await confirmPublish();
+  await screen.findByText("Check the inspectors.");
+
+  await enterText("Title", "Brake month");
+  await confirmPublish();
+
+  await screen.findByText("Campaign published");
+  expect(listReceivedRequests("POST", "/campaigns")).toHaveLength(1);
+  expect(campaigns.listRows()).toMatchObject([{ title: "Brake month", status: "active" }]);
+});
+
+test("a retry after a lost publish reply repeats only the publish call", async () => {
+  await fillPublishableDraft();
+  overrideNextPost("/campaigns/:id/publish", () => HttpResponse.error());
+  await confirmPublish();
+  await screen.findByText(/cannot be reached/);
+
+  await confirmPublish();
+
+  await screen.findByText("Campaign published");
+  expect(listReceivedRequests("POST", "/campaigns")).toHaveLength(1);
+  expect(listReceivedRequests("PATCH", `/campaigns/${campaigns.listRows()[0].id}`)).toEqual([]);
+});
+
+test("a create that conflicts with its own earlier attempt becomes an update", async () => {
+  await fillDraft();
+  overrideNextPost("/campaigns", async ({ request }) => {
+    campaigns.saveRows(buildCampaign({ id: (await request.json()).id, status: "draft" }));
+    return replyWithError(409, "id_conflict", "This was already saved with other values.");
+  });
+
+  await pressControl("Save draft");
+
+  await screen.findByText("Draft saved");
+  expect(campaigns.listRows()).toMatchObject([{ title: "Brake week" }]);
+});
+
+test.each([
+  ["422", "The server refused this change."],
+  ["timeout", /took too long/],
+])("a save that fails with %s keeps the values", async (fault, message) => {
+  await fillDraft();
+  setApiFault(fault);
+
+  await pressControl("Save draft");
+  await advanceTime(15_000);
+
+  expect(await screen.findByText(message)).toBeVisible();
+  expect(screen.getByLabelText("Title")).toHaveDisplayValue("Brake week");
+});
+
+test("a published campaign sends only its title, focus and inspectors", async () => {
+  campaigns.saveRows(buildCampaign());
+  await renderApp("/campaign/campaign-1/edit", { login: "hse" });
+
+  await enterText("Title", "Wet season tyres");
+  await pressControl("Save changes");
+
+  await screen.findByText("Changes saved");
+  expect(listReceivedRequests("PATCH", "/campaigns/campaign-1")[0].body).toEqual({
+    title: "Wet season tyres",
+    focus: "Tread and sidewalls.",
+    inspector_ids: [INSPECTOR.id],
+  });
+});
+
+test("leaving an edited campaign asks first", async () => {
+  await renderApp("/campaigns", { login: "hse" });
+  await pressControl("New campaign");
+  await enterText("Title", "Brake week");
+
+  await pressControl("Back");
+
+  expect(await screen.findByText("Discard your changes?")).toBeVisible();
+});
+
+test("a saved edit returns to the updated campaign without asking", async () => {
+  campaigns.saveRows(buildCampaign({ status: "draft" }));
+  await renderApp("/campaign/campaign-1", { login: "hse" });
+  await pressControl("Edit");
+  await enterText("Title", "Wet season tyres");
+
+  await pressControl("Save draft");
+
+  expect(await screen.findByRole("heading", { name: "Wet season tyres" })).toBeVisible();
+  expect(screen.queryByText("Discard your changes?")).toBeNull();
+});
