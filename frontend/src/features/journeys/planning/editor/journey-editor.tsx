@@ -10,6 +10,7 @@ import { IconButton } from "@/components/icon-button";
 import { Row } from "@/components/layout";
 import { ActionBar, Screen, ScrollBody } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
+import { useNow } from "@/hooks/use-now";
 import { joinDetails } from "@/utils/format-text";
 
 import { AssignmentFields } from "../assignment-fields";
@@ -31,6 +32,8 @@ export function JourneyEditor({ initialPlan, openedDraft }: JourneyEditorProps):
   const editor = useJourneyEditor(initialPlan, openedDraft);
   const { journeyId, savedJourney, plan, hasUnsavedChanges, isAlreadySent, runningAction, errors, updatePlan } = editor;
   const hasSegments = plan.segments.length > 0;
+  const now = useNow();
+  const isOverdue = plan.segments.some((segment) => Date.parse(segment.planned_start_at) < now.getTime());
   const isStoredDraft = savedJourney !== undefined && !isAlreadySent;
 
   return (
@@ -52,6 +55,14 @@ export function JourneyEditor({ initialPlan, openedDraft }: JourneyEditorProps):
         }
       />
       <ScrollBody>
+        {isOverdue && !isAlreadySent && (
+          <Banner
+            tone="warning"
+            icon="time"
+            title="The start time has passed"
+            message="Check the times before you send."
+          />
+        )}
         <SegmentList
           segments={plan.segments}
           getErrorMessage={(index) => errors.segments?.[index]?.message}
