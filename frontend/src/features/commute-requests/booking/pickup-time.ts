@@ -63,9 +63,9 @@ export function suggestPickupAt(now: Date): Date {
   return isDaytime ? earliestAt : findNextOccurrence(MORNING_COMMUTE_TIME, earliestAt);
 }
 
-/** Returns the same time of day, on the first bookable day after `sourceAt`. */
+/** Returns the same time of day, on the first bookable day from `sourceAt` on. */
 export function suggestRepeatPickupAt(sourceAt: Instant, now: Date): Date {
-  const earliestMs = Math.max(getEarliestSuggestion(now).getTime(), dayjs(sourceAt).valueOf() + MINUTE_MS);
+  const earliestMs = Math.max(getEarliestSuggestion(now).getTime(), dayjs(sourceAt).valueOf());
   return findNextOccurrence(formatTime(sourceAt), new Date(earliestMs));
 }
 

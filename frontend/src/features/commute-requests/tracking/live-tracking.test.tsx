@@ -1,0 +1,167 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import type { LiveState } from "@/api/generated";
+import { Text } from "@/components/text";
+import { emitSocketEvent } from "@/testing/fake-socket";
+import { advanceTime, renderApp } from "@/testing/render-app";
+
+import {
+  buildLiveState,
+  buildTimestamp,
+  liveStates,
+  ownRequests,
+  RIDE_TRIP_ID,
+  RUNNING_REQUEST,
+} from "../../../../../dev/in-memory-api/commute-requests";
+import { listReceivedRequests, setApiFault } from "../../../../../dev/in-memory-api/server";
+
+// Every part of the screen contains a Text, so its calls show which parts have rendered.
+jest.mock("@/components/text", () => ({ Text: jest.fn(jest.requireActual("@/components/text").Text) }));
+
+const POLL_INTERVAL_MS = 10_000;
+const REPLY_WAIT_MS = 1000;
+const NEWER_STATE = buildLiveState({ latitude: 4.88, recorded_at: buildTimestamp("07:42:00") }, "07:46");
+
+async function renderLiveRide(url = "/request/request-1") {
+  ownRequests.saveRows(RUNNING_REQUEST);
+  liveStates.saveRows(buildLiveState());
+  await renderApp(url, { login: "employee" });
+  await screen.findByText("6 min");
+}
+
+function emitPosition(live: LiveState, tripId = RIDE_TRIP_ID) {
+  return emitSocketEvent({ type: "position", trip_id: tripId, live });
+}
+
+function getMarkerLatitude() {
+  return screen.getByTestId("map").props.vehicles[0]?.coordinate.latitude;
+}
+
+function listRenderedTexts() {
+  return jest.mocked(Text).mock.calls.map(([props]) => props.children);
+}
+
+function countPolls() {
+  return listReceivedRequests("GET", `/trips/${RIDE_TRIP_ID}/live`).length;
+}
+
+test("a position renders only the marker and the ETA", async () => {
+  await renderLiveRide();
+  jest.mocked(Text).mockClear();
+
+  await emitPosition(NEWER_STATE);
+
+  expect(getMarkerLatitude()).toBe(4.88);
+  expect(listRenderedTexts()).toEqual(["Arrives at North Camp in", "4 min", "07:46", "08:12"]);
+});
+
+test("on the home screen a position renders only the ETA", async () => {
+  await renderLiveRide("/rides");
+  jest.mocked(Text).mockClear();
+
+  await emitPosition(NEWER_STATE);
+
+  expect(listRenderedTexts()).toEqual(["Arrives at North Camp in", "4 min", "07:46", "08:12"]);
+});
+
+test("the poll moves the marker without any socket event", async () => {
+  await renderLiveRide();
+
+  liveStates.saveRows(NEWER_STATE);
+  await advanceTime(POLL_INTERVAL_MS + REPLY_WAIT_MS);
+
+  expect(getMarkerLatitude()).toBe(4.88);
+});
+
+test("socket events do not postpone the poll", async () => {
+  await renderLiveRide();
+
+  await advanceTime(POLL_INTERVAL_MS / 2);
+  await emitPosition(NEWER_STATE);
+  await advanceTime(POLL_INTERVAL_MS / 2 + REPLY_WAIT_MS);
+
+  expect(countPolls()).toBe(2);
+});
+
+test("an older position from the poll does not replace the socket's", async () => {
+  await renderLiveRide();
+  await emitPosition(NEWER_STATE);
+
+  await advanceTime(POLL_INTERVAL_MS + REPLY_WAIT_MS);
+
+  expect(countPolls()).toBe(2);
+  expect(getMarkerLatitude()).toBe(4.88);
+});
+
+test("an older position from the socket does not replace the poll's", async () => {
+  await renderLiveRide();
+
+  await emitPosition(buildLiveState({ latitude: 4.86, recorded_at: buildTimestamp("07:41:35") }));
+
+  expect(getMarkerLatitude()).toBe(4.87);
+});
+
+test("a position of another trip is ignored", async () => {
+  await renderLiveRide();
+
+  await emitPosition(NEWER_STATE, "another-trip");
+
+  expect(getMarkerLatitude()).toBe(4.87);
+});
+
+test("the marker is removed when the server stops sharing the position", async () => {
+  await renderLiveRide();
+
+  liveStates.saveRows({ ...buildLiveState(), status: "closed", position: null, stops: [] });
+  await advanceTime(POLL_INTERVAL_MS + REPLY_WAIT_MS);
+
+  expect(getMarkerLatitude()).toBeUndefined();
+});
+
+test("Location delayed appears with time alone", async () => {
+  await renderLiveRide();
+
+  setApiFault("offline");
+  await advanceTime(2 * 60_000);
+
+  expect(screen.getByText("Location delayed")).toBeVisible();
+  expect(screen.getByText("Last position 2 min ago, at 07:41")).toBeVisible();
+});
+
+test("a new position ends Location delayed", async () => {
+  await renderLiveRide();
+  await advanceTime(2 * 60_000);
+  await screen.findByText("Location delayed");
+
+  await emitPosition(buildLiveState({ recorded_at: buildTimestamp("07:44") }));
+
+  expect(screen.queryByText("Location delayed")).toBeNull();
+  expect(screen.getByText("Live")).toBeVisible();
+});
+
+test("a started trip without a position is waiting for location", async () => {
+  ownRequests.saveRows(RUNNING_REQUEST);
+  liveStates.saveRows({ ...buildLiveState(), position: null });
+
+  await renderApp("/request/request-1", { login: "employee" });
+
+  expect(await screen.findByText("Waiting for location")).toBeVisible();
+});
+
+test("a map that fails gives way to the markers and the ETA as text", async () => {
+  await renderLiveRide();
+
+  fireEvent(screen.getByTestId("map"), "loadFailure");
+
+  expect(screen.getByText("2.4 km from North Camp")).toBeVisible();
+  expect(screen.getByText("6 min")).toBeVisible();
+});
+
+test("Retry mounts the map again", async () => {
+  await renderLiveRide();
+  fireEvent(screen.getByTestId("map"), "loadFailure");
+
+  fireEvent.press(screen.getByRole("button", { name: "Retry the map" }));
+
+  expect(getMarkerLatitude()).toBe(4.87);
+});
