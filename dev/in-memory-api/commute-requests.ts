@@ -72,10 +72,7 @@ export const RUNNING_REQUEST: CommuteRequestDetail = {
   can_requestor_cancel: false,
 };
 
-export function buildLiveState(
-  position: Partial<TripPosition> = {},
-  pickupTime = "07:48",
-): LiveState & { id: string } {
+export function buildLiveState(position: Partial<TripPosition> = {}, pickupTime = "07:48"): LiveState & { id: string } {
   return {
     id: RIDE_TRIP_ID,
     status: "in_progress",

@@ -26,6 +26,9 @@ test("a booked ride is submitted and appears in the planner's queue", async ({ h
 
   await expect(getVisibleText(requestorPage, "Submitted")).toBeVisible();
   const plannerPage = await openPhone(planner);
+  // In the evening the default pickup time falls on the next day.
+  await plannerPage.getByRole("button", { name: "Today", exact: true }).click();
+  await plannerPage.getByRole("radio", { name: "All dates" }).click();
   await expect(getVisibleText(plannerPage, `${hub.camp.name} → ${hub.office.name}`)).toBeVisible();
 });
 
@@ -66,6 +69,11 @@ test("Book again repeats a completed ride in two taps", async ({ hub, openPhone 
 
   await expect(getVisibleText(page, "1 of 3 open requests")).toBeVisible();
   expect((await testTrip.requestor.api.get("/requests/open")).requests).toMatchObject([
-    { pickup_location: { id: hub.camp.id }, dropoff_location: { id: hub.office.id }, passenger_count: 3, note: "Gate B" },
+    {
+      pickup_location: { id: hub.camp.id },
+      dropoff_location: { id: hub.office.id },
+      passenger_count: 3,
+      note: "Gate B",
+    },
   ]);
 });

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { describeScreen, DETAIL_STATES, LIST_STATES } from "../support/describe-screen";
-import { getVisibleText } from "../support/fixtures";
+import { expect, getVisibleText } from "../support/fixtures";
 import { createTestHub, type TestHub } from "../support/hub";
 import {
   createAssignedTrip,
@@ -20,8 +20,8 @@ type TripStep = (testTrip: TestTrip, hub: TestHub) => Promise<unknown>;
 
 /** Moves the pickup to `offsetMinutes` from now, which a new request cannot ask for. */
 function reschedulePickup(offsetMinutes: number): TripStep {
-  return ({ trip, planner, commuteRequest, vehicle, driver }, hub) =>
-    planner.api.sendRequest("PUT", `/trips/${trip.id}`, {
+  return async ({ trip, planner, commuteRequest, vehicle, driver }, hub) => {
+    const response = await planner.api.sendRequest("PUT", `/trips/${trip.id}`, {
       request_ids: [commuteRequest.id],
       vehicle_id: vehicle.id,
       driver_id: driver.id,
@@ -30,6 +30,8 @@ function reschedulePickup(offsetMinutes: number): TripStep {
         planned_at: new Date(Date.now() + (offsetMinutes + index * 12) * MINUTE_MS).toISOString(),
       })),
     });
+    expect(response.status).toBe(200);
+  };
 }
 
 const startTrip: TripStep = ({ trip, driver }) => driver.api.post(`/trips/${trip.id}/start`);

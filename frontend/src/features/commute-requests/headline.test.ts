@@ -27,7 +27,11 @@ test("the ETA runs to the pickup first", () => {
 });
 
 test("the ETA runs to the drop-off once the passenger is on board", () => {
-  const headline = buildHeadline({ ...RUNNING_REQUEST, ride: { ...RIDE, outcome: "picked_up" } }, buildLiveState(), NOW);
+  const headline = buildHeadline(
+    { ...RUNNING_REQUEST, ride: { ...RIDE, outcome: "picked_up" } },
+    buildLiveState(),
+    NOW,
+  );
 
   expect(headline).toEqual({ caption: "You reach Head Office in", value: "30 min" });
 });

@@ -105,7 +105,9 @@ test("swap exchanges the pickup and the drop-off", async () => {
 test("a refused save shows the server's message and keeps the values", async () => {
   const message = "North Camp is no longer in use.";
   inMemoryApi.use(
-    http.post(buildApiUrl("/requests"), () => replyWithError(422, "inactive", message, { pickup_location_id: [message] })),
+    http.post(buildApiUrl("/requests"), () =>
+      replyWithError(422, "inactive", message, { pickup_location_id: [message] }),
+    ),
   );
   await renderFilledForm();
 

@@ -34,7 +34,7 @@ function useReachedLimit(requestId: string): number | null {
 export function RequestForm({ initialValues }: { initialValues: RequestFormValues }): ReactElement {
   const [requestId] = useState(randomUUID);
   const reachedLimit = useReachedLimit(requestId);
-  const [createRequest] = useCreateRequestMutation();
+  const [createRequest, { isSuccess: isSaved }] = useCreateRequestMutation();
   const showToast = useShowToast();
   const form = useForm({ resolver: zodResolver(requestSchema), defaultValues: initialValues, mode: "onChange" });
   const { errors, isDirty, isSubmitted } = form.formState;
@@ -107,7 +107,7 @@ export function RequestForm({ initialValues }: { initialValues: RequestFormValue
           onPress={submitForm}
         />
       </ActionBar>
-      <DiscardGuard hasUnsavedChanges={isDirty && !isSubmitting} />
+      <DiscardGuard hasUnsavedChanges={isDirty && !isSaved} />
     </>
   );
 }

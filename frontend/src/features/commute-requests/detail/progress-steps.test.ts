@@ -24,7 +24,11 @@ test("a submitted request lists the steps that remain", () => {
 test("the pickup is the current step of a passenger on board", () => {
   const steps = describeSteps({ ...RUNNING_REQUEST, ride: { ...RIDE, outcome: "picked_up" } });
 
-  expect(steps.slice(2)).toEqual(["On the way: done", "Pickup at North Camp: current", "Drop-off at Head Office: upcoming"]);
+  expect(steps.slice(2)).toEqual([
+    "On the way: done",
+    "Pickup at North Camp: current",
+    "Drop-off at Head Office: upcoming",
+  ]);
 });
 
 test("a completed request ends with its drop-off", () => {

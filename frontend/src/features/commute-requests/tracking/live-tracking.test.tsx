@@ -29,8 +29,9 @@ async function renderLiveRide(url = "/request/request-1") {
   await screen.findByText("6 min");
 }
 
-function emitPosition(live: LiveState, tripId = RIDE_TRIP_ID) {
-  return emitSocketEvent({ type: "position", trip_id: tripId, live });
+async function emitPosition(live: LiveState, tripId = RIDE_TRIP_ID) {
+  await emitSocketEvent({ type: "position", trip_id: tripId, live });
+  await advanceTime(0);
 }
 
 function getMarkerLatitude() {
@@ -52,7 +53,7 @@ test("a position renders only the marker and the ETA", async () => {
   await emitPosition(NEWER_STATE);
 
   expect(getMarkerLatitude()).toBe(4.88);
-  expect(listRenderedTexts()).toEqual(["Arrives at North Camp in", "4 min", "07:46", "08:12"]);
+  expect(listRenderedTexts()).toEqual(["Arrives at North Camp in", "4 min", "Live", "07:46", "08:12"]);
 });
 
 test("on the home screen a position renders only the ETA", async () => {

@@ -8,9 +8,6 @@ import { formatDuration, formatTime } from "@/utils/format-time";
 
 import { useTracking } from "./use-live-state";
 
-// React skips a constant element, so a position does not render it again.
-const LIVE_PILL = <Pill label="Live" tone="accent" />;
-
 function describePositionAge(position: TripPosition | null, now: Date): string {
   if (!position) return "No position since the trip started";
   const ageMinutes = dayjs(now).diff(position.recorded_at, "minute");
@@ -28,5 +25,5 @@ export function TrackingBanner({ commuteRequest }: { commuteRequest: CommuteRequ
 }
 
 export function LivePill({ commuteRequest }: { commuteRequest: CommuteRequestDetail }): ReactElement | null {
-  return useTracking(commuteRequest).trackingStatus === "live" ? LIVE_PILL : null;
+  return useTracking(commuteRequest).trackingStatus === "live" ? <Pill label="Live" tone="accent" /> : null;
 }
