@@ -17,7 +17,7 @@ export function DriverRow({ ride }: { ride: Ride | null }): ReactElement {
         <Badge icon="time" tone="warning" />
         <Column gap="none" isFlexible>
           <Text variant="strong">Finding you a vehicle</Text>
-          <Text variant="caption">We tell you when one is assigned</Text>
+          <Text variant="caption">We will tell you once it is assigned</Text>
         </Column>
       </Row>
     );

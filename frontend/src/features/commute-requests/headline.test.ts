@@ -20,6 +20,12 @@ test("an assigned ride gives the planned time, and the requested one if it diffe
   expect(headline).toMatchObject({ value: "07:50", detail: expect.stringMatching(/^You asked for .*07:45$/) });
 });
 
+test("an assigned ride past its pickup time says that the trip has not started", () => {
+  const headline = buildHeadline(ASSIGNED_REQUEST, undefined, new Date(buildTimestamp("07:51")));
+
+  expect(headline.detail).toBe("Your driver has not started the trip yet");
+});
+
 test("the ETA runs to the pickup first", () => {
   const headline = buildHeadline(RUNNING_REQUEST, buildLiveState(), NOW);
 

@@ -23,11 +23,12 @@ function buildTimeHeadline(label: string, instant: string): Headline {
   return { caption: joinDetails(label, formatRelativeDate(toCalendarDate(instant))), value: formatTime(instant) };
 }
 
-function buildAssignedHeadline({ pickup_at: requestedAt }: CommuteRequestDetail, ride: Ride): Headline {
+function buildAssignedHeadline({ pickup_at: requestedAt }: CommuteRequestDetail, ride: Ride, now: Date): Headline {
   const plannedAt = ride.pickup_stop.planned_at;
-  const isAsRequested = dayjs(plannedAt).isSame(requestedAt, "minute");
-  const detail = isAsRequested ? undefined : `You asked for ${formatShortDateTime(requestedAt)}`;
-  return { ...buildTimeHeadline("Pickup", plannedAt), detail };
+  const headline = buildTimeHeadline("Pickup", plannedAt);
+  if (dayjs(plannedAt).isBefore(now)) return { ...headline, detail: "Your driver has not started the trip yet" };
+  if (dayjs(plannedAt).isSame(requestedAt, "minute")) return headline;
+  return { ...headline, detail: `You asked for ${formatShortDateTime(requestedAt)}` };
 }
 
 function buildCompletedHeadline(ride: Ride): Headline {
@@ -82,7 +83,7 @@ export function buildHeadline(
   now: Date,
 ): Headline {
   const { status, ride } = commuteRequest;
-  if (ride && status === "assigned") return buildAssignedHeadline(commuteRequest, ride);
+  if (ride && status === "assigned") return buildAssignedHeadline(commuteRequest, ride, now);
   if (ride && status === "in_progress") return buildRunningHeadline(commuteRequest, ride, liveState, now);
   if (ride && status === "completed") return buildCompletedHeadline(ride);
   return { ...buildTimeHeadline("Requested pickup", commuteRequest.pickup_at), isOutdated: status !== "submitted" };

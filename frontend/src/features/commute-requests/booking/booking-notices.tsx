@@ -6,7 +6,7 @@ export const NOT_ENTITLED_NOTICE = {
   icon: "information-circle-outline",
   tone: "info",
   title: "Your account does not include free rides",
-  message: "Rides between sites are for employees entitled to free commuting. If you should be, ask an administrator.",
+  message: "Rides are for employees entitled to free commuting. If this looks wrong, ask an administrator.",
 } as const;
 
 export function OpenLimitBanner({ maxCount }: { maxCount: number }): ReactElement {

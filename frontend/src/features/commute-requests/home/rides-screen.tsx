@@ -29,8 +29,9 @@ export function RidesScreen(): ReactElement {
   const detailId = selectedId ?? rides?.nextRequest?.id;
   useLiveSubscription(rides?.nextRequest);
 
-  // The empty state has its own button.
-  const newRequestButton = profile.is_commute_entitled && !rides?.isEmpty && (
+  // The empty state and the error state each have their own primary button.
+  const hasStateMessage = rides ? rides.isEmpty : query.error !== undefined;
+  const newRequestButton = profile.is_commute_entitled && !hasStateMessage && (
     <Button label="New request" icon="add" isCompact isDisabled={rides?.isAtOpenLimit} onPress={openNewRequest} />
   );
   return (

@@ -23,9 +23,12 @@ export function useRidesQuery(): QueryState<Rides> {
 
   const openIds = openRequests?.map(({ id }) => id).join();
   const previousOpenIdsRef = useRef(openIds);
-  const refetchPastRequests = useEffectEvent(() => pastQuery.refetch());
+  const refetchPastRequests = useEffectEvent(() => {
+    const isFirstLoad = previousOpenIdsRef.current === undefined;
+    if (!isFirstLoad || pastQuery.error) pastQuery.refetch();
+  });
   useEffect(() => {
-    if (previousOpenIdsRef.current !== undefined && previousOpenIdsRef.current !== openIds) refetchPastRequests();
+    if (openIds !== undefined && openIds !== previousOpenIdsRef.current) refetchPastRequests();
     previousOpenIdsRef.current = openIds;
   }, [openIds]);
 
