@@ -1,8 +1,5 @@
 import type { PassengerOutcome, Trip, TripPassenger, TripStop } from "@/api/generated";
 
-/** The server's allowance. The app uses it only for wording. */
-export const LATENESS_TOLERANCE_MINUTES = 5;
-
 export function filterByOutcome(passengers: TripPassenger[], ...outcomes: PassengerOutcome[]): TripPassenger[] {
   return passengers.filter((passenger) => outcomes.includes(passenger.outcome));
 }
@@ -18,6 +15,22 @@ export function listPickups(trip: Trip, stop: TripStop): TripPassenger[] {
 
 export function listDropoffs(trip: Trip, stop: TripStop): TripPassenger[] {
   return trip.passengers.filter((passenger) => passenger.dropoff_stop_sequence === stop.sequence);
+}
+
+/** Leaves out those who never got on. */
+export function listBoardedDropoffs(trip: Trip, stop: TripStop): TripPassenger[] {
+  return filterByOutcome(listDropoffs(trip, stop), "picked_up", "dropped");
+}
+
+export function getStop(trip: Trip, sequence: number): TripStop {
+  const stop = trip.stops.find((candidate) => candidate.sequence === sequence);
+  if (!stop) throw new Error(`Trip ${trip.id} has no stop with sequence ${sequence}`);
+  return stop;
+}
+
+/** A no-show can be recorded from this time. */
+export function getPlannedPickupTime(trip: Trip, passenger: TripPassenger): Date {
+  return new Date(getStop(trip, passenger.pickup_stop_sequence).planned_at);
 }
 
 function isStopFinished(trip: Trip, stop: TripStop): boolean {

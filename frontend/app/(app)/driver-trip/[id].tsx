@@ -1,0 +1,1 @@
+export { DriverTripRoute as default } from "@/features/driving/trip/driver-trip-screen";

@@ -1,0 +1,56 @@
+import type { ReactElement } from "react";
+
+import type { Trip } from "@/api/generated";
+import { Banner } from "@/components/banner";
+import { Column, Row } from "@/components/layout";
+import { Pill, type PillProps } from "@/components/pill";
+import { Plate } from "@/components/plate";
+import { Text } from "@/components/text";
+import { useNow } from "@/hooks/use-now";
+import { toCalendarDate } from "@/utils/company-time";
+import { formatCount, joinDetails } from "@/utils/format-text";
+import { formatDuration, formatRelativeDate, formatTime } from "@/utils/format-time";
+
+import { countMinutesBetween, describeTimeUntil } from "../trip-text";
+
+function getStatusPill(trip: Trip, now: Date, isNext: boolean): PillProps {
+  if (trip.status === "in_progress") return { label: "In progress", tone: "accent" };
+  const { label, tone } = describeTimeUntil(trip.planned_start_at, now);
+  return { label: joinDetails(isNext && "Next", label), tone };
+}
+
+/** The status, vehicle, time and size of an open trip, for the top of a Card. */
+export function TripOverview({ trip, isNext = false }: { trip: Trip; isNext?: boolean }): ReactElement {
+  const now = useNow();
+  const startDate = toCalendarDate(trip.planned_start_at);
+  const durationMinutes = countMinutesBetween(trip.planned_start_at, trip.planned_end_at);
+  return (
+    <Column gap="sm">
+      <Row gap="sm" justify="space-between" isWrapping>
+        <Pill {...getStatusPill(trip, now, isNext)} />
+        <Plate plate={trip.vehicle.plate} />
+      </Row>
+      {startDate !== toCalendarDate(now) && <Text variant="label">{formatRelativeDate(startDate)}</Text>}
+      <Row gap="sm">
+        <Text variant="display">{formatTime(trip.planned_start_at)}</Text>
+        <Column gap="none" isFlexible>
+          <Text variant="caption" align="right">
+            {formatCount(trip.passenger_count, "passenger")}
+          </Text>
+          <Text variant="caption" align="right">
+            {joinDetails(formatCount(trip.route.stop_count, "stop"), formatDuration(durationMinutes))}
+          </Text>
+        </Column>
+      </Row>
+    </Column>
+  );
+}
+
+export function ReassignmentBanner({ trip }: { trip: Trip }): ReactElement | null {
+  if (!trip.reassignment_reason) return null;
+  const message =
+    trip.status === "assigned"
+      ? "You can start once your planner has assigned another vehicle."
+      : "Stop somewhere safe and call your planner.";
+  return <Banner tone="danger" icon="construct" title={trip.reassignment_reason} message={message} />;
+}
