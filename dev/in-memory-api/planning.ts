@@ -3,6 +3,7 @@ import { http, type HttpHandler } from "msw";
 import type {
   CommuteRequestDetail,
   DraftStopRequest,
+  DriverScore,
   LiveBoard,
   QueueSummary,
   SuggestionRun,
@@ -125,6 +126,7 @@ export const planningHandlers = [
     hubTrips.saveRows(trip);
     return replyWithRow(trip);
   }),
+  http.get(buildApiUrl("/drivers/:id/score"), () => replyWithRow({ average_score: 97 } satisfies DriverScore)),
   createRowHandler("get", "/trips/:id", hubTrips),
   createRowHandler("put", "/trips/:id", hubTrips),
   createRowHandler("post", "/trips/:id/reassign", hubTrips),

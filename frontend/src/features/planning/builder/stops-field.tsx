@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import type { DraftStopRequest, ProposedStop } from "@/api/generated";
 import { Badge } from "@/components/badge";
@@ -18,6 +18,9 @@ import { TimePicker } from "@/widgets/date-time-fields";
 import { describeStopCounts } from "../wording";
 import { describePickupDeviation, moveStop, setStopTime } from "./draft-stops";
 
+// In a narrower window, the stop's name needs the space of its number.
+const STOP_NUMBER_MIN_WINDOW_WIDTH = 360;
+
 interface StopRowProps {
   stop: ProposedStop;
   index: number;
@@ -27,13 +30,15 @@ interface StopRowProps {
 
 function StopRow({ stop, index, handle, onTimeChange }: StopRowProps): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+  const isNumberShown = width / fontScale >= STOP_NUMBER_MIN_WINDOW_WIDTH;
   const timeLabel = `Time at ${stop.location.name}`;
   const deviation = describePickupDeviation(stop);
   return (
     <>
       {index > 0 && <Divider />}
       <ListRow
-        leading={<Badge text={String(index + 1)} tone="accent" size={28} />}
+        leading={isNumberShown && <Badge text={String(index + 1)} tone="accent" size={28} />}
         title={stop.location.name}
         subtitle={
           <>

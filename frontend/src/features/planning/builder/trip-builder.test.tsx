@@ -77,6 +77,21 @@ test("neither a truck nor another hub's vehicle is preselected", async () => {
   expect(await screen.findByText("Choose a vehicle.")).toBeVisible();
 });
 
+test("the driver is shown with their average score", async () => {
+  await renderBuilder();
+
+  expect(await screen.findByText("Free · score 97")).toBeVisible();
+});
+
+test("saving an edited trip leaves the builder without asking to discard", async () => {
+  await renderBuilder();
+  await chooseTruck();
+
+  await saveTrip();
+
+  expect(await screen.findByRole("heading", { name: "Queue" })).toBeVisible();
+});
+
 test("a moved stop is saved in its new order", async () => {
   await renderBuilder();
 

@@ -65,7 +65,7 @@ export function TripBuilder({ title, tripId, defaultValues, saveTrip, fixedRoute
           </>
         )}
       </QueryView>
-      <DiscardGuard hasUnsavedChanges={form.isDirty && !form.isSubmitting} />
+      <DiscardGuard hasUnsavedChanges={form.hasUnsavedChanges} />
     </Screen>
   );
 }

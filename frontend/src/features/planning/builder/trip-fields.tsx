@@ -1,7 +1,8 @@
+import { skipToken } from "@reduxjs/toolkit/query";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
-import type { TripProposal } from "@/api/generated";
+import { useGetDriverScoreQuery, type TripProposal } from "@/api/generated";
 import { ScrollBody } from "@/components/screen";
 import { DriverField } from "@/widgets/assignment/driver-field";
 import { VehicleField } from "@/widgets/assignment/vehicle-field";
@@ -27,6 +28,8 @@ interface TripFieldsProps {
 export function TripFields({ tripId, form, proposal, fixedRoute }: TripFieldsProps): ReactElement {
   const { values, errors, isSubmitting } = form;
   const period = getReservationPeriod(tripId, proposal);
+  const scoreQuery = useGetDriverScoreQuery(values.driver ? { driverId: values.driver.id } : skipToken);
+  const averageScore = scoreQuery.currentData?.average_score ?? null;
   const fieldNames = fixedRoute ? ASSIGNMENT_FIELD_NAMES : ALL_FIELD_NAMES;
   const { scrollRef, recordFieldLayout } = useScrollToField(
     isSubmitting ? undefined : fieldNames.find((name) => errors[name]),
@@ -55,6 +58,7 @@ export function TripFields({ tripId, form, proposal, fixedRoute }: TripFieldsPro
         period={period}
         value={values.driver}
         onChange={form.setDriver}
+        note={averageScore === null ? undefined : `score ${averageScore}`}
         errorMessage={errors.driver?.message}
       />
     ),

@@ -17,7 +17,7 @@ export interface TripForm {
   /** Keeps the previous proposal while the next one loads. */
   proposalQuery: QueryState<TripProposal>;
   isProposalStale: boolean;
-  isDirty: boolean;
+  hasUnsavedChanges: boolean;
   isSubmitting: boolean;
   errorMessage: string | undefined;
   setStops(stops: DraftStopRequest[]): void;
@@ -50,7 +50,7 @@ export function useTripForm(
   const vehicle = chosenVehicle ?? defaults.vehicle;
   const driver = chosenDriver ?? defaults.driver;
 
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(
+  const { submitForm, isSubmitting, hasUnsavedChanges, errorMessage } = useFormSubmit(
     form,
     (values) =>
       savePlan({
@@ -74,7 +74,7 @@ export function useTripForm(
     errors: form.formState.errors,
     proposalQuery: { ...query, currentData: proposal },
     isProposalStale: query.currentData === undefined,
-    isDirty: form.formState.isDirty,
+    hasUnsavedChanges,
     isSubmitting,
     errorMessage,
     setStops: (draftStops) => setRoute(request_ids, draftStops),

@@ -1,9 +1,17 @@
 import type { LocationSummary } from "@/api/generated";
-import type { MapStop, MapViewProps } from "@/device/device-services";
+import type { MapStop, MapVehicle, MapViewProps } from "@/device/device-services";
 import { joinDetails } from "@/utils/format-text";
 import { formatTime } from "@/utils/format-time";
 
-export type MapMarkers = Pick<MapViewProps, "stops" | "vehicles" | "route">;
+/** `plate` and `description` are shown if the map fails to load. */
+export interface VehicleMarker extends MapVehicle {
+  plate: string;
+  description: string;
+}
+
+export interface MapMarkers extends Pick<MapViewProps, "stops" | "route"> {
+  vehicles?: VehicleMarker[];
+}
 
 /** A location that is several stops gets one marker, with the first time that `getLabelTime` returns for them. */
 export function buildRouteMarkers<Stop extends { location: LocationSummary }>(

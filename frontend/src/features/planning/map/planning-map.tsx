@@ -29,11 +29,12 @@ function MarkerList({ markers, onVehiclePress, onRetry }: PlanningMapProps & { o
         action={<Button label="Retry" accessibilityLabel="Retry the map" variant="text" isCompact onPress={onRetry} />}
       />
       <RowGroup>
-        {markers.vehicles?.map(({ id, icon, tone, label }) => (
+        {markers.vehicles?.map(({ id, icon, tone, plate, description }) => (
           <ListRow
             key={id}
             leading={<Badge icon={icon} tone={tone} size={32} />}
-            title={<Text>{label}</Text>}
+            title={plate}
+            subtitle={description}
             onPress={onVehiclePress && (() => onVehiclePress(id))}
           />
         ))}

@@ -62,7 +62,7 @@ export function buildUnplacedCells(unplacedRides: UnplacedRide[]): ListCell[] {
       tone="warning"
       icon="information-circle"
       title={`${formatCount(unplacedRides.length, "request stays", "requests stay")} in the queue`}
-      message="Try another time, or another hub’s vehicle or driver."
+      message="Try another time, vehicle or driver."
     />
   );
   const rows = unplacedRides.map((ride) => ({ id: ride.request.id, ...ride }));

@@ -11,7 +11,7 @@ import { RouteText } from "@/components/route-text";
 import { Text } from "@/components/text";
 import { useNow } from "@/hooks/use-now";
 import { joinDetails } from "@/utils/format-text";
-import { formatTime } from "@/utils/format-time";
+import { formatShortDateTime, formatTime } from "@/utils/format-time";
 
 import { describeSeatUse } from "../wording";
 import { describeProgress, getTripPill, isTripRunning } from "./trip-status";
@@ -34,6 +34,8 @@ export function TripCard({ trip, isSelected, onPress }: TripCardProps): ReactEle
   const { route } = trip;
   const pill = getTripPill(trip);
   const borderTone = pill.tone === "danger" ? "danger" : undefined;
+  // A trip that needs attention is on today's board whatever its date.
+  const formatStart = trip.attention_reasons.length > 0 ? formatShortDateTime : formatTime;
   return (
     <Card tone={isSelected ? "accent" : borderTone} onPress={onPress} style={styles.card}>
       <Row gap="sm" justify="space-between" isWrapping>
@@ -41,7 +43,7 @@ export function TripCard({ trip, isSelected, onPress }: TripCardProps): ReactEle
         <Pill {...pill} />
       </Row>
       <Column gap="none">
-        <RouteText names={[`${formatTime(trip.planned_start_at)} ${route.origin_name}`, route.destination_name]} />
+        <RouteText names={[`${formatStart(trip.planned_start_at)} ${route.origin_name}`, route.destination_name]} />
         <Text variant="caption">{describeTrip(trip, now)}</Text>
       </Column>
       {isTripRunning(trip) && (

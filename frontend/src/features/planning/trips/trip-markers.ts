@@ -1,22 +1,24 @@
 import type { Trip, TripSummary } from "@/api/generated";
-import type { MapVehicle } from "@/device/device-services";
 import { joinDetails } from "@/utils/format-text";
 import { formatTime } from "@/utils/format-time";
 import { VEHICLE_TYPES } from "@/widgets/vehicle-types";
 
-import { buildRouteMarkers, type MapMarkers } from "../map/markers";
+import { buildRouteMarkers, type MapMarkers, type VehicleMarker } from "../map/markers";
 import { getTripPill } from "./trip-status";
 
-function buildVehicleMarker(trip: TripSummary, isMuted: boolean): MapVehicle | null {
+function buildVehicleMarker(trip: TripSummary, isMuted: boolean): VehicleMarker | null {
   if (!trip.position) return null;
   const { next_stop } = trip.route;
   const arrival =
     next_stop?.estimated_arrival_at && `${next_stop.location.name} at ${formatTime(next_stop.estimated_arrival_at)}`;
   const { tone, label } = getTripPill(trip);
+  const description = joinDetails(arrival, label);
   return {
     id: trip.id,
     coordinate: { latitude: trip.position.latitude, longitude: trip.position.longitude },
-    label: joinDetails(trip.vehicle.plate, arrival, label),
+    label: joinDetails(trip.vehicle.plate, description),
+    plate: trip.vehicle.plate,
+    description,
     icon: VEHICLE_TYPES[trip.vehicle.type].icon,
     tone: isMuted && trip.attention_reasons.length === 0 ? "neutral" : tone,
   };

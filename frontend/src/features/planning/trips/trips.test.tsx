@@ -47,6 +47,14 @@ test("the board lists the trips that need attention first", async () => {
   expect(plates).toEqual([TRUCK.plate, VAN.plate]);
 });
 
+test("a trip on another date that needs attention names its day on the board", async () => {
+  hubTrips.saveRows({ ...FLAGGED_TRIP, planned_start_at: "2027-01-10T09:00:00+05:30" });
+
+  await renderApp("/trips", { login: "planner" });
+
+  expect(await screen.findByText("Sun 09:00 North Camp → Head Office")).toBeVisible();
+});
+
 test("Running leaves out an unstarted trip that needs attention", async () => {
   await renderWithMap();
 
@@ -89,7 +97,7 @@ test("a map that fails to load is replaced by its vehicles and arrival times", a
 
   fireEvent(screen.getByTestId("map"), "loadFailure");
 
-  expect(await screen.findByText("KT 117 VN · North Camp at 07:48 · On time")).toBeVisible();
+  expect(await screen.findByText("North Camp at 07:48 · On time")).toBeVisible();
 });
 
 test("a search is sent with the selected status", async () => {
