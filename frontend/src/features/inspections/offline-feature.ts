@@ -1,3 +1,9 @@
 import type { OfflineFeature } from "@/offline/offline-feature";
 
-export const inspectionsOfflineFeature: OfflineFeature = { resources: [], outboxHandlers: [] };
+import { inspectionHandler } from "./inspection-outbox";
+import { worklistResource } from "./worklist-resource";
+
+export const inspectionsOfflineFeature: OfflineFeature = {
+  resources: [worklistResource],
+  outboxHandlers: [inspectionHandler],
+};

@@ -1,0 +1,1 @@
+export { DefectsScreen as default } from "@/features/inspections/defects/defects-screen";

@@ -1,0 +1,1 @@
+export { DefectRoute as default } from "@/features/inspections/defects/defect-screen";

@@ -1,0 +1,1 @@
+export { InspectionFormRoute as default } from "@/features/inspections/form/inspection-form-screen";

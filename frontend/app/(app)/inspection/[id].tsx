@@ -1,0 +1,1 @@
+export { InspectionRoute as default } from "@/features/inspections/result/inspection-screen";

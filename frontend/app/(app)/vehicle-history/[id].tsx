@@ -1,0 +1,1 @@
+export { VehicleHistoryScreen as default } from "@/features/inspections/vehicle-history-screen";

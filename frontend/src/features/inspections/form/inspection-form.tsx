@@ -1,0 +1,149 @@
+import { router } from "expo-router";
+import { useCallback, useEffect, useRef, useState, type ReactElement } from "react";
+import { Keyboard, StyleSheet, View, type TextInput } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { Banner } from "@/components/banner";
+import { Button } from "@/components/button";
+import { ProgressBar } from "@/components/progress-bar";
+import { Screen, ScrollBody } from "@/components/screen";
+import { ScreenHeader } from "@/components/screen-header";
+import { Text } from "@/components/text";
+import { spacing } from "@/theme";
+import { formatNumber, joinDetails } from "@/utils/format-text";
+import { SyncBanner } from "@/widgets/sync-banner";
+
+import { DiscardButton } from "../discard-button";
+import { countAnswers, type Answer, type InspectionDraft } from "../inspection-draft";
+import type { SignedInspection } from "../inspection-outbox";
+import { listMissingItemInputs, listMissingSignOffInputs } from "./blockers";
+import { ChecklistItemCard } from "./checklist-item-card";
+import { SignOffFields } from "./sign-off-fields";
+import { SubmitBar } from "./submit-bar";
+
+interface InspectionFormProps {
+  /** Read once, at mount. */
+  initialDraft: InspectionDraft;
+  isResumed: boolean;
+  syncedAt: string | undefined;
+  /** Set while the form corrects a refused inspection. */
+  refusalMessage: string | undefined;
+  onChange: (draft: InspectionDraft) => unknown;
+  onSubmit: (inspection: SignedInspection) => Promise<void>;
+  onDiscard: (draft: InspectionDraft) => Promise<void>;
+}
+
+export function InspectionForm({
+  initialDraft,
+  isResumed,
+  syncedAt,
+  refusalMessage,
+  onChange,
+  onSubmit,
+  onDiscard,
+}: InspectionFormProps): ReactElement {
+  const [uneditedDraft] = useState(initialDraft);
+  const [draft, setDraft] = useState(uneditedDraft);
+  const [isValidationShown, setIsValidationShown] = useState(false);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+  const itemViewsRef = useRef(new Map<string, View | null>());
+  const odometerRef = useRef<TextInput>(null);
+  const signatureRef = useRef<TextInput>(null);
+  const isScrollAnimated = !useReducedMotion();
+  const isEdited = draft !== uneditedDraft;
+  const { vehicle, campaign, items } = draft;
+  const answerCount = countAnswers(items);
+
+  useEffect(() => {
+    if (isEdited) onChange(draft);
+  }, [draft, isEdited, onChange]);
+
+  const changeAnswer = useCallback((code: string, change: Partial<Answer>) => {
+    setDraft((current) => ({
+      ...current,
+      items: current.items.map((item) =>
+        item.code === code ? { ...item, answer: { ...item.answer, ...change } } : item,
+      ),
+    }));
+  }, []);
+
+  const registerItemView = useCallback((code: string, view: View | null) => {
+    itemViewsRef.current.set(code, view);
+  }, []);
+
+  function showFirstBlocker(): void {
+    setIsValidationShown(true);
+    const incompleteItem = items.find((item) => listMissingItemInputs(item.answer).length > 0);
+    if (incompleteItem && contentRef.current) {
+      Keyboard.dismiss();
+      itemViewsRef.current
+        .get(incompleteItem.code)
+        ?.measureLayout(contentRef.current, (_x, y) => scrollRef.current?.scrollTo({ y, animated: isScrollAnimated }));
+    } else {
+      // ScrollBody scrolls to the focused field.
+      (listMissingSignOffInputs(draft).includes("odometer") ? odometerRef : signatureRef).current?.focus();
+    }
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={vehicle.plate}
+        subtitle={joinDetails(
+          campaign?.title ?? "Routine",
+          vehicle.odometer_km !== null && `${formatNumber(vehicle.odometer_km)} km`,
+        )}
+        trailing={<Text variant="button">{`${answerCount} / ${items.length}`}</Text>}
+      >
+        <ProgressBar fraction={answerCount / items.length} accessibilityLabel="Items answered" />
+      </ScreenHeader>
+      <ScrollBody ref={scrollRef}>
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          {refusalMessage ? (
+            <Banner tone="danger" title="Not accepted" message={refusalMessage} />
+          ) : (
+            <SyncBanner syncedAt={syncedAt} />
+          )}
+          {vehicle.status === "out_of_service" && (
+            <Banner
+              tone="danger"
+              icon="ban"
+              title="Out of service"
+              message="It returns to service when nothing fails and every critical defect passes."
+            />
+          )}
+          {items.map((item) => (
+            <ChecklistItemCard
+              key={item.code}
+              item={item}
+              isValidationShown={isValidationShown}
+              onChange={changeAnswer}
+              registerView={registerItemView}
+            />
+          ))}
+        </View>
+        <SignOffFields
+          draft={draft}
+          isValidationShown={isValidationShown}
+          odometerRef={odometerRef}
+          signatureRef={signatureRef}
+          onChange={(change) => setDraft((current) => ({ ...current, ...change }))}
+        />
+        <Button
+          label="Vehicle history"
+          variant="secondary"
+          icon="time-outline"
+          onPress={() => router.push(`/vehicle-history/${vehicle.id}`)}
+        />
+        {(isResumed || isEdited) && !refusalMessage && (
+          <DiscardButton subject="draft" onDiscard={() => onDiscard(draft)} />
+        )}
+      </ScrollBody>
+      <SubmitBar draft={draft} onBlocked={showFirstBlocker} onSubmit={onSubmit} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.md } });

@@ -1,0 +1,13 @@
+import type { ReactElement } from "react";
+
+import { ServerPhotoThumbnail } from "@/widgets/photos/photo-thumbnail";
+
+interface InspectionThumbnailProps {
+  inspectionId: string;
+  photoId: string;
+  caption: string;
+}
+
+export function InspectionThumbnail({ inspectionId, photoId, ...props }: InspectionThumbnailProps): ReactElement {
+  return <ServerPhotoThumbnail {...props} url={`/api/v1/inspections/${inspectionId}/photos/${photoId}`} />;
+}
