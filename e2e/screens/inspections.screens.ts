@@ -4,15 +4,15 @@ import { disconnectApi } from "../support/api-conditions";
 import { describeScreen, DETAIL_STATES, LIST_STATES } from "../support/describe-screen";
 import { API_URL } from "../support/environment";
 import { answerItem, failItem, openRoutineForm, passAllItems, signAndSubmit } from "../support/inspection-form";
+import { pressButton } from "../support/segment-actions";
 
 const TYRE_REMARK = "Rear left: cord is showing";
 
-const pressButton = (page: Page, name: string | RegExp) => page.getByRole("button", { name }).last().click();
 const selectFilter = (page: Page, name: string) => page.getByRole("radio", { name }).click();
 const searchPlate = (page: Page, text: string) => page.getByRole("textbox", { name: "Search by plate" }).fill(text);
 
 async function openStartedForm(page: Page) {
-  await pressButton(page, "KT 117 VN");
+  await pressButton(page, /^KT 117 VN/);
   await answerItem(page, "Service brakes", "Pass");
   await answerItem(page, "Parking brake", "Fail");
   await page.getByRole("textbox", { name: "Remark on Parking brake" }).fill("Rolls back on the ramp");
@@ -20,7 +20,7 @@ async function openStartedForm(page: Page) {
 
 /** Stops at the odometer confirmation. The phone is offline, so the seeded vehicle does not change. */
 async function signCriticalFailOffline(page: Page) {
-  await pressButton(page, "KT 117 VN");
+  await pressButton(page, /^KT 117 VN/);
   await passAllItems(page);
   await disconnectApi(page);
   await failItem(page, "Tyres", TYRE_REMARK);
@@ -38,7 +38,7 @@ async function submitRefusedInspection(page: Page) {
   const message = "This inspection is outside the window of Rainy season tyres (4–15 January).";
   const json = { code: "outside_campaign_window", message, field_errors: { campaign_id: [message] } };
   await page.route(`${API_URL}/api/v1/inspections`, (route) => route.fulfill({ status: 422, json }));
-  await pressButton(page, "KT 260 TK");
+  await pressButton(page, /^KT 260 TK/);
   await passAllItems(page);
   await signAndSubmit(page);
   await pressButton(page, "Yes, it is right");

@@ -1,7 +1,6 @@
 import type { Page } from "@playwright/test";
-import path from "node:path";
 
-const PHOTO_PATH = path.join(__dirname, "../../frontend/assets/icon.png");
+import { takePhoto } from "./segment-actions";
 
 /** Opens the vehicle's routine form from the Inspections tab. */
 export async function openRoutineForm(page: Page, plate: string) {
@@ -23,10 +22,7 @@ export async function passAllItems(page: Page) {
 export async function failItem(page: Page, itemLabel: string, remark: string) {
   await answerItem(page, itemLabel, "Fail");
   await page.getByRole("textbox", { name: `Remark on ${itemLabel}` }).fill(remark);
-  const fileChooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: "Take a photo" }).click();
-  await (await fileChooser).setFiles(PHOTO_PATH);
-  await page.getByRole("button", { name: `View photo: ${itemLabel}` }).waitFor();
+  await takePhoto(page);
 }
 
 export async function signAndSubmit(page: Page, odometerText = "1200") {

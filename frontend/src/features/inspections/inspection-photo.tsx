@@ -6,6 +6,7 @@ interface InspectionThumbnailProps {
   inspectionId: string;
   photoId: string;
   caption: string;
+  isLarge?: boolean;
 }
 
 export function InspectionThumbnail({ inspectionId, photoId, ...props }: InspectionThumbnailProps): ReactElement {

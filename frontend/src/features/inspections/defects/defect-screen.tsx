@@ -83,6 +83,7 @@ export function DefectScreen({ defectId }: { defectId: string }): ReactElement {
             <ScrollBody onRefresh={query.refetch}>
               <Card>
                 <InspectionThumbnail
+                  isLarge
                   inspectionId={defect.inspection_id}
                   photoId={defect.photo_id}
                   caption={defect.label}

@@ -15,7 +15,7 @@ import type { ListSelection } from "./use-list-selection";
 
 function describeOpenDefects({ open_defects: defects }: WorklistVehicle): string {
   const [defect] = defects;
-  return defect && defects.length === 1 ? `${defect.label} failed` : formatCount(defects.length, "open defect");
+  return defect && defects.length === 1 ? defect.label : formatCount(defects.length, "open defect");
 }
 
 function describeTask(task: Task): string {

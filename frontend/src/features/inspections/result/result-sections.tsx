@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import type { InspectionResult } from "@/api/generated";
+import { Badge } from "@/components/badge";
 import { Card, RowGroup } from "@/components/card";
 import { Icon, type IconName } from "@/components/icon";
 import { Row } from "@/components/layout";
@@ -12,7 +13,6 @@ import { Text } from "@/components/text";
 import type { Tone } from "@/theme";
 import { formatNumber } from "@/utils/format-text";
 import { formatDateTime } from "@/utils/format-time";
-import { Badge } from "@/components/badge";
 
 import { CRITICAL_PILL } from "../descriptions";
 import { FailRow } from "../rows/fail-row";

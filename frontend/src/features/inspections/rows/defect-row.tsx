@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import type { Defect } from "@/api/generated";
 import type { PillProps } from "@/components/pill";
-import { joinDetails } from "@/utils/format-text";
+import { Text } from "@/components/text";
 import { formatDateTime } from "@/utils/format-time";
 
 import { CRITICAL_PILL } from "../descriptions";
@@ -29,7 +29,11 @@ export function DefectRow({ defect, ...rowProps }: DefectRowProps): ReactElement
       }
       label={defect.label}
       remark={defect.remark}
-      footnote={joinDetails(defect.vehicle.plate, formatDateTime(defect.opened_at))}
+      footnote={
+        <>
+          <Text variant="control">{defect.vehicle.plate}</Text> · {formatDateTime(defect.opened_at)}
+        </>
+      }
       pill={getDefectPill(defect)}
     />
   );

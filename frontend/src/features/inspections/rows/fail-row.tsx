@@ -13,7 +13,7 @@ interface FailRowProps {
   thumbnail: ReactNode;
   label: string;
   remark: string;
-  footnote?: string;
+  footnote?: ReactNode;
   pill?: PillProps;
   isSelected?: boolean;
   /** Opens the full remark, so a pressable row shows only its start. */
@@ -34,7 +34,7 @@ export function FailRow({ thumbnail, label, remark, footnote, pill, isSelected, 
         {remark}
       </Text>
       {footnote ? (
-        <Text variant="tab" color="tertiary">
+        <Text variant="caption" color="tertiary">
           {footnote}
         </Text>
       ) : null}
