@@ -3,9 +3,11 @@ import { fireEvent, screen, within } from "@testing-library/react-native";
 import type { InspectionCreateRequest } from "@/api/generated";
 
 import { listReceivedRequests } from "../../../dev/in-memory-api/server";
+import { advanceTime } from "./render-app";
 
 export async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole("button", { name }));
+  await advanceTime(0);
 }
 
 export async function findResultOption(itemLabel: string, name: string) {

@@ -1,8 +1,7 @@
 import { router } from "expo-router";
 import { useCallback, useEffect, useRef, useState, type ReactElement } from "react";
-import { Keyboard, StyleSheet, View, type TextInput } from "react-native";
+import { AccessibilityInfo, Keyboard, StyleSheet, View, type TextInput } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
-import { useReducedMotion } from "react-native-reanimated";
 
 import { Banner } from "@/components/banner";
 import { Button } from "@/components/button";
@@ -51,7 +50,6 @@ export function InspectionForm({
   const itemViewsRef = useRef(new Map<string, View | null>());
   const odometerRef = useRef<TextInput>(null);
   const signatureRef = useRef<TextInput>(null);
-  const isScrollAnimated = !useReducedMotion();
   const isEdited = draft !== uneditedDraft;
   const { vehicle, campaign, items } = draft;
   const answerCount = countAnswers(items);
@@ -73,11 +71,12 @@ export function InspectionForm({
     itemViewsRef.current.set(code, view);
   }, []);
 
-  function showFirstBlocker(): void {
+  async function showFirstBlocker(): Promise<void> {
     setIsValidationShown(true);
     const incompleteItem = items.find((item) => listMissingItemInputs(item.answer).length > 0);
     if (incompleteItem && contentRef.current) {
       Keyboard.dismiss();
+      const isScrollAnimated = !(await AccessibilityInfo.isReduceMotionEnabled());
       itemViewsRef.current
         .get(incompleteItem.code)
         ?.measureLayout(contentRef.current, (_x, y) => scrollRef.current?.scrollTo({ y, animated: isScrollAnimated }));

@@ -93,6 +93,12 @@ export function buildAgenda({ worklist, drafts, localInspections, today }: Agend
   };
 }
 
+/** Keeps every draft and every vehicle out of service, and the first `maxOtherCount` other tasks. */
+export function collapseTasks(tasks: Task[], maxOtherCount: number): Task[] {
+  const hiddenTasks = new Set(tasks.filter((task) => !task.draft && !isOutOfService(task)).slice(maxOtherCount));
+  return tasks.filter((task) => !hiddenTasks.has(task));
+}
+
 function normalizePlate(plate: string): string {
   return plate.replace(/[\s-]/g, "").toUpperCase();
 }

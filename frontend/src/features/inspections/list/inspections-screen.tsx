@@ -35,6 +35,7 @@ const DETAIL_PLACEHOLDER: StateMessageProps = {
 
 function describeAgenda({ dueTasks, campaigns }: Agenda): string {
   const campaignTaskCount = campaigns.flatMap(({ tasks }) => tasks).length;
+  if (dueTasks.length + campaignTaskCount === 0) return "All caught up";
   return joinDetails(`${formatNumber(dueTasks.length)} routine due`, `${formatNumber(campaignTaskCount)} in campaigns`);
 }
 

@@ -7,7 +7,7 @@ import type { QueryState } from "@/components/query-state";
 import { NO_MATCH_STATE, type StateMessageProps } from "@/components/state-message";
 import { formatNumber } from "@/utils/format-text";
 
-import { isOutOfService, matchesPlate, type Agenda, type Task } from "./agenda";
+import { collapseTasks, matchesPlate, type Agenda, type Task } from "./agenda";
 import { CampaignSummary } from "./campaign-summary";
 import { TaskRow } from "./task-row";
 import type { ListSelection } from "./use-list-selection";
@@ -15,7 +15,7 @@ import { useOutboxCells } from "./use-outbox-cells";
 
 export type TaskFilter = "all" | "routine" | "campaigns";
 
-const COLLAPSED_ROW_COUNT = 3;
+const COLLAPSED_ROW_COUNT_BY_FILTER: Record<TaskFilter, number> = { all: 3, routine: Infinity, campaigns: 10 };
 const EARLY_INSPECTION_HINT = "Search by plate to inspect any vehicle early.";
 
 const EMPTY_STATE_BY_FILTER: Record<TaskFilter, StateMessageProps> = {
@@ -46,11 +46,10 @@ export function TaskList({ query, filter, search, selection }: TaskListProps): R
 
   /** Long groups start collapsed, so that a large fleet does not push the next group out of reach. */
   function buildTaskRows(groupKey: string, tasks: Task[]): GroupRow[] {
-    const isExpanded = search !== "" || filter === "routine" || expandedKeys.includes(groupKey);
+    const isExpanded = search !== "" || expandedKeys.includes(groupKey);
     const matches = tasks.filter((task) => matchesPlate(task.vehicle.plate, search));
-    const rows = matches
-      .filter((task, index) => isExpanded || index < COLLAPSED_ROW_COUNT || task.draft || isOutOfService(task))
-      .map((task) => ({ id: task.id, content: <TaskRow task={task} selection={selection} /> }));
+    const visibleTasks = isExpanded ? matches : collapseTasks(matches, COLLAPSED_ROW_COUNT_BY_FILTER[filter]);
+    const rows = visibleTasks.map((task) => ({ id: task.id, content: <TaskRow task={task} selection={selection} /> }));
     if (rows.length === matches.length) return rows;
 
     const label = `Show ${formatNumber(matches.length - rows.length)} more`;

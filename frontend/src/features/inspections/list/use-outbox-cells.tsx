@@ -32,7 +32,7 @@ function useResentEntries(entries: InspectionEntry[]): InspectionEntry[] {
 
 function describeUnsentEntry({ payload }: InspectionEntry): string {
   if (payload.items.some(isCriticalFail) && payload.vehicle.status !== "out_of_service")
-    return "Critical fail · vehicle not yet blocked";
+    return "Critical · not yet blocked";
   return joinDetails(payload.campaign?.title ?? "Routine", formatShortDateTime(payload.inspectedAt));
 }
 
@@ -47,6 +47,7 @@ export function useOutboxCells(search: string, selection: ListSelection): ListCe
       title={payload.vehicle.plate}
       subtitle={subtitle}
       pill={pill}
+      tone={payload.items.some(isCriticalFail) ? "danger" : undefined}
       isSelected={selection.inspectionId === id}
       onPress={() => selection.openInspection(id)}
     />
