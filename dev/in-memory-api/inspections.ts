@@ -15,6 +15,7 @@ import type {
   WorklistVehicle,
 } from "@/api/generated";
 
+import { findCaller } from "./accounts";
 import { createCollection } from "./collection";
 import { VAN } from "./company";
 import { buildApiUrl, replyWithNoContent, replyWithPage, replyWithRow } from "./replies";
@@ -145,7 +146,10 @@ export const inspectionHandlers = [
   http.get(buildApiUrl("/inspection-worklist/campaigns"), () =>
     replyWithRow({ campaigns: worklistCampaigns.listRows() } satisfies CampaignWorklist),
   ),
-  http.get(buildApiUrl("/checklist-templates/routine"), () => replyWithRow(routineTemplates.listRows()[0])),
+  // Other callers fall through to campaigns.ts, which stores an editable template with the id "routine".
+  http.get(buildApiUrl("/checklist-templates/routine"), ({ request }) =>
+    findCaller(request)?.roles.includes("inspector") ? replyWithRow(routineTemplates.listRows()[0]) : undefined,
+  ),
   http.get(buildApiUrl("/vehicles/:id/inspection-status"), ({ params }) =>
     replyWithRow(worklistVehicles.findRow(params.id)),
   ),
