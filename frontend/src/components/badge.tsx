@@ -31,7 +31,7 @@ export function Avatar({ name, tone, size }: { name: string; tone?: Tone; size?:
     .split(/\s+/)
     .map((word) => [...word][0]);
   const text = (initials.length > 2 ? [initials[0], initials.at(-1)] : initials).join("").toUpperCase();
-  const nameTone = AVATAR_TONES[(name.codePointAt(0) ?? 0) % AVATAR_TONES.length] ?? "accent";
+  const nameTone = AVATAR_TONES[name.length % AVATAR_TONES.length] ?? "accent";
   return (
     <View aria-hidden>
       <Badge text={text} tone={tone ?? nameTone} size={size} />
