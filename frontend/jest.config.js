@@ -6,7 +6,6 @@ const TRANSFORMED_PACKAGES = [
   "expo",
   "@expo",
   "standard-navigation",
-  "@shopify/flash-list",
   "@reduxjs/toolkit",
   "immer",
   "react-redux",

@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
+import { FlatList } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { spacing } from "@/theme";
@@ -31,13 +31,12 @@ export function DataList<Data>({ query, subject, buildCells, emptyState }: DataL
     <>
       <RefreshErrorBanner query={query} />
       {cells?.length ? (
-        <FlashList
+        <FlatList
           data={cells}
           keyExtractor={(cell) => cell.key}
-          getItemType={(cell) => cell.type}
           renderItem={({ item: cell }) => cell.renderCell()}
-          // New and urgent rows arrive at the top, where keeping the scroll position would hide them.
-          maintainVisibleContentPosition={{ disabled: true }}
+          initialNumToRender={18}
+          windowSize={5}
           onEndReached={() => query.fetchNextPage?.()}
           onEndReachedThreshold={1}
           ListFooterComponent={query.fetchNextPage && query.isFetching ? <Spinner label="Loading more" /> : null}

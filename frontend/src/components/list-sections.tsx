@@ -6,10 +6,8 @@ import { spacing } from "@/theme";
 import { RowGroupSlice } from "./card";
 import { SectionHeader } from "./section";
 
-/** One virtualised cell. Cells of one `type` reuse each other's views, so a row must keep no state of its own. */
 export interface ListCell {
   key: string;
-  type: string;
   renderCell(): ReactElement;
 }
 
@@ -37,7 +35,6 @@ export function buildSection<Row extends { id: string }>({
     const isLast = index === rows.length - 1;
     return {
       key: `${key}:${row.id}`,
-      type: layout,
       renderCell: () => (
         <View style={(isLast || layout === "cards") && styles.spacedCell}>
           {layout === "cards" ? (
@@ -58,12 +55,12 @@ export function buildSection<Row extends { id: string }>({
       <SectionHeader title={title} trailing={trailing} />
     </View>
   );
-  return [{ key, type: "header", renderCell: renderHeader }, ...rowCells];
+  return [{ key, renderCell: renderHeader }, ...rowCells];
 }
 
 /** Returns a cell for a single element, such as a banner or a summary card. */
 export function buildCell(key: string, content: ReactNode): ListCell {
-  return { key, type: key, renderCell: () => <View style={styles.spacedCell}>{content}</View> };
+  return { key, renderCell: () => <View style={styles.spacedCell}>{content}</View> };
 }
 
 const styles = StyleSheet.create({ spacedCell: { paddingBottom: spacing.md }, header: { paddingBottom: spacing.sm } });

@@ -1,6 +1,5 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { FlatList, StyleSheet, type ListRenderItemInfo } from "react-native";
 
 import type { ChecklistItem } from "@/api/generated";
 import { Badge } from "@/components/badge";
@@ -28,7 +27,7 @@ interface ItemListProps {
 /** Reorders with buttons, because ReorderableList mounts every row and a template can have hundreds. */
 export function ItemList({ items, header, footer, onChange, onOpenItem }: ItemListProps): ReactElement {
   const [isReordering, setIsReordering] = useState(false);
-  const listRef = useRef<FlashListRef<ChecklistItem>>(null);
+  const listRef = useRef<FlatList<ChecklistItem>>(null);
   const previousItemCountRef = useRef(items.length);
 
   useEffect(() => {
@@ -87,7 +86,7 @@ export function ItemList({ items, header, footer, onChange, onOpenItem }: ItemLi
   );
 
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       data={items}
       keyExtractor={(item) => item.code}
@@ -106,8 +105,7 @@ export function ItemList({ items, header, footer, onChange, onOpenItem }: ItemLi
         />
       }
       ListFooterComponent={<Column style={styles.footer}>{footer}</Column>}
-      // Keeping the first visible row in position would scroll the list when that row is moved.
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={18}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}

@@ -28,7 +28,6 @@ test("a queue of 1,000 requests mounts only the visible rows", async () => {
   await renderQueue(requests);
   await screen.findByText("3,000 passengers");
 
-  // The 900-point viewport holds 15 rows, and the list mounts a margin beyond it.
   const mountedRowCount = screen.getAllByRole("checkbox").length;
   expect(mountedRowCount).toBeGreaterThanOrEqual(14);
   expect(mountedRowCount).toBeLessThan(30);
