@@ -8,7 +8,7 @@ async function createVansWithDrivers(hub: TestHub, vanCount: number) {
 
 test("a queue of 12 requests becomes trips in two taps", async ({ hub, openPhone }) => {
   const planner = await hub.createUser("planner");
-  await createVansWithDrivers(hub, 4);
+  await createVansWithDrivers(hub, 8);
   await createQueuedRequests(hub, Array(12).fill(1));
   const page = await openPhone(planner);
   await openQueuedDate(page);
@@ -16,7 +16,8 @@ test("a queue of 12 requests becomes trips in two taps", async ({ hub, openPhone
   await pressButton(page, "Suggest trips");
   await pressButton(page, /^Create \d+ trips$/);
 
-  await expect(getVisibleText(page, "No requests waiting")).toBeVisible();
+  await expect(page.getByRole("button", { name: "Back to the queue" })).toBeVisible();
+  expect((await planner.api.get("/requests?scope=queue")).results).toEqual([]);
   const trips: { passenger_count: number }[] = (await planner.api.get("/trips")).results;
   expect(trips.reduce((total, trip) => total + trip.passenger_count, 0)).toBe(12);
   expect(trips.length).toBeLessThan(12);

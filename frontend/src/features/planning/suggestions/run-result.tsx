@@ -35,6 +35,7 @@ export function RunResult({ query, run, restartAction }: RunResultProps): ReactE
   const pendingIds = suggestions.filter(isPending).map(({ id }) => id);
   const selectedIds = pendingIds.filter((id) => !excludedIds.includes(id));
   const refusedSuggestions = suggestions.filter(isRefused);
+  const isChoosing = selectedIds.length > 0 || (pendingIds.length > 0 && suggestions.every(isPending));
   const [createSuggestedTrips] = useCreateSuggestedTripsMutation();
   const showToast = useShowToast();
 
@@ -49,7 +50,6 @@ export function RunResult({ query, run, restartAction }: RunResultProps): ReactE
     }
     playSuccessHaptic();
     showToast({ title: `${formatCount(createdCount, "trip")} created`, message: "Drivers and passengers are told." });
-    navigateBack();
   });
 
   function renderRow(suggestion: TripSuggestion): ReactElement {
@@ -85,7 +85,7 @@ export function RunResult({ query, run, restartAction }: RunResultProps): ReactE
   }
 
   function renderAction(): ReactNode {
-    if (pendingIds.length > 0) {
+    if (isChoosing) {
       return (
         <Button
           label={
@@ -115,7 +115,7 @@ export function RunResult({ query, run, restartAction }: RunResultProps): ReactE
         }}
       />
       <ActionBar>
-        {pendingIds.length > 0 && <ErrorMessage message={creation.errorMessage} />}
+        {isChoosing && <ErrorMessage message={creation.errorMessage} />}
         {renderAction()}
       </ActionBar>
     </>
