@@ -15,7 +15,7 @@ async function openList(page: Page, filterLabel = "Active") {
 async function openJourney(page: Page, filterLabel: string, cardName: RegExp) {
   await openList(page, filterLabel);
   await pressButtons(page, cardName);
-  await page.getByRole("heading", { name: /^Journey J-/ }).waitFor();
+  await page.getByRole("heading", { name: /J-\d+$/ }).waitFor();
 }
 
 const openFlaggedJourney = (page: Page) => openJourney(page, "Active", /Quantities differ/);

@@ -5,7 +5,6 @@ import { QueryView } from "@/components/query-view";
 import { Screen, ScrollBody } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
 import { usePollingOptions } from "@/hooks/use-polling-options";
-import { joinDetails } from "@/utils/format-text";
 
 import { AnalyticsFilterBar, DEFAULT_FILTER, getFilterRange } from "./analytics-filter-bar";
 import { formatDateRange } from "./date-range";
@@ -21,14 +20,13 @@ export function AnalyticsScreen(): ReactElement {
     { hubId: filter.hub?.id, startDate: range.start_date, endDate: range.end_date },
     usePollingOptions(POLLING_INTERVAL_MS),
   );
-  const previousRange = query.currentData?.previous_totals;
 
   return (
     <Screen isFullWidth>
       <ScreenHeader
         isTab
         title="Analytics"
-        subtitle={joinDetails(formatDateRange(range), previousRange && `vs ${formatDateRange(previousRange)}`)}
+        subtitle={formatDateRange(range)}
         trailing={<ShareButton hub={filter.hub} range={range} />}
       >
         <AnalyticsFilterBar filter={filter} onChange={setFilter} />

@@ -11,7 +11,7 @@ export type DateRange = Pick<AnalyticsFigures, "start_date" | "end_date">;
 const MAX_DAY_COUNT = 731;
 const MAX_DAY_OFFSET_WITHOUT_YEAR = 183;
 
-export function countDays({ start_date, end_date }: DateRange): number {
+function countDays({ start_date, end_date }: DateRange): number {
   return countDaysBetween(start_date, end_date) + 1;
 }
 

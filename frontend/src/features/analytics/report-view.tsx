@@ -53,6 +53,9 @@ export function ReportView({ report }: { report: AnalyticsReport }): ReactElemen
           <MeasureTile key={measure.field} measure={measure} report={report} />
         ))}
       </Grid>
+      <Text variant="caption" color="tertiary" align="center">
+        {`Compared with ${formatDateRange(report.previous_totals)}`}
+      </Text>
       <RequestsCard report={report} />
       <Grid columnCount={isWide ? 2 : 1}>
         {TILE_MEASURES.map((measure) => (

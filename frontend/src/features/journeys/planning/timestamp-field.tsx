@@ -42,4 +42,4 @@ export function TimestampField({
   );
 }
 
-const styles = StyleSheet.create({ date: { flexGrow: 1, flexBasis: 190 }, time: { flexGrow: 1, flexBasis: 150 } });
+const styles = StyleSheet.create({ date: { flexGrow: 1, flexBasis: 184 }, time: { flexGrow: 1, flexBasis: 134 } });

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { useGetJourneyQuery, type Journey } from "@/api/generated";
 import { Button } from "@/components/button";
@@ -16,6 +17,9 @@ import { JourneyAlerts } from "./journey-alerts";
 import { JourneyOverview } from "./journey-overview";
 import { ReassignSheet } from "./reassign-sheet";
 import { SegmentSection } from "./segment-section";
+
+// In a narrower window, "Journey J-1042" would wrap at its hyphen beside the status pill.
+const MIN_WIDTH_FOR_FULL_TITLE = 360;
 
 function JourneyDetail({ journey, onRefresh }: { journey: Journey; onRefresh: () => unknown }): ReactElement {
   const [openSheet, setOpenSheet] = useState<"reassign" | "cancel" | null>(null);
@@ -62,10 +66,11 @@ function JourneyDetail({ journey, onRefresh }: { journey: Journey; onRefresh: ()
 export function JourneyDetailScreen({ journeyId }: { journeyId: string }): ReactElement {
   const query = useGetJourneyQuery({ journeyId }, usePollingOptions());
   const journey = query.currentData;
+  const titlePrefix = useWindowDimensions().width < MIN_WIDTH_FOR_FULL_TITLE ? "" : "Journey ";
   return (
     <Screen>
       <ScreenHeader
-        title={journey ? `Journey ${journey.reference}` : "Journey"}
+        title={journey ? titlePrefix + journey.reference : "Journey"}
         subtitle={joinDetails(journey?.driver?.name, journey?.vehicle?.plate)}
         trailing={journey && <Pill {...JOURNEY_STATUS_PILLS[journey.status]} />}
       />

@@ -103,7 +103,7 @@ export function SegmentSection({ segment, canCorrect }: { segment: Segment; canC
               <SegmentPlanText segment={segment} />
               {canCorrect && (
                 <IconButton
-                  icon="create-outline"
+                  icon="add"
                   accessibilityLabel={`Add a record to segment ${segment.sequence}`}
                   onPress={openCorrection}
                 />
