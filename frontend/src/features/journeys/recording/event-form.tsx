@@ -16,19 +16,21 @@ import { formatShortDateTime } from "@/utils/format-time";
 import { playSuccessHaptic } from "@/utils/haptics";
 import { getAttachedPhoto, PhotoInput } from "@/widgets/photos/photo-input";
 
+import { isEndEventType, isLoadingEventType } from "../event-types";
 import { EVENT_TYPE_LABELS } from "../labels";
 import { getRecordLabel } from "./descriptions";
 import { EventFields } from "./event-fields";
 import { buildEventFormSchema, type EventFormOutput, type EventFormValues } from "./event-form-schema";
+import { JourneyBanner } from "./journey-notices";
 import { enqueueSegmentEvent, enqueueSegmentPhoto, type SegmentEventPayload } from "./outbox-handlers";
+import { PlanTiles } from "./plan-tiles";
 import type { SegmentDraft } from "./segment-draft";
 import { findQuantityOnBoard, getEventTimestamp, isLoadingUnconfirmed, type JourneySegment } from "./segment-rules";
+import { RecordedEvents, SegmentTimeline } from "./segment-timeline";
 
 interface EventFormProps extends JourneySegment {
   draft: SegmentDraft;
   isLocked: boolean;
-  /** Scrolling content above and below the fields. */
-  header: ReactNode;
   footer: ReactNode;
   onChange: (draft: SegmentDraft) => void;
   onSaved: () => void;
@@ -59,7 +61,7 @@ function buildPayload(
 
 /** Records one event. Give it a key that changes with the draft's type and eventId. */
 export function EventForm(props: EventFormProps): ReactElement {
-  const { segment, draft, isLocked, header, footer, onChange, onSaved, onCancel } = props;
+  const { journey, segment, draft, isLocked, footer, onChange, onSaved, onCancel } = props;
   const { type } = draft;
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
@@ -93,6 +95,7 @@ export function EventForm(props: EventFormProps): ReactElement {
   return (
     <>
       <ScrollBody>
+        <JourneyBanner journey={journey} />
         {keptEvent && keptEvent.id !== draft.eventId && (
           <Banner
             tone="info"
@@ -102,7 +105,8 @@ export function EventForm(props: EventFormProps): ReactElement {
             action={<Button label="Cancel" variant="secondary" isCompact onPress={onCancel} />}
           />
         )}
-        {header}
+        <SegmentTimeline segment={segment} currentType={type} />
+        {!isEndEventType(type) && <PlanTiles segment={segment} isAtOrigin={isLoadingEventType(type)} />}
         {!isOnlyPhotoUnsaved && (
           <EventFields
             control={form.control}
@@ -119,6 +123,7 @@ export function EventForm(props: EventFormProps): ReactElement {
             onChange={photoField.onChange}
           />
         </Field>
+        <RecordedEvents segment={segment} />
         {footer}
       </ScrollBody>
       <ActionBar>

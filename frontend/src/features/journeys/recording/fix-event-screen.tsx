@@ -37,13 +37,16 @@ function FixEventForm({ entry: { payload, error } }: { entry: OutboxEntry<Segmen
   const isPrecedingEventMissing = error?.code === "event_out_of_order";
   const canSkipLoading = isPrecedingEventMissing && event.type === "unload_start";
 
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, async ({ quantity, remark }) => {
-    const isLoadingUnconfirmed = event.is_loading_unconfirmed || canSkipLoading;
-    const fixedEvent = { ...event, quantity, remark, is_loading_unconfirmed: isLoadingUnconfirmed };
-    await dispatch(enqueueSegmentEvent({ ...payload, event: fixedEvent }));
-    showToast({ title: "Saved to send again" });
-    navigateBack();
-  });
+  const { submitForm, isSubmitting, hasUnsavedChanges, errorMessage } = useFormSubmit(
+    form,
+    async ({ quantity, remark }) => {
+      const isLoadingUnconfirmed = event.is_loading_unconfirmed || canSkipLoading;
+      const fixedEvent = { ...event, quantity, remark, is_loading_unconfirmed: isLoadingUnconfirmed };
+      await dispatch(enqueueSegmentEvent({ ...payload, event: fixedEvent }));
+      showToast({ title: "Saved to send again" });
+      navigateBack();
+    },
+  );
 
   return (
     <>
@@ -76,7 +79,7 @@ function FixEventForm({ entry: { payload, error } }: { entry: OutboxEntry<Segmen
           onPress={submitForm}
         />
       </ActionBar>
-      <DiscardGuard hasUnsavedChanges={form.formState.isDirty && !isSubmitting} />
+      <DiscardGuard hasUnsavedChanges={hasUnsavedChanges} />
     </>
   );
 }

@@ -1,9 +1,6 @@
-import { router, useLocalSearchParams } from "expo-router";
-import type { ReactElement } from "react";
+import { useIsFocused, useLocalSearchParams } from "expo-router";
+import { useState, type ReactElement } from "react";
 
-import { Badge } from "@/components/badge";
-import { RowGroup } from "@/components/card";
-import { ListRow } from "@/components/list-row";
 import { QueryView } from "@/components/query-view";
 import { RouteText } from "@/components/route-text";
 import { Screen } from "@/components/screen";
@@ -14,12 +11,11 @@ import { joinDetails } from "@/utils/format-text";
 import { SyncBanner } from "@/widgets/sync-banner";
 
 import { EventForm } from "./event-form";
-import { JourneyBanner, MissingJourneyMessage } from "./journey-notices";
+import { MissingJourneyMessage } from "./journey-notices";
 import { buildDraftName, type SegmentDraft } from "./segment-draft";
+import { SegmentOptions } from "./segment-options";
 import { findJourneySegment, type JourneySegment } from "./segment-rules";
 import { SegmentSummary } from "./segment-summary";
-import { SegmentTimeline } from "./segment-timeline";
-import { StepPicker } from "./step-picker";
 import { useAssignedJourneys } from "./use-assigned-journeys";
 import { useSegmentDraft, type DraftStorage } from "./use-segment-draft";
 
@@ -30,22 +26,16 @@ function SegmentBody({ journey, segment, storage }: JourneySegment & { storage: 
   const { draft, hasChanges, updateDraft, closeDraft, discardDraft } = useSegmentDraft(segment, storage);
   const formKey = draft && `${draft.type}:${draft.eventId}`;
   const isLocked = useDebouncedValue(formKey, STEP_CHANGE_LOCK_MS) !== formKey;
-
-  const header = <SegmentTimeline segment={segment} currentType={draft?.type} />;
   const footer = (
-    <>
-      <StepPicker segment={segment} currentType={draft?.type} hasUnsavedChanges={hasChanges} onSelect={discardDraft} />
-      <RowGroup>
-        <ListRow
-          leading={<Badge icon="cube" tone="violet" />}
-          title={`Journey ${journey.reference}`}
-          subtitle={joinDetails(journey.vehicle?.plate, journey.driver?.name)}
-          onPress={() => router.push(`/assigned-journey/${journey.id}`)}
-        />
-      </RowGroup>
-    </>
+    <SegmentOptions
+      journey={journey}
+      segment={segment}
+      currentType={draft?.type}
+      hasUnsavedChanges={hasChanges}
+      onSelectType={discardDraft}
+    />
   );
-  const commonProps = { journey, segment, isLocked, header, footer };
+  const commonProps = { journey, segment, isLocked, footer };
 
   if (!draft) return <SegmentSummary {...commonProps} />;
   return (
@@ -60,10 +50,24 @@ function SegmentBody({ journey, segment, storage }: JourneySegment & { storage: 
   );
 }
 
+function DraftLoader(props: JourneySegment): ReactElement | null {
+  const storage = useDraft<SegmentDraft>(buildDraftName(props.segment.id));
+  return storage.isLoaded ? <SegmentBody {...props} storage={storage} /> : null;
+}
+
+/** Counts the returns to this screen from one above it. */
+function useRefocusCount(): number {
+  const isFocused = useIsFocused();
+  const [focus, setFocus] = useState({ isFocused, count: 0 });
+  if (focus.isFocused !== isFocused) setFocus({ isFocused, count: focus.count + (isFocused ? 1 : 0) });
+  return focus.count;
+}
+
 /** Give it `segmentId` as its key. */
 export function SegmentScreen({ segmentId }: { segmentId: string }): ReactElement {
   const query = useAssignedJourneys();
-  const storage = useDraft<SegmentDraft>(buildDraftName(segmentId));
+  // The same segment can be opened again above this screen, so the stored draft is reloaded on return.
+  const refocusCount = useRefocusCount();
   const match = findJourneySegment(query.currentData, segmentId);
 
   return (
@@ -78,19 +82,12 @@ export function SegmentScreen({ segmentId }: { segmentId: string }): ReactElemen
           )}
         >
           <SyncBanner syncedAt={query.syncedAt} />
-          <JourneyBanner journey={match.journey} />
         </ScreenHeader>
       ) : (
         <ScreenHeader title="Segment" />
       )}
       <QueryView query={query} subject="this segment">
-        {() =>
-          match ? (
-            storage.isLoaded && <SegmentBody {...match} storage={storage} />
-          ) : (
-            <MissingJourneyMessage query={query} />
-          )
-        }
+        {() => (match ? <DraftLoader key={refocusCount} {...match} /> : <MissingJourneyMessage query={query} />)}
       </QueryView>
     </Screen>
   );

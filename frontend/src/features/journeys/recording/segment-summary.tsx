@@ -11,7 +11,9 @@ import { navigateBack } from "@/utils/navigation";
 
 import { describeDifference, describePlanDeviation, formatQuantity, isOffPlan } from "../quantity";
 import type { LocalSegment } from "./apply-outbox";
+import { JourneyBanner } from "./journey-notices";
 import { findCurrentSegment, findQuantityOnBoard, type JourneySegment } from "./segment-rules";
+import { SegmentTimeline } from "./segment-timeline";
 
 function QuantityTile({ segment, type }: { segment: LocalSegment; type: "load_end" | "unload_end" }): ReactElement {
   const { planned_quantity: plannedQuantity, quantity_unit: unit } = segment;
@@ -57,21 +59,21 @@ function useNextAction({ journey, segment }: JourneySegment): ButtonProps | null
 
 interface SegmentSummaryProps extends JourneySegment {
   isLocked: boolean;
-  header: ReactNode;
   footer: ReactNode;
 }
 
 /** The segment while the user has no step to record. */
-export function SegmentSummary({ journey, segment, isLocked, header, footer }: SegmentSummaryProps): ReactElement {
+export function SegmentSummary({ journey, segment, isLocked, footer }: SegmentSummaryProps): ReactElement {
   const action = useNextAction({ journey, segment });
   return (
     <>
       <ScrollBody>
+        <JourneyBanner journey={journey} />
         <Row align="stretch">
           <QuantityTile segment={segment} type="load_end" />
           <QuantityTile segment={segment} type="unload_end" />
         </Row>
-        {header}
+        <SegmentTimeline segment={segment} />
         {footer}
       </ScrollBody>
       {action && (

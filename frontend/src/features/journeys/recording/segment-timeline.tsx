@@ -1,8 +1,10 @@
 import type { ReactElement } from "react";
 
 import type { SegmentEventType } from "@/api/generated";
-import { Card } from "@/components/card";
+import { Card, RowGroup } from "@/components/card";
 import { Column, Row } from "@/components/layout";
+import { ListRow } from "@/components/list-row";
+import { Section } from "@/components/section";
 import { Text } from "@/components/text";
 import { Timeline, type TimelineStep } from "@/components/timeline";
 import { useDeviceServices } from "@/device/device-services";
@@ -43,7 +45,7 @@ function EventDetails({ segment, event }: { segment: LocalSegment; event: LocalE
   );
 }
 
-function buildStep(segment: LocalSegment, type: SegmentEventType, isCurrent: boolean): TimelineStep {
+function buildStep(segment: LocalSegment, type: SegmentEventType, currentType?: SegmentEventType): TimelineStep {
   const title = EVENT_TYPE_LABELS[type];
   const { refusedEntry, keptEventByType } = segment;
   const event = keptEventByType[type];
@@ -60,24 +62,44 @@ function buildStep(segment: LocalSegment, type: SegmentEventType, isCurrent: boo
     return {
       title,
       state: event.isSent ? "done" : "unsent",
-      subtitle: <EventDetails segment={segment} event={event} />,
+      subtitle: !currentType && <EventDetails segment={segment} event={event} />,
       trailing: joinDetails(formatShortDateTime(event.occurred_at), event.isSent ? "sent" : "not sent"),
     };
   }
-  if (isCurrent) return { title, state: "current", trailing: "Now" };
+  if (type === currentType) return { title, state: "current", trailing: "Now" };
   const isSkipped = EVENT_TYPES.slice(EVENT_TYPES.indexOf(type)).some((laterType) => keptEventByType[laterType]);
   return isSkipped ? { title, state: "skipped", trailing: "Not recorded" } : { title, state: "upcoming" };
 }
 
 interface SegmentTimelineProps {
   segment: LocalSegment;
-  currentType: SegmentEventType | undefined;
+  /** The step of the form below. With it, events show no details, so that the quantity stays on screen. */
+  currentType?: SegmentEventType;
 }
 
 export function SegmentTimeline({ segment, currentType }: SegmentTimelineProps): ReactElement {
   return (
     <Card>
-      <Timeline steps={EVENT_TYPES.map((type) => buildStep(segment, type, type === currentType))} />
+      <Timeline steps={EVENT_TYPES.map((type) => buildStep(segment, type, currentType))} />
     </Card>
+  );
+}
+
+/** The details that the timeline above a form leaves out. */
+export function RecordedEvents({ segment }: { segment: LocalSegment }): ReactElement | null {
+  const events = EVENT_TYPES.flatMap((type) => segment.keptEventByType[type] ?? []);
+  if (events.length === 0) return null;
+  return (
+    <Section title="Recorded so far">
+      <RowGroup>
+        {events.map((event) => (
+          <ListRow
+            key={event.id}
+            title={EVENT_TYPE_LABELS[event.type]}
+            subtitle={<EventDetails segment={segment} event={event} />}
+          />
+        ))}
+      </RowGroup>
+    </Section>
   );
 }

@@ -6,6 +6,7 @@ import type { SegmentEventType } from "@/api/generated";
 import { useDeviceServices } from "@/device/device-services";
 import { useAppSelector } from "@/hooks/use-store";
 import { selectOutboxEntries } from "@/offline/outbox-selectors";
+import type { OutboxEntry } from "@/offline/outbox-types";
 import type { useDraft } from "@/offline/use-draft";
 import { getAttachedPhoto } from "@/widgets/photos/photo-input";
 
@@ -22,13 +23,19 @@ interface SegmentDraftState {
   updateDraft(draft: SegmentDraft): void;
   /** Call it once the outbox holds the draft's event and photo. */
   closeDraft(): void;
-  /** Deletes the values and the photo, then opens `nextType` or else the segment's next step. */
-  discardDraft(nextType?: SegmentEventType): void;
+  /** Deletes the values and the photo, then opens `selectedType` or else the segment's next step. */
+  discardDraft(selectedType?: SegmentEventType): void;
 }
 
 function buildEmptyDraft(segment: LocalSegment, type: SegmentEventType, eventId: string): SegmentDraft {
-  const quantity = findQuantityOnBoard(segment, type) ?? segment.planned_quantity;
+  const replacedEvent = segment.keptEventByType[type];
+  const quantity = replacedEvent?.quantity ?? findQuantityOnBoard(segment, type) ?? segment.planned_quantity;
   return { segmentId: segment.id, eventId, type, values: { quantity, remark: "", photo: null } };
+}
+
+function isDraftEnqueued({ eventId, values }: SegmentDraft, entries: OutboxEntry[]): boolean {
+  const lastEntryId = getAttachedPhoto(values.photo)?.id ?? eventId;
+  return entries.some((entry) => entry.id === lastEntryId);
 }
 
 /**
@@ -37,8 +44,10 @@ function buildEmptyDraft(segment: LocalSegment, type: SegmentEventType, eventId:
  */
 export function useSegmentDraft(segment: LocalSegment, storage: DraftStorage): SegmentDraftState {
   const { photos } = useDeviceServices();
-  const isStoredDraftSaved = useAppSelector(selectOutboxEntries).some(({ id }) => id === storage.storedValues?.eventId);
-  const [pinnedDraft, setPinnedDraft] = useState(isStoredDraftSaved ? undefined : storage.storedValues);
+  const entries = useAppSelector(selectOutboxEntries);
+  const [pinnedDraft, setPinnedDraft] = useState(() =>
+    storage.storedValues && !isDraftEnqueued(storage.storedValues, entries) ? storage.storedValues : undefined,
+  );
   const [hasChanges, setHasChanges] = useState(pinnedDraft !== undefined);
   const [nextEventId, setNextEventId] = useState(() => randomUUID());
 
