@@ -61,6 +61,7 @@ describeScreen("segment", {
   open: openActiveLoad,
   dataStates: LIST_STATES,
   otherStates: {
+    start: { open: (page) => pressButton(page, /^Scaffolding/) },
     shortage: { act: fillShortage },
     invalid: { act: (page) => fillQuantity(page, "36").then(() => pressButton(page, "Record loading end")) },
     ambiguous: { act: (page) => fillQuantity(page, "1,200").then(() => pressButton(page, "Record loading end")) },
@@ -81,10 +82,10 @@ describeScreen("segment", {
     refused: { open: recordRefusedEvent },
     delivered: { open: (page) => pressButton(page, /^Cement/) },
     "photo-viewer": { open: (page) => pressButton(page, /^Cement/), act: (page) => pressButton(page, /^View photo/) },
-    steps: { open: (page) => pressButton(page, /^Cement/), act: (page) => pressButton(page, "Record a step again") },
+    steps: { open: (page) => pressButton(page, /^Cement/), act: (page) => pressButton(page, /^Record a step again/) },
     again: {
       open: (page) => pressButton(page, /^Cement/),
-      act: (page) => pressButton(page, "Record a step again").then(() => pressButton(page, /unloading end again/)),
+      act: (page) => pressButton(page, /^Record a step again/).then(() => pressButton(page, /unloading end again/)),
     },
     "loading-unconfirmed": {
       login: "storeclerk",
@@ -92,6 +93,11 @@ describeScreen("segment", {
       act: (page) => pressButton(page, "Record unloading start"),
     },
   },
+});
+
+describeScreen("driver-journeys", {
+  login: "driver",
+  open: (page) => getVisibleText(page, "Journeys · 1").click(),
 });
 
 describeScreen("assigned-journey", {
@@ -111,7 +117,10 @@ describeScreen("outbox", {
     await interceptEvents(page, 201, {});
     await pressButton(page, /^Valves/);
     await pressButton(page, "Record unloading start");
-    await page.getByText(/ · sent$/).nth(2).waitFor();
+    await page
+      .getByText(/ · sent$/)
+      .nth(2)
+      .waitFor();
     await page.goto("/loads");
     await recordRefusedEvent(page);
     await disconnectApi(page);

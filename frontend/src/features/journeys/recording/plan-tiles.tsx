@@ -1,0 +1,31 @@
+import type { ReactElement } from "react";
+
+import { Row } from "@/components/layout";
+import { StatTile } from "@/components/stat-tile";
+import { toCalendarDate } from "@/utils/company-time";
+import { formatRelativeDate, formatTime } from "@/utils/format-time";
+
+import { formatQuantity } from "../quantity";
+import type { LocalSegment } from "./apply-outbox";
+
+/** The quantity and the planned time, for a start form, which has no quantity field. */
+export function PlanTiles({ segment, isAtOrigin }: { segment: LocalSegment; isAtOrigin: boolean }): ReactElement {
+  const loadedQuantity = isAtOrigin ? undefined : segment.keptEventByType.load_end?.quantity;
+  const plannedAt = isAtOrigin ? segment.planned_start_at : segment.planned_end_at;
+  return (
+    <Row align="stretch">
+      <StatTile
+        tone={isAtOrigin ? "violet" : "info"}
+        label={isAtOrigin ? "To load" : "To unload"}
+        value={formatQuantity(loadedQuantity ?? segment.planned_quantity, segment.quantity_unit)}
+        caption={segment.cargo}
+      />
+      <StatTile
+        tone="neutral"
+        label={isAtOrigin ? "Planned start" : "Due by"}
+        value={formatTime(plannedAt)}
+        caption={formatRelativeDate(toCalendarDate(plannedAt))}
+      />
+    </Row>
+  );
+}
