@@ -27,7 +27,7 @@ export function SyncBanner({ syncedAt }: { syncedAt: string | undefined }): Reac
         message={
           unsentCount > 0
             ? `${formatCount(unsentCount, "record is", "records are")} saved on this phone`
-            : "What you record is sent when you reconnect"
+            : "You can keep recording"
         }
         onPress={openOutbox}
       />
