@@ -10,8 +10,7 @@ import { Text } from "@/components/text";
 import { getToday, toCalendarDate } from "@/utils/company-time";
 import { formatCount, joinDetails } from "@/utils/format-text";
 import { formatDateTime, formatRelativeDate, formatTime } from "@/utils/format-time";
-
-import { getScoreTone, summarizePenalties } from "./scores/score-text";
+import { getScoreTone, summarizePenalties } from "@/widgets/trip-score/score-text";
 
 interface TripRowProps {
   trip: TripSummary;

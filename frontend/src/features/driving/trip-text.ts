@@ -3,8 +3,8 @@ import type { PillProps } from "@/components/pill";
 import type { Instant } from "@/utils/company-time";
 import { formatCount, joinDetails } from "@/utils/format-text";
 import { formatDuration } from "@/utils/format-time";
+import { LATENESS_TOLERANCE_MINUTES } from "@/widgets/trip-score/score-text";
 
-import { LATENESS_TOLERANCE_MINUTES } from "./scores/score-text";
 import { countPeople, filterByOutcome, listDropoffs, listPickups } from "./state/trip-progress";
 
 export function countMinutesBetween(start: Instant, end: Instant): number {

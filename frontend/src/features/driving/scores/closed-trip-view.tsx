@@ -14,11 +14,11 @@ import { IsDetailPaneContext } from "@/components/split-view";
 import { Text } from "@/components/text";
 import { spacing } from "@/theme";
 import { navigateBack } from "@/utils/navigation";
+import { ScoreBreakdownRows } from "@/widgets/trip-score/score-breakdown";
+import { getScoreTone, MAX_SCORE } from "@/widgets/trip-score/score-text";
 
 import { TripSyncBanner } from "../trip-sync-banner";
 import { RouteSection } from "../trip/stop-timeline";
-import { ScoreBreakdownRows } from "./score-breakdown";
-import { getScoreTone, MAX_SCORE } from "./score-text";
 
 const RING_SIZE = 184;
 

@@ -18,11 +18,11 @@ import { addDays, countDaysBetween } from "@/utils/company-time";
 import { formatCount, joinDetails } from "@/utils/format-text";
 import { formatDate } from "@/utils/format-time";
 import { InboxButton } from "@/widgets/inbox-button";
+import { describeScoreChange, MAX_SCORE } from "@/widgets/trip-score/score-text";
 
 import { getTripHref } from "../trip-href";
 import { ClosedTripRow } from "../trip-rows";
 import { DriverTripScreen } from "../trip/driver-trip-screen";
-import { describeScoreChange, MAX_SCORE } from "./score-text";
 
 interface Scores {
   summary: ScoreSummary;

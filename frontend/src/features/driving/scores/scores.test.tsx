@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { renderApp } from "@/testing/render-app";
+import { listScoreComponents } from "@/widgets/trip-score/score-text";
 
 import {
   buildClosedTrip,
@@ -8,7 +9,6 @@ import {
   driverTrips,
   PERFECT_BREAKDOWN,
 } from "../../../../../dev/in-memory-api/driving";
-import { listScoreComponents } from "./score-text";
 
 const PENALISED_TRIP = buildClosedTrip({
   score: 84,
