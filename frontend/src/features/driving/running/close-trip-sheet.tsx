@@ -57,7 +57,7 @@ export function CloseTripSheet({ trip, onClose }: { trip: Trip; onClose: () => v
       onConfirm={acceptDropoffs}
       onClose={onClose}
     >
-      <Button label="They did not reach their stop" variant="text" onPress={() => setChosenDropoffActions([])} />
+      <Button label="Close without dropping off" variant="secondary" onPress={() => setChosenDropoffActions([])} />
       <RowGroup>
         {onBoardPassengers.map((passenger) => (
           <ListRow

@@ -116,7 +116,7 @@ test("Close offers to drop off those on board, with the arrival at their stop", 
 
 test("declining the drop-off closes with a reason and delivers nobody", async () => {
   await openRunningTrip(BEFORE_LAST_STOP);
-  await pressButtons("Close trip early", "They did not reach their stop");
+  await pressButtons("Close trip early", "Close without dropping off");
 
   fireEvent.changeText(screen.getByLabelText("Reason"), "Flat tyre");
   await pressButtons("Close with this reason");

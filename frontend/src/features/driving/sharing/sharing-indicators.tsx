@@ -24,7 +24,7 @@ const PILL_BY_STATUS: Record<SharingStatus, PillProps> = {
 
 const ADVICE_BY_STATUS: Partial<Record<SharingStatus, { message: string; buttonLabel: string }>> = {
   noSignal: { message: "No position was sent in the last minute.", buttonLabel: "Retry" },
-  failed: { message: "Siteway cannot use your location.", buttonLabel: "Turn on" },
+  failed: { message: "Your passengers cannot follow the vehicle.", buttonLabel: "Turn on" },
 };
 
 function useSharingStatus(): SharingStatus {
@@ -56,7 +56,7 @@ export function SharingBanner(): ReactElement | null {
       <Banner
         tone={PILL_BY_STATUS[status].tone}
         icon="navigate"
-        title="Passengers cannot see you"
+        title="Location not shared"
         message={errorMessage ?? advice.message}
         action={
           <Button label={advice.buttonLabel} variant="secondary" isCompact isLoading={isRunning} onPress={runAction} />
