@@ -134,7 +134,8 @@ export function VehicleHistoryScreen(): ReactElement {
         buildCells={(vehicle) => [
           buildCell("overview", <VehicleOverview vehicle={vehicle} />),
           ...buildSection({ title: "Open defects", rows: vehicle.open_defects, renderRow: renderOpenDefect }),
-          ...buildHistoryCells(historyQuery),
+          // When both calls fail, the banner above the list reports it once.
+          ...(statusQuery.error && !historyQuery.currentData ? [] : buildHistoryCells(historyQuery)),
         ]}
       />
       <InspectActionBar vehicleId={vehicleId} />
