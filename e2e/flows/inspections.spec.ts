@@ -25,7 +25,7 @@ test("a critical fail flags the vehicle's trip and disables it in the trip build
   await submitBrakeFail(inspectorPage);
 
   await expect(getVisibleText(inspectorPage, "Taken out of service")).toBeVisible();
-  await expect(plannerPage.getByRole("button", { name: vehicle.plate })).toContainText("Reassign");
+  await expect(plannerPage.getByRole("button", { name: `${vehicle.plate} Reassign` })).toBeVisible();
   await plannerPage.goto("/queue");
   await openQueuedDate(plannerPage);
   await selectRequests(plannerPage, [0]);
