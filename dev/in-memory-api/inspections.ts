@@ -18,7 +18,7 @@ import type {
 import { findCaller } from "./accounts";
 import { createCollection } from "./collection";
 import { VAN } from "./company";
-import { buildApiUrl, replyWithNoContent, replyWithPage, replyWithRow } from "./replies";
+import { buildApiUrl, replyWithPage, replyWithRow } from "./replies";
 
 const YESTERDAY_MORNING = "2027-01-07T09:00:00+05:30";
 const INSPECTED_VAN: InspectedVehicle = { ...VAN, is_out_of_service: false };
@@ -139,7 +139,6 @@ function countDefects(): DefectCounts {
 }
 
 export const inspectionHandlers = [
-  http.post(buildApiUrl("/photos"), replyWithNoContent),
   http.get(buildApiUrl("/inspection-worklist/vehicles"), () =>
     replyWithRow({ vehicles: worklistVehicles.listRows() } satisfies VehicleWorklist),
   ),
