@@ -1,16 +1,13 @@
 import type { Page } from "@playwright/test";
 
 import { disconnectApi, restoreApi } from "../support/api-conditions";
+import { pressButtons } from "../support/buttons";
 import { expect, getVisibleText, test } from "../support/fixtures";
 import { createAssignedTrip, createStartedTrip } from "../support/rides";
 
-async function clickButtons(page: Page, ...names: (string | RegExp)[]) {
-  for (const name of names) await page.getByRole("button", { name, exact: true }).click();
-}
-
 /** The trips of these tests are two hours ahead, so Start asks for confirmation. */
 async function startTrip(page: Page) {
-  await clickButtons(page, "Start", "Start now");
+  await pressButtons(page, "Start", "Start now");
   await expect(getVisibleText(page, "Sharing")).toBeVisible();
 }
 
@@ -32,7 +29,7 @@ test("a punctual trip with everyone dropped off scores 100 in Trip scores", asyn
   const page = await openPhone((await createAssignedTrip(hub)).driver);
   await startTrip(page);
 
-  await clickButtons(page, "Arrived at stop", /^Picked up,/, "Arrived at stop", /^Dropped off,/, "Close trip", "Done");
+  await pressButtons(page, "Arrived at stop", /^Picked up,/, "Arrived at stop", /^Dropped off,/, "Close trip", "Done");
   await page.getByRole("tab", { name: "Scores" }).click();
 
   await expect(getVisibleText(page, "Last 30 days · 1 trip")).toBeVisible();
@@ -45,10 +42,10 @@ test("a trip that is run through a dead zone with a restart reaches the server w
   await startTrip(page);
 
   await disconnectApi(page);
-  await clickButtons(page, "Arrived at stop", /^Picked up,/);
+  await pressButtons(page, "Arrived at stop", /^Picked up,/);
   await expect(getVisibleText(page, "Stop 2 of 2")).toBeVisible();
   await page.reload();
-  await clickButtons(page, "Arrived at stop", /^Dropped off,/, "Close trip");
+  await pressButtons(page, "Arrived at stop", /^Dropped off,/, "Close trip");
   await expect(getVisibleText(page, "Score pending")).toBeVisible();
   await restoreApi(page);
 
@@ -73,7 +70,7 @@ test("the simulated drive continues from its last position after a reload", asyn
 test("a planner's close ends the trip on the driver's phone", async ({ hub, openPhone }) => {
   const { driver, planner, trip } = await createStartedTrip(hub);
   const page = await openPhone(driver);
-  await clickButtons(page, "Continue trip");
+  await pressButtons(page, "Continue trip");
 
   await planner.api.post(`/trips/${trip.id}/close`, { reason: "The road is flooded" });
 

@@ -1,9 +1,10 @@
 import type { Page } from "@playwright/test";
 
 import { disconnectApi, restoreApi } from "../support/api-conditions";
+import { pressButton } from "../support/buttons";
 import { expect, getVisibleText, test } from "../support/fixtures";
 import { answerItem, failItem, openRoutineForm, passAllItems, signAndSubmit } from "../support/inspection-form";
-import { createQueuedRequests, openQueuedDate, pressButton, selectRequests } from "../support/planning";
+import { createQueuedRequests, openQueuedDate, selectRequests } from "../support/planning";
 import { createAssignedTrip } from "../support/rides";
 
 async function submitBrakeFail(page: Page) {

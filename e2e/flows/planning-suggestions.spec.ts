@@ -1,6 +1,7 @@
+import { pressButton } from "../support/buttons";
 import { expect, getVisibleText, test } from "../support/fixtures";
 import type { TestHub } from "../support/hub";
-import { createQueuedRequests, openQueuedDate, pressButton } from "../support/planning";
+import { createQueuedRequests, openQueuedDate } from "../support/planning";
 
 async function createVansWithDrivers(hub: TestHub, vanCount: number) {
   for (let index = 0; index < vanCount; index += 1) await Promise.all([hub.createVehicle(), hub.createUser("driver")]);

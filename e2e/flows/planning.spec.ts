@@ -1,5 +1,6 @@
+import { pressButton } from "../support/buttons";
 import { expect, getVisibleText, test } from "../support/fixtures";
-import { chooseVehicle, createQueuedRequests, openQueuedDate, pressButton, selectRequests } from "../support/planning";
+import { chooseVehicle, createQueuedRequests, openQueuedDate, selectRequests } from "../support/planning";
 import { createAssignedTrip, createRequest, createStartedTrip, uploadPosition } from "../support/rides";
 
 test("a planner pools two requests into a trip with the preselected vehicle and driver", async ({ hub, openPhone }) => {

@@ -1,15 +1,16 @@
+import { pressButton } from "../support/buttons";
 import { describeScreen, DETAIL_STATES, LIST_STATES } from "../support/describe-screen";
 
 describeScreen("sign-in", {
   login: null,
   open: (page) => page.getByRole("button", { name: "Sign in" }).waitFor(),
-  otherStates: { invalid: { act: (page) => page.getByRole("button", { name: "Sign in" }).click() } },
+  otherStates: { invalid: { act: (page) => pressButton(page, "Sign in") } },
 });
 
 describeScreen("more", {
   login: "multirole",
   open: (page) => page.goto("/more").then(() => page.getByText("Working as").waitFor()),
-  otherStates: { "sign-out": { act: (page) => page.getByRole("button", { name: "Sign out" }).click() } },
+  otherStates: { "sign-out": { act: (page) => pressButton(page, "Sign out") } },
 });
 
 describeScreen("privacy-notice", {

@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import type { Trip } from "@/api/generated";
 
 import { disconnectApi } from "../support/api-conditions";
+import { pressButtons } from "../support/buttons";
 import { describeScreen, DETAIL_STATES, LIST_STATES } from "../support/describe-screen";
 import { getVisibleText } from "../support/fixtures";
 import { createTestHub } from "../support/hub";
@@ -54,12 +55,6 @@ function buildLogin(...steps: ((pooledTrip: PooledTrip) => Promise<unknown>)[]) 
   };
 }
 
-function clickButtons(...names: (string | RegExp)[]) {
-  return async (page: Page) => {
-    for (const name of names) await page.getByRole("button", { name, exact: true }).first().click();
-  };
-}
-
 async function reportVehiclesOutOfService(page: Page) {
   await page.route("**/trips/today", async (route) => {
     const response = await route.fetch();
@@ -82,10 +77,14 @@ describeScreen("driver-today", {
   open: (page) => page.getByRole("button", { name: "Start", exact: true }).first().waitFor(),
   dataStates: LIST_STATES,
   otherStates: {
-    "location-denied": { login: buildLogin(), settings: { isLocationDenied: true }, act: clickButtons("Start") },
+    "location-denied": {
+      login: buildLogin(),
+      settings: { isLocationDenied: true },
+      act: (page) => pressButtons(page, "Start"),
+    },
     "early-start": {
       login: async () => (await createAssignedTrip(await createTestHub())).driver,
-      act: clickButtons("Start"),
+      act: (page) => pressButtons(page, "Start"),
     },
     "out-of-service": { act: reportVehiclesOutOfService },
     running: { login: buildLogin(driveToSecondStop), open: (page) => getVisibleText(page, "Continue trip").waitFor() },
@@ -94,14 +93,14 @@ describeScreen("driver-today", {
 
 describeScreen("driver-trip-assigned", {
   login: "driver",
-  open: clickButtons(/^Next/i),
+  open: (page) => pressButtons(page, /^Next/i),
   dataStates: DETAIL_STATES,
   otherStates: {
     cancelled: {
       login: buildLogin(({ planner, tripPath }) =>
         planner.api.post(`${tripPath}/cancel`, { reason: "The shift was moved" }),
       ),
-      open: clickButtons(/^Inbox/, /^New trip/),
+      open: (page) => pressButtons(page, /^Inbox/, /^New trip/),
     },
     reassigned: {
       async open(page) {
@@ -115,21 +114,23 @@ describeScreen("driver-trip-assigned", {
 describeScreen("driver-trip-running", {
   login: buildLogin(driveToSecondStop),
   async open(page) {
-    await clickButtons(/^In progress/i, "Arrived at stop", /^Picked up, Yuki/)(page);
+    await pressButtons(page, /^In progress/i, "Arrived at stop", /^Picked up, Yuki/);
     await getVisibleText(page, "Sharing").waitFor();
   },
   dataStates: ["offline"],
   otherStates: {
-    "between-stops": { open: clickButtons("Continue trip") },
-    "not-sharing": { settings: { isLocationDenied: true }, open: clickButtons("Continue trip") },
-    "no-show": { act: clickButtons(/^No-show,/) },
-    "drop-off": { act: clickButtons(...LAST_STOP_BUTTONS) },
-    "ready-to-close": { act: clickButtons(...LAST_STOP_BUTTONS, "All 6 dropped off") },
-    "close-on-board": { act: clickButtons(...LAST_STOP_BUTTONS, "Close trip") },
-    "close-reason": { act: clickButtons("Close trip early", "Drop off and continue", "Close with this reason") },
+    "between-stops": { open: (page) => pressButtons(page, "Continue trip") },
+    "not-sharing": { settings: { isLocationDenied: true }, open: (page) => pressButtons(page, "Continue trip") },
+    "no-show": { act: (page) => pressButtons(page, /^No-show,/) },
+    "drop-off": { act: (page) => pressButtons(page, ...LAST_STOP_BUTTONS) },
+    "ready-to-close": { act: (page) => pressButtons(page, ...LAST_STOP_BUTTONS, "All 6 dropped off") },
+    "close-on-board": { act: (page) => pressButtons(page, ...LAST_STOP_BUTTONS, "Close trip") },
+    "close-reason": {
+      act: (page) => pressButtons(page, "Close trip early", "Drop off and continue", "Close with this reason"),
+    },
     "score-pending": {
       act: (page) =>
-        disconnectApi(page).then(() => clickButtons(...LAST_STOP_BUTTONS, "Close trip", "Drop off and close")(page)),
+        disconnectApi(page).then(() => pressButtons(page, ...LAST_STOP_BUTTONS, "Close trip", "Drop off and close")),
     },
   },
 });
@@ -145,9 +146,9 @@ const createClosedTripLogin = buildLogin(driveToSecondStop, ({ planner, tripPath
 
 describeScreen("driver-trip-closed", {
   login: "driver",
-  open: (page) => openScores(page).then(() => clickButtons(/^\d+ .+ → /)(page)),
+  open: (page) => openScores(page).then(() => pressButtons(page, /^\d+ .+ → /)),
   otherStates: {
-    "by-planner": { login: createClosedTripLogin, open: clickButtons(/^80 /) },
+    "by-planner": { login: createClosedTripLogin, open: (page) => pressButtons(page, /^80 /) },
     "day-done": { login: createClosedTripLogin, open: (page) => getVisibleText(page, "No more trips today").waitFor() },
   },
 });

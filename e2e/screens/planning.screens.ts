@@ -1,11 +1,13 @@
 import type { Page } from "@playwright/test";
 
-import type { SuggestionRun } from "../../frontend/src/api/generated";
+import type { SuggestionRun } from "@/api/generated";
+
 import { createApiClient, getSeededAccount } from "../support/api";
+import { pressButton, pressButtons } from "../support/buttons";
 import { describeScreen, DETAIL_STATES, LIST_STATES } from "../support/describe-screen";
 import { API_URL } from "../support/environment";
 import { getVisibleText } from "../support/fixtures";
-import { chooseVehicle, pressButton, selectRequests } from "../support/planning";
+import { chooseVehicle, selectRequests } from "../support/planning";
 
 /** Late in the day, the seeded requests fall on tomorrow. */
 async function openWholeQueue(page: Page) {
@@ -47,13 +49,7 @@ describeScreen("queue", {
   otherStates: {
     dates: { act: (page) => pressButton(page, "Today") },
     request: { act: (page) => pressButton(page, /^Details of/) },
-    "cancel-request": {
-      async act(page) {
-        await pressButton(page, /^Details of/);
-        await pressButton(page, "Cancel request");
-        await pressButton(page, "Cancel and notify");
-      },
-    },
+    "cancel-request": { act: (page) => pressButtons(page, /^Details of/, "Cancel request", "Cancel and notify") },
   },
 });
 

@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import { pressButton } from "../support/buttons";
 import { describeScreen, DETAIL_STATES, LIST_STATES } from "../support/describe-screen";
 import { expect, getVisibleText } from "../support/fixtures";
 import { createTestHub, type TestHub } from "../support/hub";
@@ -65,8 +66,6 @@ async function createRequestorWithRequests(requestCount: number) {
   }
   return requestor;
 }
-
-const pressButton = (page: Page, name: string | RegExp) => page.getByRole("button", { name }).first().click();
 
 function buildRideOpener(statusText: RegExp) {
   return async (page: Page) => {

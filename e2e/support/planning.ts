@@ -1,5 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 
+import { pressButton } from "./buttons";
 import { COMPANY_TIME_ZONE } from "./environment";
 import type { TestHub } from "./hub";
 import { createRequest } from "./rides";
@@ -29,10 +30,6 @@ export async function openQueuedDate(page: Page) {
 
 export async function selectRequests(page: Page, indexes: number[]) {
   for (const index of indexes) await page.getByRole("checkbox").nth(index).click();
-}
-
-export async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole("button", { name, exact: true }).first().click();
 }
 
 export async function chooseVehicle(page: Page, plate: string) {

@@ -2,17 +2,13 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { http } from "msw";
 
 import { advanceTime, renderApp } from "@/testing/render-app";
+import { fillField, pressButton } from "@/testing/user-actions";
 
 import { ownRequests, SUBMITTED_REQUEST } from "../../../../../dev/in-memory-api/commute-requests";
 import { buildApiUrl, replyWithError } from "../../../../../dev/in-memory-api/replies";
 import { inMemoryApi, listReceivedRequests, setApiFault } from "../../../../../dev/in-memory-api/server";
 
 const SAME_LOCATION_MESSAGE = "Pickup and drop-off must be different locations.";
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-  await advanceTime(0);
-}
 
 async function selectOption(name: string | RegExp) {
   fireEvent.press(await screen.findByRole("radio", { name }));
@@ -34,7 +30,7 @@ async function renderFilledForm(dropoffName = "Head Office") {
 test("a request is sent with the entered values", async () => {
   await renderFilledForm();
   await selectOption("Tomorrow");
-  fireEvent.changeText(screen.getByLabelText("Note for the planner"), " Two bags ");
+  await fillField("Note for the planner", " Two bags ");
   await pressButton("Add a seat");
 
   await pressButton("Request ride");
