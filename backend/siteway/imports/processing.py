@@ -115,7 +115,7 @@ def build_preview_row(job: ImportJob, row: PlannedRow[Any], label: str) -> Impor
         row_number=row.source.number,
         outcome=row.outcome,
         label=truncate_text(normalize_text(label)),
-        summary=" · ".join(f"{change['column']}: {change['new_value']}" for change in created_values),
+        summary="\n".join(f"{change['column']}: {change['new_value']}" for change in created_values),
         record_id=row.previous.id if row.previous else None,
         cell_changes=row.changes if row.outcome == ImportOutcome.UPDATED else [],
         cell_errors=row.errors,
