@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
-import { useForm } from "react-hook-form";
+import { useController, useForm } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { z } from "zod";
 
@@ -18,7 +18,7 @@ import { ActionBar, Screen, ScrollBody } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
 import { SegmentedControl } from "@/components/segmented-control";
 import { Text } from "@/components/text";
-import { FormTextField } from "@/components/text-field";
+import { TextField } from "@/components/text-field";
 import { useShowToast } from "@/components/toast";
 import { navigateBack } from "@/utils/navigation";
 import { PrivacyNoticeText } from "@/widgets/privacy-notice-text";
@@ -52,7 +52,8 @@ function NoticeForm({ currentNotice }: { currentNotice: PrivacyNotice }): ReactE
     navigateBack();
   });
   const isPreview = selectedMode === "preview";
-  const textErrorMessage = form.formState.errors.text?.message;
+  // The field is taller than the screen, so its error is shown beside the button.
+  const { field: textField, fieldState } = useController({ control: form.control, name: "text" });
 
   return (
     <>
@@ -73,14 +74,14 @@ function NoticeForm({ currentNotice }: { currentNotice: PrivacyNotice }): ReactE
         />
         {isPreview ? (
           <Card>
-            <PrivacyNoticeText text={form.getValues("text").trim()} />
+            <PrivacyNoticeText text={textField.value.trim()} />
           </Card>
         ) : (
           <>
             <Text variant="caption">Start a heading with # and a space. Leave an empty line between paragraphs.</Text>
-            <FormTextField
-              control={form.control}
-              name="text"
+            <TextField
+              value={textField.value}
+              onChangeText={textField.onChange}
               label="Notice"
               isLabelHidden
               multiline
@@ -91,7 +92,7 @@ function NoticeForm({ currentNotice }: { currentNotice: PrivacyNotice }): ReactE
         )}
       </ScrollBody>
       <ActionBar>
-        <ErrorMessage message={errorMessage ?? (isPreview ? textErrorMessage : undefined)} />
+        <ErrorMessage message={fieldState.error?.message ?? errorMessage} />
         <Button
           label={isPreview ? `Publish version ${version}` : "Preview and publish"}
           isLoading={isSubmitting}
@@ -130,4 +131,4 @@ export function PrivacyEditorScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ input: { minHeight: 480, lineHeight: 22 } });
+const styles = StyleSheet.create({ input: { minHeight: 540, lineHeight: 22 } });

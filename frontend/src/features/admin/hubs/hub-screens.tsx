@@ -48,7 +48,7 @@ function HubCounts({ hub }: { hub: Hub }): ReactElement {
           value={formatNumber(counts.vehicle_count)}
           caption={`${formatNumber(counts.out_of_service_count)} out of service`}
         />
-        <StatTile tone="neutral" label="Users" value={formatNumber(counts.user_count)} caption="In all roles" />
+        <StatTile tone="neutral" label="Users" value={formatNumber(counts.user_count)} caption="in all roles" />
       </Row>
     </>
   );

@@ -23,7 +23,7 @@ export function parseCoordinate(text: string): Coordinate | null {
   const normalizedText = text
     .toUpperCase()
     .replace(/[−–]/g, "-")
-    .replace(/[()°]/g, "")
+    .replace(/[()]|°(?!\d)/g, "")
     .replace(/\s+([NSEW])/g, "$1")
     .trim();
   // A comma without a space separates the numbers only if nothing else does.

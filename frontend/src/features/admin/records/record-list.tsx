@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { ComponentType, ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { useGetSetupSummaryQuery } from "@/api/generated";
 import { Button } from "@/components/button";
@@ -19,6 +20,9 @@ import { openNewRecord, RECORD_KINDS, type AdminRecord, type RecordKind } from "
 import { RecordRow, type RecordSummary } from "./record-row";
 import type { ListCriteria } from "./use-list-criteria";
 
+// Below this, a labelled button leaves too little room for the title "Locations".
+const MIN_LABELLED_HEADER_WIDTH = 350;
+
 function buildEmptyState(kind: RecordKind, isHubMissing: boolean): StateMessageProps {
   const { icon, purpose } = RECORD_KINDS[kind];
   const nextKind = isHubMissing ? "hub" : kind;
@@ -32,6 +36,12 @@ function buildEmptyState(kind: RecordKind, isHubMissing: boolean): StateMessageP
 
 function HeaderActions({ kind }: { kind: RecordKind }): ReactElement {
   const { importKind } = RECORD_KINDS[kind];
+  const { width, fontScale } = useWindowDimensions();
+  const newButtonProps = {
+    icon: "add",
+    accessibilityLabel: `New ${kind}`,
+    onPress: () => openNewRecord(kind),
+  } as const;
   return (
     <>
       {importKind !== undefined && (
@@ -41,7 +51,11 @@ function HeaderActions({ kind }: { kind: RecordKind }): ReactElement {
           onPress={() => router.push(`/import/${importKind}`)}
         />
       )}
-      <Button label="New" accessibilityLabel={`New ${kind}`} icon="add" isCompact onPress={() => openNewRecord(kind)} />
+      {width / fontScale < MIN_LABELLED_HEADER_WIDTH ? (
+        <IconButton {...newButtonProps} />
+      ) : (
+        <Button {...newButtonProps} label="New" isCompact />
+      )}
     </>
   );
 }

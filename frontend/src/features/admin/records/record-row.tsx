@@ -7,7 +7,7 @@ import { Column, Row } from "@/components/layout";
 import { ListRow } from "@/components/list-row";
 import { Pill, type PillProps } from "@/components/pill";
 import { Text } from "@/components/text";
-import { getTranslucentColor, radius, spacing, type Tone } from "@/theme";
+import { getTranslucentColor, radius, spacing } from "@/theme";
 
 /** How a record appears in its list and at the top of its screen. */
 export interface RecordSummary {

@@ -44,8 +44,8 @@ export function UserDetailScreen({ id: userId }: { id: string }): ReactElement {
       {(user) => (
         <>
           <UserProperties user={user} />
-          <PlannedWorkSection work={plannedWork} />
           {user.is_active && <SignInSection user={user} isOwnAccount={isOwnAccount} />}
+          <PlannedWorkSection work={plannedWork} />
           {!isOwnAccount && (
             <ActivationButton
               kind="user"

@@ -25,7 +25,7 @@ function describeCounts(counts: UserCounts): string {
     describeCount(counts.active_count - counts.invited_count, "active"),
     describeCount(counts.invited_count, "invited"),
   );
-  return countsText || describeCount(counts.inactive_count, "inactive") || "None";
+  return countsText || describeCount(counts.inactive_count, "inactive") || "None found";
 }
 
 export function UserListScreen(): ReactElement {
