@@ -1,4 +1,6 @@
 import io
+import struct
+import zlib
 
 import factory
 from django.core.files.uploadedfile import SimpleUploadedFile
@@ -29,6 +31,13 @@ def build_sideways_jpeg():
     exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Make: "Phone maker"})
     exif.get_ifd(ExifTags.IFD.GPSInfo).update({ExifTags.GPS.GPSLatitudeRef: "N", ExifTags.GPS.GPSLatitude: (4, 48, 5)})
     return encode_image(image, exif=exif, xmp=b"<x:xmpmeta/>", comment="Pipe Yard")
+
+
+def build_png_with_declared_size(width, height):
+    """Build a one-pixel PNG whose header declares another size."""
+    content = encode_image(Image.new("1", (1, 1)), "PNG")
+    header = b"IHDR" + struct.pack(">II", width, height) + content[24:29]
+    return content[:12] + header + struct.pack(">I", zlib.crc32(header)) + content[33:]
 
 
 class PhotoFactory(factory.django.DjangoModelFactory):

@@ -1,13 +1,12 @@
 import io
 import struct
-import zlib
 
 import pytest
 from PIL import ExifTags, Image
 
 from siteway.core.errors import RuleViolationError
 from siteway.photos.encoding import reencode_photo
-from siteway.photos.tests.factories import BLUE, RED, build_sideways_jpeg, encode_image
+from siteway.photos.tests.factories import BLUE, RED, build_png_with_declared_size, build_sideways_jpeg, encode_image
 
 WHITE = (255, 255, 255)
 JPEG_TOLERANCE = 8
@@ -21,13 +20,6 @@ def get_error_code(content):
     with pytest.raises(RuleViolationError) as error_info:
         reencode_photo(content)
     return error_info.value.code
-
-
-def build_png_with_declared_size(width, height):
-    """Build a one-pixel PNG whose header declares another size."""
-    content = encode_image(Image.new("1", (1, 1)), "PNG")
-    header = b"IHDR" + struct.pack(">II", width, height) + content[24:29]
-    return content[:12] + header + struct.pack(">I", zlib.crc32(header)) + content[33:]
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
