@@ -4,17 +4,17 @@ from datetime import timedelta
 from pathlib import Path
 from typing import Any
 
-import environ
+from environ import Env
 
+from config.environment import get_positive_integer, get_variable
 from siteway.core.enum_names import ENUM_NAME_OVERRIDES
-
-env = environ.Env()
 
 BASE_DIR = Path(__file__).resolve().parent.parent
 
-SECRET_KEY = env.str("SECRET_KEY")
-ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
-TIME_ZONE = env.str("TIME_ZONE")
+# The key also signs tokens with HS256, which needs at least 32 bytes.
+SECRET_KEY = get_variable("SECRET_KEY", min_length=32)
+ALLOWED_HOSTS = [host.strip() for host in get_variable("ALLOWED_HOSTS").split(",")]
+TIME_ZONE = get_variable("TIME_ZONE")
 USE_I18N = False
 
 INSTALLED_APPS = [
@@ -60,17 +60,21 @@ CSRF_COOKIE_SECURE = True
 
 # Storage
 
-DATABASES: dict[str, dict[str, Any]] = {"default": env.db_url("DATABASE_URL")}
+DATABASES: dict[str, dict[str, Any]] = {"default": Env.db_url_config(get_variable("DATABASE_URL"))}
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
-DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
+DATABASES["default"].setdefault("OPTIONS", {})["connect_timeout"] = 10
+DATABASES["default"]["OPTIONS"]["pool"] = {
     "min_size": 1,
-    "max_size": env.int("DATABASE_POOL_SIZE", default=8),
+    "max_size": get_positive_integer("DATABASE_POOL_SIZE", default=8),
     "timeout": 10,
+    # The pool doubles its reconnection delay until this timeout, then starts again on the next request. With the
+    # default of 300 s it can stay disconnected for two minutes after PostgreSQL has returned.
+    "reconnect_timeout": 5,
 }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
-MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "var" / "media"))
-POSITION_RETENTION_DAYS: int = env.int("POSITION_RETENTION_DAYS", default=30)
+MEDIA_ROOT = get_variable("MEDIA_ROOT", default=str(BASE_DIR / "var" / "media"))
+POSITION_RETENTION_DAYS: int = get_positive_integer("POSITION_RETENTION_DAYS", default=30)
 
 # Accounts
 
@@ -120,8 +124,8 @@ SPECTACULAR_SETTINGS = {
 
 # Jobs and sockets. The short timeouts keep HTTP calls quick while Redis is unreachable.
 
-REDIS_URL = env.str("REDIS_URL")
-REDIS_KEY_PREFIX = env.str("REDIS_KEY_PREFIX", default="siteway")
+REDIS_URL = get_variable("REDIS_URL")
+REDIS_KEY_PREFIX = get_variable("REDIS_KEY_PREFIX", default="siteway")
 REDIS_TIMEOUTS = {"socket_timeout": 1, "socket_connect_timeout": 1}
 
 CELERY_BROKER_URL = REDIS_URL
@@ -134,6 +138,7 @@ CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_PUBLISH_RETRY = False
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TIMEZONE = TIME_ZONE
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 
 CHANNEL_LAYERS = {
     "default": {
@@ -144,16 +149,23 @@ CHANNEL_LAYERS = {
 
 # Notifications
 
-PUSH_GATEWAY: str = env.str("PUSH_GATEWAY", default="siteway.notifications.push.SocketPushGateway")
-vars().update(env.email_url("EMAIL_URL"))
-DEFAULT_FROM_EMAIL = env.str("EMAIL_FROM", default=f"Siteway <siteway@{ALLOWED_HOSTS[0].lstrip('.')}>")
+PUSH_GATEWAY: str = get_variable("PUSH_GATEWAY", default="siteway.notifications.push.SocketPushGateway")
+vars().update(Env.email_url_config(get_variable("EMAIL_URL")))
+DEFAULT_FROM_EMAIL = get_variable("EMAIL_FROM", default=f"Siteway <siteway@{ALLOWED_HOSTS[0].lstrip('.')}>")
 EMAIL_TIMEOUT = 10
 
+LOG_LEVEL = get_variable("LOG_LEVEL", default="WARNING").upper()
 LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,
     "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
-    "root": {"handlers": ["console"], "level": env.str("LOG_LEVEL", default="WARNING")},
-    "loggers": {"django": {"handlers": []}, "django.request": {"level": "ERROR"}},
+    # Other libraries stay at WARNING: Pillow's debug messages, for example, contain a photo's GPS tags.
+    "root": {"handlers": ["console"], "level": "WARNING"},
+    "loggers": {
+        "siteway": {"level": LOG_LEVEL},
+        "celery": {"level": LOG_LEVEL},
+        "django": {"handlers": []},
+        "django.request": {"level": "ERROR"},
+    },
 }
