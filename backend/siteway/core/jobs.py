@@ -1,19 +1,19 @@
 import logging
-import time
 from typing import TYPE_CHECKING, Any
 
 from django.db import transaction
 from kombu.exceptions import OperationalError
 from redis import RedisError
 
+from siteway.core.circuit_breaker import CircuitBreaker
+
 if TYPE_CHECKING:
     from celery import Task
 
 logger = logging.getLogger(__name__)
 
-BROKER_RETRY_DELAY_S = 5
-
-_broker_retry_at = 0.0
+# Limits a request to one broker timeout, however many tasks it enqueues.
+_broker_circuit = CircuitBreaker()
 
 
 def enqueue_on_commit(task: "Task[Any, Any]", *arguments: str) -> None:
@@ -25,12 +25,10 @@ def enqueue_on_commit(task: "Task[Any, Any]", *arguments: str) -> None:
 
 
 def _enqueue_task(task: "Task[Any, Any]", arguments: tuple[str, ...]) -> None:
-    # After a failure the broker is skipped briefly, so one request waits for at most one timeout.
-    global _broker_retry_at
-    if time.monotonic() < _broker_retry_at:
+    if _broker_circuit.is_open:
         return
     try:
         task.delay(*arguments)
     except (OperationalError, RedisError) as error:
-        _broker_retry_at = time.monotonic() + BROKER_RETRY_DELAY_S
+        _broker_circuit.record_failure()
         logger.warning("Could not enqueue task %s: %s", task.name, error)

@@ -1,7 +1,6 @@
 import logging
 from collections.abc import Callable
 from datetime import timedelta
-from smtplib import SMTPRecipientsRefused
 from uuid import UUID
 
 from celery import shared_task
@@ -9,6 +8,7 @@ from django.core.mail import send_mail
 from django.db import transaction
 from django.utils import timezone
 
+from siteway.core.mail_errors import MESSAGE_REFUSAL_ERRORS, is_permanent_refusal
 from siteway.notifications.models import Notification
 from siteway.notifications.push import get_push_gateway
 from siteway.notifications.serializers import NotificationSerializer
@@ -20,7 +20,8 @@ DELIVERY_WINDOW = timedelta(hours=24)
 MAX_FAILURE_COUNT = 3
 
 
-@shared_task
+# Each run drains the whole queue. The expiry keeps runs from accumulating behind an unresponsive mail server.
+@shared_task(expires=60)
 def deliver_pending_notifications() -> None:
     drain_queue(pending_field="is_push_pending", deliver=send_push)
     drain_queue(pending_field="is_email_pending", deliver=send_email)
@@ -40,8 +41,10 @@ def send_email(notification: Notification) -> None:
     subject = " ".join(notification.title.split())
     try:
         send_mail(subject, notification.body, from_email=None, recipient_list=[notification.user.email])
-    except SMTPRecipientsRefused:
-        logger.warning("The mail server refused the recipient of notification %s; not retried", notification.id)
+    except MESSAGE_REFUSAL_ERRORS as error:
+        if not is_permanent_refusal(error):
+            raise
+        logger.warning("The mail server permanently refused notification %s; not retried", notification.id)
 
 
 def drain_queue(*, pending_field: str, deliver: Callable[[Notification], None]) -> None:
@@ -53,16 +56,21 @@ def drain_queue(*, pending_field: str, deliver: Callable[[Notification], None]) 
         .select_for_update(skip_locked=True, of=["self"])
         .order_by("created_at")
     )
-    failed_ids: list[UUID] = []
-    while len(failed_ids) < MAX_FAILURE_COUNT:
+    skipped_ids: list[UUID] = []
+    failure_count = 0
+    while failure_count < MAX_FAILURE_COUNT:
         with transaction.atomic():
-            notification = queue.exclude(id__in=failed_ids).first()
+            notification = queue.exclude(id__in=skipped_ids).first()
             if notification is None:
                 return
             try:
                 deliver(notification)
+            except MESSAGE_REFUSAL_ERRORS:
+                logger.warning("The mail server deferred notification %s", notification.id)
+                skipped_ids.append(notification.id)
             except Exception as error:
                 logger.warning("%s failed for notification %s: %r", deliver.__name__, notification.id, error)
-                failed_ids.append(notification.id)
+                skipped_ids.append(notification.id)
+                failure_count += 1
             else:
                 Notification.objects.filter(id=notification.id).update(**{pending_field: False})

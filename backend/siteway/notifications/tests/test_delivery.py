@@ -1,3 +1,6 @@
+from smtplib import SMTPDataError, SMTPRecipientsRefused
+from unittest.mock import patch
+
 import pytest
 
 from siteway.accounts.tests.factories import UserFactory
@@ -5,9 +8,15 @@ from siteway.core.roles import Role
 from siteway.notifications.audiences import select_users
 from siteway.notifications.models import NotificationTarget
 from siteway.notifications.services import notify_users
-from siteway.notifications.tasks import deliver_pending_notifications
+from siteway.notifications.tasks import MAX_FAILURE_COUNT, deliver_pending_notifications
 
 pytestmark = [pytest.mark.django_db, pytest.mark.usefixtures("immediate_commit_hooks")]
+
+MAILBOX_FULL_ERROR = SMTPRecipientsRefused({"user@example.com": (452, b"Mailbox full")})
+
+
+def patch_send_mail(side_effect):
+    return patch("siteway.notifications.tasks.send_mail", side_effect=side_effect)
 
 
 def notify_requestor(user, *, title="Vehicle assigned", is_emailed=False):
@@ -46,6 +55,40 @@ def test_email_is_sent_while_push_fails(push_gateway, mailoutbox):
     notify_requestor(user, is_emailed=True)
 
     assert [message.to for message in mailoutbox] == [[user.email]]
+
+
+@pytest.mark.parametrize("error", [MAILBOX_FULL_ERROR, SMTPDataError(451, b"Try again later")])
+def test_temporarily_refused_email_is_retried(error, mailoutbox):
+    with patch_send_mail(error):
+        notify_requestor(UserFactory(), is_emailed=True)
+
+    deliver_pending_notifications()
+
+    assert len(mailoutbox) == 1
+
+
+@pytest.mark.parametrize(
+    "error", [SMTPRecipientsRefused({"user@example.com": (550, b"No such user")}), SMTPDataError(554, b"Rejected")]
+)
+def test_permanently_refused_email_is_not_retried(error, mailoutbox):
+    with patch_send_mail(error):
+        notify_requestor(UserFactory(), is_emailed=True)
+
+    deliver_pending_notifications()
+
+    assert mailoutbox == []
+
+
+def test_deferred_emails_do_not_block_later_ones():
+    users = UserFactory.create_batch(MAX_FAILURE_COUNT + 1)
+    with patch_send_mail(MAILBOX_FULL_ERROR):
+        for user in users:
+            notify_requestor(user, is_emailed=True)
+
+    with patch_send_mail([MAILBOX_FULL_ERROR] * MAX_FAILURE_COUNT + [None]):
+        deliver_pending_notifications()
+
+    assert not users[-1].notifications.get().is_email_pending
 
 
 def test_line_break_in_title_stays_out_of_email_headers(mailoutbox):
