@@ -1,17 +1,22 @@
 from contextlib import asynccontextmanager
 from datetime import timedelta
+from unittest.mock import AsyncMock
 
 import pytest
 from channels.db import database_sync_to_async
 from channels.layers import get_channel_layer
 from channels.testing import WebsocketCommunicator
+from django.db import OperationalError
+from redis import RedisError
 from rest_framework_simplejwt.tokens import AccessToken
 
 from config.asgi import application
 from siteway.accounts.models import User
 from siteway.accounts.tests.factories import UserFactory
+from siteway.core.circuit_breaker import CircuitBreaker
 from siteway.core.roles import Role
 from siteway.core.topics import Topic
+from siteway.notifications import consumers
 from siteway.notifications.audiences import select_role
 from siteway.notifications.events import publish_change
 
@@ -73,3 +78,23 @@ async def test_socket_closes_when_token_expires(token):
         await socket.receive_json_from(RECEIVE_TIMEOUT_S)
 
         assert (await socket.receive_output(RECEIVE_TIMEOUT_S))["code"] == 4401
+
+
+async def test_socket_closes_with_try_again_later_without_postgres(token, monkeypatch):
+    monkeypatch.setattr(consumers, "authenticate_message", AsyncMock(side_effect=OperationalError))
+
+    async with open_socket({"token": str(token)}) as socket:
+        assert (await socket.receive_output(RECEIVE_TIMEOUT_S))["code"] == 1013
+
+
+async def test_socket_is_refused_without_subscription_after_redis_failure(monkeypatch):
+    channel_layer = AsyncMock(**{"new_channel.side_effect": RedisError})
+    monkeypatch.setattr("channels.consumer.get_channel_layer", lambda alias: channel_layer)
+    monkeypatch.setattr(consumers, "_redis_circuit", CircuitBreaker())
+    send = AsyncMock()
+
+    for _ in range(2):
+        await consumers.EventConsumer()({}, AsyncMock(), send)
+
+    assert channel_layer.new_channel.call_count == 1
+    send.assert_called_once_with({"type": "websocket.close", "code": 1013})
