@@ -32,6 +32,8 @@ export default defineConfig({
   projects: [
     { name: "screens", testDir: "screens", testMatch: "*.screens.ts" },
     { name: "flows", testDir: "flows" },
+    // Starts its own server, with the production settings and an empty database.
+    { name: "production", testDir: "production", timeout: 360_000 },
     // These change what every user sees, so they run after the others.
     { name: "company-wide", testDir: "company-wide", dependencies: ["screens", "flows"], workers: 1 },
   ],
