@@ -54,6 +54,7 @@ class Deployment:
             EMAIL_URL=f"smtp://127.0.0.1:{mail_server.port}",
             MEDIA_ROOT=str(directory / "media"),
             LOG_LEVEL="DEBUG",
+            CELERY_SKIP_CHECKS="1",
         )
         self.postgres = create_postgres(directory, postgres_port)
         self.redis = Service(
