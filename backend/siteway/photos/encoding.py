@@ -5,7 +5,8 @@ from PIL import Image, ImageOps
 
 from siteway.core.errors import RuleViolationError
 
-ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP"]
+# The app sends JPEG. WebP is excluded because its decoder allocates 12 bytes for each pixel.
+ACCEPTED_FORMATS = ["JPEG", "PNG"]
 MAX_PIXEL_COUNT = 50_000_000
 MAX_STORED_SIZE_PX = (2048, 2048)
 JPEG_QUALITY = 85
@@ -28,16 +29,23 @@ def decode_image(content: bytes) -> Image.Image:
         image = Image.open(io.BytesIO(content), formats=ACCEPTED_FORMATS)
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise build_pixel_limit_error()
-        image.thumbnail(MAX_STORED_SIZE_PX)
-        # thumbnail does not decode an image that already fits.
+        downscale_image(image)
+        # An image that already fits is not decoded yet.
         image.load()
     except Image.DecompressionBombError as error:
         raise build_pixel_limit_error() from error
     except (OSError, ValueError, SyntaxError) as error:
         raise RuleViolationError(
-            "photo_unreadable", "This file is not a readable JPEG, PNG or WebP photo.", field="file"
+            "photo_unreadable", "This file is not a readable JPEG or PNG photo.", field="file"
         ) from error
     return image
+
+
+def downscale_image(image: Image.Image) -> None:
+    # Any other filter first copies the whole image to premultiply its alpha channel.
+    resample = Image.Resampling.NEAREST if image.has_transparency_data else Image.Resampling.BICUBIC
+    # With the default reducing_gap of 2, a JPEG of up to 8,191 pixels a side is decoded at full size.
+    image.thumbnail(MAX_STORED_SIZE_PX, resample, reducing_gap=1)
 
 
 def build_pixel_limit_error() -> RuleViolationError:

@@ -22,7 +22,7 @@ def get_error_code(content):
     return error_info.value.code
 
 
-@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG"])
 def test_accepted_format_becomes_jpeg(image_format):
     image = open_reencoded(encode_image(Image.new("RGB", (40, 20), RED), image_format))
 
@@ -71,14 +71,14 @@ def test_photo_with_damaged_exif_tag_is_still_turned_upright():
     assert image.size == (32, 64)
 
 
-@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG"])
 def test_truncated_file_is_refused(image_format):
     content = encode_image(Image.radial_gradient("L"), image_format)
 
     assert get_error_code(content[: len(content) // 2]) == "photo_unreadable"
 
 
-@pytest.mark.parametrize("image_format", ["GIF", "TIFF", "PDF"])
+@pytest.mark.parametrize("image_format", ["GIF", "TIFF", "WEBP", "PDF"])
 def test_other_format_is_refused(image_format):
     assert get_error_code(encode_image(Image.new("RGB", (16, 16)), image_format)) == "photo_unreadable"
 
