@@ -6,6 +6,8 @@ from django.test.utils import CaptureQueriesContext
 from rest_framework.test import APIClient
 from rest_framework_simplejwt.tokens import AccessToken
 
+RACING_CLIENT_COUNT = 20
+
 
 class UserClient(APIClient):
     """Signs each call with a new access token, so that tests can move the clock."""

@@ -7,7 +7,7 @@ from siteway.commute_requests.models import CommuteRequest
 from siteway.commute_requests.tests.clock import format_timestamp, get_time
 from siteway.commute_requests.tests.factories import CommuteRequestFactory
 from siteway.locations.tests.factories import LocationFactory
-from tests.helpers import UserClient, run_concurrently
+from tests.helpers import RACING_CLIENT_COUNT, UserClient, run_concurrently
 
 PATH = "/api/v1/requests"
 FOURTEEN_DAYS_IN_MINUTES = 14 * 24 * 60
@@ -129,6 +129,6 @@ def test_retried_create_returns_stored_request_although_rules_would_now_refuse(r
 def test_concurrent_creates_share_last_open_slot(requestor_client, payload):
     CommuteRequestFactory.create_batch(2, requestor=requestor_client.user)
 
-    responses = run_concurrently(*[lambda: UserClient(requestor_client.user).post(PATH, payload)] * 3)
+    responses = run_concurrently(*[lambda: UserClient(requestor_client.user).post(PATH, payload)] * RACING_CLIENT_COUNT)
 
-    assert sorted(response.status_code for response in responses) == [201, 422, 422]
+    assert sorted(response.status_code for response in responses) == [201] + [422] * (RACING_CLIENT_COUNT - 1)

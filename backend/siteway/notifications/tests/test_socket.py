@@ -54,6 +54,16 @@ async def test_socket_receives_change_for_its_user(token):
         assert await socket.receive_json_from(RECEIVE_TIMEOUT_S) == {"type": "changed", "topics": ["trips"]}
 
 
+async def test_socket_does_not_receive_change_for_other_user(token):
+    manager = await database_sync_to_async(UserFactory)(roles=[Role.MANAGER])
+
+    async with open_socket({"token": str(AccessToken.for_user(manager))}) as socket:
+        await socket.receive_json_from(RECEIVE_TIMEOUT_S)
+        await publish_to_planners()
+
+        assert await socket.receive_nothing(0.3)
+
+
 @pytest.mark.parametrize("changes", [{"is_active": False}, {"roles": [Role.MANAGER]}])
 async def test_open_socket_receives_nothing_after_access_is_removed(token, changes):
     async with open_socket({"token": str(token)}) as socket:

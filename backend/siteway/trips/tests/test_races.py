@@ -2,11 +2,14 @@ import pytest
 
 from siteway.accounts.tests.factories import DriverFactory
 from siteway.fleet.models import Reservation
+from siteway.fleet.tests.factories import VehicleFactory
 from siteway.trips.models import Trip, TripPassenger
 from siteway.trips.services import cancellation
-from tests.helpers import run_concurrently
+from tests.helpers import RACING_CLIENT_COUNT, UserClient, run_concurrently
 
 pytestmark = pytest.mark.django_db(transaction=True)
+
+REFUSED_CLIENT_COUNT = RACING_CLIENT_COUNT - 1
 
 
 def race_calls(*functions):
@@ -14,32 +17,36 @@ def race_calls(*functions):
 
 
 def test_overlapping_trips_for_one_vehicle_leave_refused_requests_submitted(draft_trip):
-    first_trip = draft_trip()
-    second_trip = draft_trip(vehicle=first_trip.vehicle, start_minutes=5)
+    vehicle = VehicleFactory()
+    trips = [draft_trip(vehicle=vehicle, start_minutes=index % 10) for index in range(RACING_CLIENT_COUNT)]
 
-    status_codes = race_calls(first_trip.post_plan, second_trip.post_plan)
+    status_codes = race_calls(*(trip.post_plan for trip in trips))
 
-    request_statuses = first_trip.list_request_statuses() + second_trip.list_request_statuses()
-    assert sorted(zip(status_codes, request_statuses, strict=True)) == [(201, "assigned"), (422, "submitted")]
+    outcomes = zip(status_codes, (trip.get_request()["status"] for trip in trips), strict=True)
+    assert sorted(outcomes) == [(201, "assigned")] + [(422, "submitted")] * REFUSED_CLIENT_COUNT
 
 
-def test_requests_join_only_one_of_two_concurrent_trips(draft_trip):
-    first_trip, second_trip = draft_trip(rides=["AB", "AB"]), draft_trip()
-    second_trip.payload["request_ids"] = first_trip.payload["request_ids"][::-1]
+def test_requests_join_only_one_of_concurrent_trips(draft_trip):
+    request_ids = draft_trip(rides=["AB", "AB"]).payload["request_ids"]
+    trips = [draft_trip(rides=[]) for _ in range(RACING_CLIENT_COUNT)]
+    for index, trip in enumerate(trips):
+        trip.payload["request_ids"] = request_ids if index % 2 else request_ids[::-1]
 
-    status_codes = race_calls(first_trip.post_plan, second_trip.post_plan)
+    status_codes = race_calls(*(trip.post_plan for trip in trips))
 
-    assert (sorted(status_codes), Reservation.objects.count(), TripPassenger.objects.count()) == ([201, 422], 1, 2)
+    assert sorted(status_codes) == [201] + [422] * REFUSED_CLIENT_COUNT
+    assert (Reservation.objects.count(), TripPassenger.objects.count()) == (1, 2)
 
 
 def test_either_cancellation_or_start_wins(assign_trip):
-    trip = assign_trip()
+    trip, pair_count = assign_trip(), RACING_CLIENT_COUNT // 2
+    calls = [trip.cancel_as_requestor, lambda: UserClient(trip.driver).post(f"{trip.path}/start")]
 
-    status_codes = race_calls(trip.cancel_as_requestor, lambda: trip.post_as_driver("start"))
+    status_codes = race_calls(*calls * pair_count)
 
     assert (status_codes, trip.get_request()["status"], trip.get_trip()["status"]) in [
-        ([200, 422], "cancelled", "cancelled"),
-        ([422, 200], "in_progress", "in_progress"),
+        ([200, 422] * pair_count, "cancelled", "cancelled"),
+        ([422, 200] * pair_count, "in_progress", "in_progress"),
     ]
 
 
