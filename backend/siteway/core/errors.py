@@ -24,6 +24,11 @@ class AccessDeniedError(ApiError):
     status_code = status.HTTP_403_FORBIDDEN
 
 
+class RoleRequiredError(AccessDeniedError):
+    def __init__(self) -> None:
+        super().__init__("role_required", "Your role does not allow this.")
+
+
 class ConflictError(ApiError):
     status_code = status.HTTP_409_CONFLICT
 

@@ -4,6 +4,7 @@ import logging
 from collections.abc import Iterator
 from typing import Any
 
+from django.core.exceptions import RequestDataTooBig
 from django.db import OperationalError
 from django.http import Http404, HttpRequest, JsonResponse
 from rest_framework import exceptions, status
@@ -52,6 +53,9 @@ def handle_exception(error: Exception, context: dict[str, Any]) -> Response | No
         case exceptions.NotAuthenticated() | exceptions.AuthenticationFailed():
             body = build_error_body("not_authenticated", "Your sign-in has expired. Sign in again.")
             return Response(body, status=status.HTTP_401_UNAUTHORIZED, headers={"WWW-Authenticate": "Bearer"})
+        case RequestDataTooBig():
+            body = build_error_body("body_too_large", "This is too much to send at once. The limit is 1 MB.")
+            return Response(body, status=status.HTTP_413_REQUEST_ENTITY_TOO_LARGE)
         case Http404():
             return Response(build_error_body("not_found", NOT_FOUND_MESSAGE), status=status.HTTP_404_NOT_FOUND)
         case exceptions.APIException():

@@ -3,7 +3,7 @@ from typing import TYPE_CHECKING, cast
 from rest_framework.permissions import BasePermission
 from rest_framework.request import Request
 
-from siteway.core.errors import AccessDeniedError
+from siteway.core.errors import RoleRequiredError
 
 if TYPE_CHECKING:
     from rest_framework.views import APIView
@@ -17,5 +17,5 @@ class HasRequiredRole(BasePermission):
     def has_permission(self, request: Request, view: "APIView") -> bool:
         api_view = cast("ApiView", view)
         if set(api_view.get_allowed_roles()).isdisjoint(api_view.user.roles):
-            raise AccessDeniedError("role_required", "Your role does not allow this.")
+            raise RoleRequiredError
         return True

@@ -72,6 +72,15 @@ class FiniteFloatField(serializers.FloatField):
         return number
 
 
+class BoundedListField(serializers.ListField):
+    """An input list whose max_length is checked first. ListField would build an error for every item before that."""
+
+    def to_internal_value(self, data: list[Any]) -> list[Any]:
+        if isinstance(data, list) and self.max_length is not None and len(data) > self.max_length:
+            self.fail("max_length", max_length=self.max_length)
+        return super().to_internal_value(data)
+
+
 class ErrorBodySerializer(OutputSerializer):
     code = serializers.CharField()
     message = serializers.CharField()

@@ -4,6 +4,7 @@ from typing import TYPE_CHECKING, Any, cast
 from django.db.models import Model, QuerySet
 from rest_framework import status
 from rest_framework.exceptions import MethodNotAllowed
+from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
@@ -28,6 +29,10 @@ class ApiView(APIView):
     def default_response_headers(self) -> dict[str, str]:
         # A phone's HTTP cache would otherwise keep one user's replies after sign-out.
         return {**super().default_response_headers, "Cache-Control": "no-store"}
+
+    def perform_content_negotiation(self, request: Request, force: bool = False) -> Any:
+        # A download sends "Accept: image/*" or "text/csv", which the JSON renderer alone would answer with 406.
+        return super().perform_content_negotiation(request, force=True)
 
     def get_allowed_roles(self) -> Sequence[Role]:
         method = str(self.request.method)

@@ -1,6 +1,5 @@
 from datetime import timedelta
 
-MAX_FILE_BYTES = 10 * 1024 * 1024
 MAX_ROW_COUNT = 50_000
 # Includes empty rows.
 MAX_SCANNED_ROW_COUNT = 3 * MAX_ROW_COUNT

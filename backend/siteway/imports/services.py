@@ -6,10 +6,10 @@ from django.db import transaction
 from django.utils import timezone
 
 from siteway.accounts.models import User
+from siteway.core.constants import MAX_FILE_BYTES
 from siteway.core.errors import ConflictError, PayloadTooLargeError, RuleViolationError
 from siteway.core.idempotency import create_idempotently
 from siteway.core.jobs import enqueue_on_commit
-from siteway.imports.constants import MAX_FILE_BYTES
 from siteway.imports.models import ImportJob, ImportProgress, ImportStatus
 from siteway.imports.reading.xlsx_files import is_xlsx, validate_expanded_size
 from siteway.imports.selectors import get_job

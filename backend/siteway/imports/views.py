@@ -1,20 +1,20 @@
 import io
-from typing import Any
 from uuid import UUID
 
 from django.http import FileResponse
 from drf_spectacular.types import OpenApiTypes
 from rest_framework import status
-from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from siteway.core.constants import MAX_FILE_BYTES
 from siteway.core.endpoint import endpoint
+from siteway.core.parsers import BoundedMultipartParser
 from siteway.core.roles import Role
 from siteway.core.topics import Topic
 from siteway.core.views import ApiView
 from siteway.imports import selectors, services
-from siteway.imports.constants import MAX_FILE_BYTES, MAX_ROW_COUNT
+from siteway.imports.constants import MAX_ROW_COUNT
 from siteway.imports.serializers import (
     ImportConfirmationSerializer,
     ImportGuideQuerySerializer,
@@ -30,7 +30,7 @@ from siteway.imports.template_files import MEDIA_TYPE_BY_FORMAT, build_template,
 
 
 class ImportJobListView(ApiView):
-    parser_classes = [MultiPartParser]
+    parser_classes = [BoundedMultipartParser]
 
     @endpoint(
         "list_import_jobs",
@@ -108,10 +108,6 @@ class ImportGuideView(ApiView):
 
 
 class ImportTemplateView(ApiView):
-    def perform_content_negotiation(self, request: Request, force: bool = False) -> Any:
-        # The JSON renderer alone would answer "Accept: text/csv" with 406.
-        return super().perform_content_negotiation(request, force=True)
-
     @endpoint(
         "download_import_template",
         roles=[Role.ADMINISTRATOR],

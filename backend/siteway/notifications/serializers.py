@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from siteway.core.serializers import InputSerializer, ModelOutputSerializer, OutputSerializer
+from siteway.core.serializers import BoundedListField, InputSerializer, ModelOutputSerializer, OutputSerializer
 from siteway.notifications.models import Notification
 
 
@@ -15,7 +15,7 @@ class InboxSummarySerializer(OutputSerializer):
 
 
 class MarkReadSerializer(InputSerializer):
-    notification_ids = serializers.ListField(
+    notification_ids = BoundedListField(
         child=serializers.UUIDField(), max_length=200, required=False, help_text="Omit to mark the whole inbox."
     )
 

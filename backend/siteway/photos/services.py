@@ -5,6 +5,7 @@ from uuid import UUID
 from django.core.files.base import ContentFile
 
 from siteway.accounts.models import User
+from siteway.core.constants import MAX_FILE_BYTES
 from siteway.core.errors import PayloadTooLargeError, RuleViolationError
 from siteway.core.idempotency import create_idempotently
 from siteway.photos.encoding import reencode_photo
@@ -13,12 +14,10 @@ from siteway.photos.models import Photo
 if TYPE_CHECKING:
     from django.core.files import File
 
-MAX_PHOTO_BYTES = 10 * 1024 * 1024
-
 
 def upload_photo(*, record_id: UUID, uploader: User, file: "File[bytes]") -> bool:
     """Store `file` and return True, or return False if this call repeats an earlier upload."""
-    if file.size > MAX_PHOTO_BYTES:
+    if file.size > MAX_FILE_BYTES:
         raise PayloadTooLargeError("photo_too_large", "This photo is larger than 10 MB.", field="file")
     content = file.read()
 

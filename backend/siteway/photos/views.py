@@ -1,13 +1,11 @@
-from typing import Any
-
 from django.http import FileResponse
 from drf_spectacular.types import OpenApiTypes
 from rest_framework import status
-from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from siteway.core.endpoint import endpoint
+from siteway.core.parsers import BoundedMultipartParser
 from siteway.core.roles import Role
 from siteway.core.topics import Topic
 from siteway.core.views import ApiView
@@ -19,7 +17,7 @@ PHOTO_RESPONSE = {(status.HTTP_200_OK, "image/jpeg"): OpenApiTypes.BINARY}
 
 
 class PhotoUploadView(ApiView):
-    parser_classes = [MultiPartParser]
+    parser_classes = [BoundedMultipartParser]
 
     @endpoint(
         "upload_photo",
@@ -37,10 +35,6 @@ class PhotoUploadView(ApiView):
 
 class PhotoDownloadView(ApiView):
     """The base of a view that serves a record's photo. Declare `response=PHOTO_RESPONSE` on its handler."""
-
-    def perform_content_negotiation(self, request: Request, force: bool = False) -> Any:
-        # Image loaders send "Accept: image/*", which the JSON renderer alone would answer with 406.
-        return super().perform_content_negotiation(request, force=True)
 
     def build_photo_response(self, photo: Photo) -> FileResponse:
         return FileResponse(photo.file.open("rb"), content_type="image/jpeg")

@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from siteway.commute_requests.serializers import CommuteRequestSummarySerializer, QueueQuerySerializer
-from siteway.core.serializers import CreateSerializer, InputSerializer, ModelOutputSerializer
+from siteway.core.serializers import BoundedListField, CreateSerializer, InputSerializer, ModelOutputSerializer
 from siteway.fleet.serializers import DriverSummarySerializer, VehicleSummarySerializer
 from siteway.locations.serializers import LocationSummarySerializer
 from siteway.trip_suggestions.constants import MAX_RUN_REQUEST_COUNT
@@ -14,9 +14,7 @@ class SuggestionRunCreateSerializer(CreateSerializer, QueueQuerySerializer):
 
 
 class SuggestionSelectionSerializer(InputSerializer):
-    suggestion_ids = serializers.ListField(
-        child=serializers.UUIDField(), min_length=1, max_length=MAX_RUN_REQUEST_COUNT
-    )
+    suggestion_ids = BoundedListField(child=serializers.UUIDField(), min_length=1, max_length=MAX_RUN_REQUEST_COUNT)
 
 
 class SuggestedStopSerializer(ModelOutputSerializer[SuggestedStop]):

@@ -6,6 +6,7 @@ from siteway.accounts.serializers.fields import LowerCaseEmailField, NewPassword
 from siteway.core.constants import MAX_NAME_LENGTH
 from siteway.core.roles import Role
 from siteway.core.serializers import (
+    BoundedListField,
     CreateSerializer,
     InputSerializer,
     ModelOutputSerializer,
@@ -58,16 +59,14 @@ class UserUpdateSerializer(InputSerializer):
     name = serializers.CharField(max_length=MAX_NAME_LENGTH)
     email = LowerCaseEmailField()
     employee_number = serializers.CharField(max_length=MAX_EMPLOYEE_NUMBER_LENGTH)
-    roles = serializers.ListField(
+    roles = BoundedListField(
         child=serializers.ChoiceField(Role.choices),
         min_length=1,
         max_length=len(Role),
         error_messages={"min_length": "Choose at least one role."},
     )
     hub_id = serializers.UUIDField(required=False, allow_null=True)
-    location_ids = serializers.ListField(
-        child=serializers.UUIDField(), max_length=MAX_CLERK_LOCATION_COUNT, required=False
-    )
+    location_ids = BoundedListField(child=serializers.UUIDField(), max_length=MAX_CLERK_LOCATION_COUNT, required=False)
     is_commute_entitled = serializers.BooleanField(required=False)
     is_active = serializers.BooleanField(required=False)
     password = NewPasswordField(required=False, help_text="For staff with no mailbox. Replaces the invitation.")

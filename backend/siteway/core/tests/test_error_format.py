@@ -56,3 +56,10 @@ def test_lone_surrogate_in_choice_answers_422(administrator_client):
     response = administrator_client.post("/api/v1/vehicles", '{"type": "\\ud800"}', content_type="application/json")
 
     assert response.status_code == 422
+
+
+@pytest.mark.parametrize("charset", ["zlib", "hex", "rot13"])
+def test_charset_that_is_no_text_encoding_answers_400(charset):
+    response = APIClient().generic("POST", "/api/v1/auth/login", b"{}", f"application/json; charset={charset}")
+
+    assert response.status_code == 400

@@ -3,6 +3,7 @@ import io
 import re
 from collections.abc import Iterator, Sequence
 from itertools import islice
+from typing import TextIO
 
 import clevercsv
 
@@ -16,10 +17,10 @@ ENCODING_MESSAGE = "This file is not UTF-8 text. Save it as CSV UTF-8 or as XLSX
 
 
 def read_csv_rows(content: bytes, columns: Sequence[Column]) -> Iterator[list[str]]:
-    text = decode_content(content)
+    validate_encoding(content)
     # Without `strict`, an unclosed quotation mark would swallow the following rows.
     reader = csv.reader(
-        io.StringIO(text, newline=""), delimiter=detect_delimiter(text, columns), skipinitialspace=True, strict=True
+        open_text(content), delimiter=detect_delimiter(content, columns), skipinitialspace=True, strict=True
     )
     row_number = 1
     try:
@@ -32,19 +33,24 @@ def read_csv_rows(content: bytes, columns: Sequence[Column]) -> Iterator[list[st
         ) from error
 
 
-def decode_content(content: bytes) -> str:
+def open_text(content: bytes) -> TextIO:
+    """Decode while reading, because a StringIO holds four bytes for each character."""
+    return io.TextIOWrapper(io.BytesIO(content), encoding="utf-8-sig", newline="")
+
+
+def validate_encoding(content: bytes) -> None:
     # A zero byte is valid UTF-8, but PostgreSQL cannot store it in text.
     if b"\0" in content:
         raise UnreadableFileError(ENCODING_MESSAGE)
     try:
-        return content.decode("utf-8-sig")
+        content.decode()
     except UnicodeDecodeError as error:
         raise UnreadableFileError(ENCODING_MESSAGE) from error
 
 
-def detect_delimiter(text: str, columns: Sequence[Column]) -> str:
+def detect_delimiter(content: bytes, columns: Sequence[Column]) -> str:
     """Detect from the header line alone, because lists such as "Driver, Employee" in the data mislead detection."""
-    lines = [line[:MAX_HEADER_LINE_LENGTH] for line in islice(io.StringIO(text, newline=None), HEADER_SEARCH_ROW_COUNT)]
+    lines = [line[:MAX_HEADER_LINE_LENGTH] for line in islice(open_text(content), HEADER_SEARCH_ROW_COUNT)]
     header_line = max(
         lines, key=lambda line: count_known_headers(columns, re.split(f"[{DELIMITERS}]", line)), default=""
     )

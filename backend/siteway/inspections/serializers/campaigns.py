@@ -8,6 +8,7 @@ from rest_framework import serializers
 from siteway.core.constants import MAX_NAME_LENGTH, MAX_NOTE_LENGTH
 from siteway.core.serializers import (
     BoundedDateField,
+    BoundedListField,
     CreateSerializer,
     InputSerializer,
     ModelOutputSerializer,
@@ -111,8 +112,8 @@ class CampaignFieldsSerializer(InputSerializer):
     start_date = BoundedDateField()
     end_date = BoundedDateField()
     template_id = serializers.UUIDField()
-    inspector_ids = serializers.ListField(child=serializers.UUIDField(), max_length=MAX_CAMPAIGN_INSPECTOR_COUNT)
-    vehicle_ids = serializers.ListField(
+    inspector_ids = BoundedListField(child=serializers.UUIDField(), max_length=MAX_CAMPAIGN_INSPECTOR_COUNT)
+    vehicle_ids = BoundedListField(
         child=serializers.UUIDField(),
         max_length=MAX_CAMPAIGN_VEHICLE_COUNT,
         allow_null=True,

@@ -5,8 +5,8 @@ import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
 from PIL import Image
 
+from siteway.core.constants import MAX_FILE_BYTES
 from siteway.photos.models import Photo
-from siteway.photos.services import MAX_PHOTO_BYTES
 from siteway.photos.tests.factories import BLUE, RED, build_sideways_jpeg, encode_image
 from tests.helpers import UserClient, run_concurrently
 
@@ -85,7 +85,7 @@ def test_same_id_from_other_uploader_is_refused(driver_client, inspector_client)
     assert post_photo(inspector_client).status_code == 409
 
 
-@pytest.mark.parametrize(("byte_count", "expected_status_code"), [(MAX_PHOTO_BYTES, 201), (MAX_PHOTO_BYTES + 1, 413)])
+@pytest.mark.parametrize(("byte_count", "expected_status_code"), [(MAX_FILE_BYTES, 201), (MAX_FILE_BYTES + 1, 413)])
 def test_file_size_is_limited(driver_client, byte_count, expected_status_code):
     assert post_photo(driver_client, JPEG_CONTENT.ljust(byte_count, b"\0")).status_code == expected_status_code
 

@@ -6,6 +6,7 @@ from siteway.core.constants import MAX_NOTE_LENGTH
 from siteway.core.serializers import (
     BoundedDateField,
     BoundedDateTimeField,
+    BoundedListField,
     CreateSerializer,
     InputSerializer,
     OutputSerializer,
@@ -32,7 +33,7 @@ class PlannedStopSerializer(InputSerializer):
 
 
 class RequestSelectionSerializer(InputSerializer):
-    request_ids = serializers.ListField(child=serializers.UUIDField(), min_length=1, max_length=MAX_TRIP_REQUEST_COUNT)
+    request_ids = BoundedListField(child=serializers.UUIDField(), min_length=1, max_length=MAX_TRIP_REQUEST_COUNT)
 
 
 class TripAssignmentSerializer(InputSerializer):
