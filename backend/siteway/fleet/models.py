@@ -1,5 +1,5 @@
 from django.contrib.postgres.constraints import ExclusionConstraint
-from django.contrib.postgres.fields import DateTimeRangeField, RangeOperators
+from django.contrib.postgres.fields import ArrayField, DateTimeRangeField, RangeOperators
 from django.db import models
 from django.db.models.functions import Replace, Upper
 
@@ -82,6 +82,10 @@ class Reservation(models.Model):
     starts_at = models.DateTimeField()
     ends_at = models.DateTimeField()
     is_running = models.BooleanField(default=False)
+    # Copies from the trip or journey, which show whether a change to a location or the vehicle affects it.
+    location_ids = ArrayField(models.UUIDField(), default=list)
+    required_seat_count = models.PositiveSmallIntegerField(default=0)
+    required_payload_kg = models.PositiveIntegerField(default=0)
 
     class Meta:
         constraints = [

@@ -1,4 +1,4 @@
-"""Tells people when a change to a vehicle or a driver affects their trips and journeys."""
+"""Tells people when a change to a vehicle, a driver or a location affects their trips and journeys."""
 
 from collections.abc import Sequence
 

@@ -39,7 +39,7 @@ def activate_trip_reservation(trip_id: UUID) -> None:
     """Recheck the vehicle and the driver under their row locks, and mark them as running the trip."""
     reservation = Reservation.objects.get(id=trip_id)
     vehicle, driver = lock_vehicle_and_driver(vehicle_id=reservation.vehicle_id, driver_id=reservation.driver_id)
-    validate_assignment(vehicle, driver)
+    validate_assignment(vehicle, driver, passenger_count=reservation.required_seat_count)
     running_trips = Reservation.objects.filter(RUNNING_TRIP & ~Q(id=trip_id))
     if running_trip := running_trips.filter(driver=driver).first():
         raise RuleViolationError(

@@ -8,7 +8,7 @@ from django.utils.functional import cached_property
 from siteway.accounts.models import User
 from siteway.core.models import BaseModel
 from siteway.core.roles import Role
-from siteway.fleet.assignment import REASSIGNMENT_REQUIRED, find_assignment_error
+from siteway.fleet.assignment import find_assignment_error
 from siteway.fleet.models import Vehicle
 from siteway.journeys.choices import (
     CLOSED_STATUSES,
@@ -31,8 +31,6 @@ from siteway.photos.models import Photo
 
 SENT = ~Q(status=JourneyStatus.DRAFT)
 FLAGGED = ~Q(flags=[])
-# The filter equivalent of Journey.is_attention_required.
-ATTENTION_REQUIRED = Q(is_review_required=True) | (Q(status__in=OPEN_STATUSES) & REASSIGNMENT_REQUIRED)
 
 
 class Journey(BaseModel):
@@ -88,10 +86,14 @@ class Journey(BaseModel):
         return self.reference
 
     @property
+    def required_payload_kg(self) -> int:
+        return max((segment.weight_kg or 0 for segment in self.segments.all()), default=0)
+
+    @property
     def reassignment_reason(self) -> str | None:
         if self.status not in OPEN_STATUSES:
             return None
-        error = find_assignment_error(self.get_vehicle(), self.get_driver())
+        error = find_assignment_error(self.get_vehicle(), self.get_driver(), weight_kg=self.required_payload_kg)
         return error.message if error else None
 
     @property

@@ -8,10 +8,11 @@ from django.utils import timezone
 from siteway.accounts.models import User
 from siteway.accounts.selectors import get_planner_hub_id
 from siteway.core.company_time import get_day_end, get_day_start
+from siteway.fleet.assignment import select_reassignment_required
 from siteway.fleet.selectors import list_vehicles
 from siteway.journeys.access import load_access
 from siteway.journeys.choices import CLOSED_STATUSES, OPEN_STATUSES, JourneyStatus
-from siteway.journeys.models import ATTENTION_REQUIRED, FLAGGED, Journey, Segment, SegmentEvent
+from siteway.journeys.models import FLAGGED, Journey, Segment, SegmentEvent
 from siteway.locations.selectors import list_locations
 from siteway.photos.models import Photo
 
@@ -80,7 +81,7 @@ def list_journeys(
     journeys = journeys.filter(
         build_boolean_filter(Q(status__in=OPEN_STATUSES), expected=is_open),
         build_boolean_filter(FLAGGED, expected=is_flagged),
-        build_boolean_filter(ATTENTION_REQUIRED, expected=is_attention_required),
+        build_boolean_filter(select_attention_required(), expected=is_attention_required),
     )
     is_soonest_first = is_open or (status is not None and status not in CLOSED_STATUSES)
     return (
@@ -88,6 +89,11 @@ def list_journeys(
         .prefetch_related(Prefetch("segments", list_segments()))
         .order_by("planned_start_at" if is_soonest_first else "-planned_start_at", "id")
     )
+
+
+def select_attention_required() -> Q:
+    """The filter equivalent of Journey.is_attention_required."""
+    return Q(is_review_required=True) | (Q(status__in=OPEN_STATUSES) & select_reassignment_required())
 
 
 def build_boolean_filter(condition: Q, *, expected: bool | None) -> Q:
@@ -118,4 +124,4 @@ def count_journeys(planner: User) -> dict[str, int]:
         dispatched_count=Count("id", filter=Q(status=JourneyStatus.DISPATCHED)),
         in_progress_count=Count("id", filter=Q(status=JourneyStatus.IN_PROGRESS)),
     )
-    return {**count_by_status, "attention_required_count": journeys.filter(ATTENTION_REQUIRED).count()}
+    return {**count_by_status, "attention_required_count": journeys.filter(select_attention_required()).count()}

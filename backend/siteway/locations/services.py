@@ -1,4 +1,3 @@
-from copy import copy
 from typing import Any
 from uuid import UUID
 
@@ -54,11 +53,3 @@ def save_location(location: Location, previous: Location | None) -> None:
 def create_location(*, record_id: UUID, name: str, latitude: float, longitude: float, hub_id: UUID) -> None:
     location = Location(id=record_id, name=name, latitude=latitude, longitude=longitude, hub_id=hub_id)
     save_location(location, previous=None)
-
-
-@transaction.atomic
-def update_location(*, location_id: UUID, changes: dict[str, Any]) -> None:
-    previous = get_object_or_404(Location.objects.select_for_update(no_key=True), id=location_id)
-    location = copy(previous)
-    assign_fields(location, changes)
-    save_location(location, previous)

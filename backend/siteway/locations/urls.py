@@ -6,5 +6,4 @@ urlpatterns = [
     path("hubs", views.HubListView.as_view()),
     path("hubs/<uuid:hub_id>", views.HubDetailView.as_view()),
     path("locations", views.LocationListView.as_view()),
-    path("locations/<uuid:location_id>", views.LocationDetailView.as_view()),
 ]

@@ -18,7 +18,6 @@ from siteway.locations.serializers import (
     LocationCreateSerializer,
     LocationQuerySerializer,
     LocationSerializer,
-    LocationUpdateSerializer,
 )
 
 
@@ -81,20 +80,3 @@ class LocationListView(ApiView):
         status_code = self.create_once(Location, services.create_location, values)
         location = selectors.list_locations().get(id=values["record_id"])
         return Response(LocationSerializer(location).data, status=status_code)
-
-
-class LocationDetailView(ApiView):
-    @endpoint("get_location", roles=[Role.ADMINISTRATOR], topics=[Topic.LOCATIONS], response=LocationSerializer)
-    def get(self, request: Request, location_id: UUID) -> Response:
-        return Response(LocationSerializer(get_object_or_404(selectors.list_locations(), id=location_id)).data)
-
-    @endpoint(
-        "update_location",
-        roles=[Role.ADMINISTRATOR],
-        topics=[Topic.LOCATIONS, Topic.HUBS, Topic.USERS],
-        body=LocationUpdateSerializer,
-        response=LocationSerializer,
-    )
-    def patch(self, request: Request, location_id: UUID) -> Response:
-        services.update_location(location_id=location_id, changes=self.parse_body(LocationUpdateSerializer))
-        return self.get(request, location_id)

@@ -63,6 +63,9 @@ class Trip(BaseModel):
     position_speed_kmh = models.FloatField(null=True)
     position_recorded_at = models.DateTimeField(null=True)
 
+    # Annotated by selectors.trips.prefetch_summaries.
+    passenger_count: int
+
     class Meta:
         indexes = [
             models.Index(fields=["hub", "planned_start_at"], include=["score"], name="trip_by_hub"),

@@ -72,9 +72,12 @@ def summarize_route(trip: Trip) -> RouteSummary:
 
 
 def find_reassignment_reason(trip: Trip) -> str | None:
-    if trip.status in OPEN_TRIP_STATUSES and (error := find_assignment_error(trip.vehicle, trip.driver)):
-        return error.message
-    return None
+    if trip.status not in OPEN_TRIP_STATUSES:
+        return None
+    # A running trip cannot change its vehicle, so its seats are not checked.
+    passenger_count = trip.passenger_count if trip.status == TripStatus.ASSIGNED else 0
+    error = find_assignment_error(trip.vehicle, trip.driver, passenger_count=passenger_count)
+    return error.message if error else None
 
 
 def is_location_delayed(trip: Trip) -> bool:

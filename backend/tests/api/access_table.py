@@ -130,6 +130,7 @@ ROLES_BY_ROUTE = {
     "POST /locations": ADMINISTRATOR,
     "GET /locations/{location_id}": ADMINISTRATOR,
     "PATCH /locations/{location_id}": ADMINISTRATOR,
+    "GET /locations/{location_id}/planned-work": ADMINISTRATOR,
     "POST /vehicles": ADMINISTRATOR,
     "PATCH /vehicles/{vehicle_id}": ADMINISTRATOR,
     "GET /vehicles/{vehicle_id}/planned-work": ADMINISTRATOR,

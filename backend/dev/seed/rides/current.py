@@ -71,7 +71,8 @@ def seed_current_work(company: Company, random: Random) -> None:
     records.insert_rows()
 
     for seeded_trip in [*assigned_trips, *running_trips]:
-        save_reservation(build_reservation(seeded_trip.trip))
+        passenger_count = sum(passenger.commute_request.passenger_count for passenger in seeded_trip.passengers)
+        save_reservation(build_reservation(seeded_trip.trip, passenger_count=passenger_count))
         seed_assignment_notifications(seeded_trip)
     for seeded_trip in running_trips:
         activate_trip_reservation(seeded_trip.trip.id)

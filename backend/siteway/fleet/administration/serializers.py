@@ -2,7 +2,7 @@ from rest_framework import serializers
 
 from siteway.core.serializers import InputSerializer, ModelOutputSerializer, OutputSerializer
 from siteway.fleet.administration.selectors import MAX_LISTED_RESERVATION_COUNT
-from siteway.fleet.models import Reservation
+from siteway.fleet.models import MAX_PAYLOAD_KG, MAX_SEAT_COUNT, Reservation
 
 
 class PlannedWorkItemSerializer(ModelOutputSerializer[Reservation]):
@@ -29,6 +29,11 @@ class PlannedWorkSerializer(OutputSerializer):
     trip_count = serializers.IntegerField()
     journey_count = serializers.IntegerField()
     items = PlannedWorkItemSerializer(many=True, help_text=f"The earliest {MAX_LISTED_RESERVATION_COUNT}.")
+
+
+class VehiclePlannedWorkQuerySerializer(InputSerializer):
+    seat_count = serializers.IntegerField(required=False, min_value=0, max_value=MAX_SEAT_COUNT)
+    payload_kg = serializers.IntegerField(required=False, min_value=0, max_value=MAX_PAYLOAD_KG)
 
 
 class SetupSummaryQuerySerializer(InputSerializer):

@@ -12,8 +12,6 @@ from siteway.core.topics import Topic
 from siteway.fleet.models import Reservation, ReservationKind, Vehicle
 from siteway.fleet.planned_work import (
     ASSIGNMENT_TOPICS,
-    describe_work,
-    notify_planners,
     notify_vehicle_unusable,
     select_planners_and_drivers,
 )
@@ -34,8 +32,12 @@ class VehicleChange(NamedTuple):
         if not self.vehicle.is_active:
             return self.previous.is_active
         if reservation.kind == ReservationKind.TRIP:
-            return self.vehicle.seat_count < self.previous.seat_count
-        return self.vehicle.payload_kg < self.previous.payload_kg
+            is_reduced = self.vehicle.seat_count < self.previous.seat_count
+            is_exceeded = reservation.required_seat_count > self.vehicle.seat_count and not reservation.is_running
+        else:
+            is_reduced = self.vehicle.payload_kg < self.previous.payload_kg
+            is_exceeded = reservation.required_payload_kg > self.vehicle.payload_kg
+        return is_reduced and is_exceeded
 
 
 def validate_vehicle(vehicle: Vehicle, previous: Vehicle | None) -> None:
@@ -91,8 +93,8 @@ def notify_capacity_reduced(reservation: Reservation) -> None:
     vehicle = reservation.vehicle
     if reservation.kind == ReservationKind.TRIP:
         title = f"{vehicle.plate} has fewer seats"
-        body = f"It now seats {vehicle.seat_count}. Check that everyone on {describe_work(reservation)} still fits."
+        cause = f"It now seats {vehicle.seat_count}"
     else:
         title = f"{vehicle.plate} has a lower payload"
-        body = f"It now carries {vehicle.payload_kg:,} kg. Check the loads of {describe_work(reservation)}."
-    notify_planners(reservation, title=title, body=body)
+        cause = f"It now carries {vehicle.payload_kg:,} kg"
+    notify_vehicle_unusable(reservation, title=title, cause=cause)

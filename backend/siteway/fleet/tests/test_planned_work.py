@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from siteway.fleet.assignment import REASSIGNMENT_REQUIRED
+from siteway.fleet.assignment import select_reassignment_required
 from siteway.fleet.models import Reservation, ReservationKind
 from siteway.fleet.tests.factories import ReservationFactory
 from siteway.notifications.models import Notification
@@ -11,6 +11,13 @@ BLOCKING_CHANGES = [
     ("vehicles", {"is_active": False}),
     ("users", {"is_active": False}),
     ("users", {"roles": ["requestor"]}),
+]
+CAPACITY_CASES = [
+    ({"required_seat_count": 5}, {"seat_count": 4}, 1),
+    ({"required_seat_count": 5}, {"seat_count": 5, "payload_kg": 0}, 0),
+    ({"required_seat_count": 5, "is_running": True}, {"seat_count": 4}, 0),
+    ({"kind": ReservationKind.JOURNEY, "required_payload_kg": 600}, {"payload_kg": 599}, 1),
+    ({"kind": ReservationKind.JOURNEY, "required_payload_kg": 600}, {"seat_count": 0, "payload_kg": 600}, 0),
 ]
 
 
@@ -42,7 +49,7 @@ def test_blocking_change_flags_planned_work(administrator_client, collection, ch
 
     administrator_client.patch(build_path(collection, reservation), changes)
 
-    assert Reservation.objects.get(REASSIGNMENT_REQUIRED) == reservation
+    assert Reservation.objects.get(select_reassignment_required()) == reservation
 
 
 @pytest.mark.parametrize(("collection", "changes"), BLOCKING_CHANGES)
@@ -64,23 +71,24 @@ def test_vehicle_deactivation_notifies_driver(administrator_client):
     assert "Do not drive it" in reservation.driver.notifications.get().body
 
 
-@pytest.mark.parametrize(
-    ("kind", "changes", "expected_count"),
-    [
-        (ReservationKind.TRIP, {"seat_count": 7}, 1),
-        (ReservationKind.TRIP, {"seat_count": 9, "payload_kg": 1}, 0),
-        (ReservationKind.JOURNEY, {"payload_kg": 999}, 1),
-        (ReservationKind.JOURNEY, {"seat_count": 1, "payload_kg": 1001}, 0),
-    ],
-)
-def test_planner_is_notified_of_reduced_capacity_that_work_uses(
-    administrator_client, planner_client, hub, kind, changes, expected_count
+@pytest.mark.parametrize(("work", "changes", "expected_count"), CAPACITY_CASES)
+def test_planner_is_notified_only_of_work_that_no_longer_fits(
+    administrator_client, planner_client, hub, work, changes, expected_count
 ):
-    reservation = ReservationFactory(hub=hub, kind=kind, vehicle__seat_count=8, vehicle__payload_kg=1000)
+    reservation = ReservationFactory(hub=hub, **work)
 
     administrator_client.patch(build_path("vehicles", reservation), changes)
 
     assert planner_client.user.notifications.count() == expected_count
+
+
+@pytest.mark.parametrize(("work", "limits", "expected_count"), CAPACITY_CASES)
+def test_planned_work_lists_only_work_that_exceeds_limits(administrator_client, work, limits, expected_count):
+    reservation = ReservationFactory(**work)
+
+    response = administrator_client.get(f"{build_path('vehicles', reservation)}/planned-work", limits)
+
+    assert len(response.json()["items"]) == expected_count
 
 
 def test_renaming_driver_notifies_nobody(administrator_client, planner_client, hub):

@@ -1,4 +1,8 @@
+from collections import Counter
+from collections.abc import Sequence
+
 from siteway.core.topics import Topic
+from siteway.fleet.administration.locations import LocationChange, announce_location_changes, list_affected_work
 from siteway.imports.cells import CoordinateCell, HubCell, TextCell
 from siteway.imports.columns import ACTIVE_COLUMN, Column
 from siteway.imports.importers.base import Importer
@@ -52,3 +56,15 @@ class LocationImporter(Importer[Location]):
     def validate_row(self, row: PlannedRow[Location]) -> None:
         row.record.hub = self.references.hubs.record_by_id[row.record.hub_id]
         validate_location(row.record, row.previous)
+
+    def review_rows(self, rows: Sequence[PlannedRow[Location]]) -> None:
+        work_counts = Counter(change.location.id for change, _ in list_affected_work(list_changes(rows)))
+        for row in rows:
+            row.affected_work_count = work_counts[row.record.id]
+
+    def announce_changes(self, rows: Sequence[PlannedRow[Location]]) -> None:
+        announce_location_changes(list_changes(rows))
+
+
+def list_changes(rows: Sequence[PlannedRow[Location]]) -> list[LocationChange]:
+    return [LocationChange(row.record, row.previous) for row in rows if row.previous]

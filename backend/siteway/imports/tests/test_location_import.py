@@ -1,5 +1,6 @@
 import pytest
 
+from siteway.fleet.tests.factories import ReservationFactory
 from siteway.imports.tests.helpers import LOCATIONS_HEADER, import_file, preview_errors
 from siteway.locations.models import Location
 from siteway.locations.tests.factories import HubFactory, LocationFactory
@@ -38,3 +39,12 @@ def test_invalid_location_is_refused(administrator_client, line, expected_column
     [(_, column, _)] = preview_errors(administrator_client, "locations", LOCATIONS_HEADER + line)
 
     assert column == expected_column
+
+
+def test_affected_work_is_previewed_and_reported_to_planner(administrator_client, planner_client, hub):
+    reservation = ReservationFactory(hub=hub, location_ids=[LocationFactory(name="Pipe Yard").id])
+
+    job = import_file(administrator_client, "locations", "Name,Active\nPipe Yard,No")
+
+    assert job["affected_work_count"] == 1
+    assert planner_client.user.notifications.get().target_id == reservation.id

@@ -31,7 +31,7 @@ def test_every_invalid_cell_of_row_is_reported(administrator_client):
 
 @pytest.mark.parametrize("content", ["Plate,Active\nKT 1,No", "Plate,Seats\nKT 1,2"])
 def test_affected_work_is_previewed_and_reported_to_planner(administrator_client, planner_client, hub, content):
-    reservation = ReservationFactory(hub=hub, vehicle__plate="KT 1")
+    reservation = ReservationFactory(hub=hub, vehicle__plate="KT 1", required_seat_count=3)
 
     job = import_file(administrator_client, "vehicles", content)
 

@@ -75,6 +75,7 @@ def cancel_journey(*, journey_id: UUID, planner: User, reason: str) -> None:
 
 def save_assignment(journey: Journey, *, vehicle_id: UUID, driver_id: UUID) -> None:
     """Reserve the vehicle and the driver for the planned period, and save `journey` with them."""
+    segments = list(journey.segments.all())
     reservation = Reservation(
         id=journey.id,
         kind=ReservationKind.JOURNEY,
@@ -85,9 +86,11 @@ def save_assignment(journey: Journey, *, vehicle_id: UUID, driver_id: UUID) -> N
         starts_at=journey.planned_start_at,
         ends_at=journey.planned_end_at,
         is_running=journey.status == JourneyStatus.IN_PROGRESS,
+        location_ids=[segment.origin_id for segment in segments] + [segment.destination_id for segment in segments],
+        required_payload_kg=journey.required_payload_kg,
     )
     save_reservation(reservation)
-    validate_payload(list(journey.segments.all()), reservation.vehicle)
+    validate_payload(segments, reservation.vehicle)
     journey.vehicle = reservation.vehicle
     journey.driver = reservation.driver
     journey.save()

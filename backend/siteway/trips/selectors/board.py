@@ -5,7 +5,7 @@ from django.db.models import Q
 from django.utils import timezone
 
 from siteway.core.company_time import get_day_end
-from siteway.fleet.assignment import REASSIGNMENT_REQUIRED
+from siteway.fleet.assignment import select_reassignment_required
 from siteway.trips.models import OPEN_TRIP_STATUSES, Trip, TripStatus
 from siteway.trips.progress import AttentionReason, list_attention_reasons
 from siteway.trips.selectors.trips import prefetch_summaries
@@ -24,7 +24,9 @@ class LiveBoard:
 
 def get_live_board(hub_id: UUID) -> LiveBoard:
     open_trips = Trip.objects.filter(hub_id=hub_id, status__in=OPEN_TRIP_STATUSES).order_by("planned_start_at", "id")
-    active_filter = Q(status=TripStatus.IN_PROGRESS) | Q(planned_start_at__lt=timezone.now()) | REASSIGNMENT_REQUIRED
+    active_filter = (
+        Q(status=TripStatus.IN_PROGRESS) | Q(planned_start_at__lt=timezone.now()) | select_reassignment_required()
+    )
     active_trips = list(prefetch_summaries(open_trips.filter(active_filter)))
     upcoming_trips = open_trips.exclude(active_filter).filter(planned_start_at__lt=get_day_end(timezone.localdate()))
 

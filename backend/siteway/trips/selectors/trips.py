@@ -51,7 +51,7 @@ def list_visible_trips(user: User) -> QuerySet[Trip]:
 def prefetch_summaries(trips: QuerySet[Trip]) -> QuerySet[Trip]:
     return (
         trips.select_related("vehicle", "driver", "closed_by", "score_breakdown")
-        .annotate(passenger_count=PASSENGER_COUNT)
+        .annotate(passenger_count=PASSENGER_COUNT)  # type: ignore[no-redef]  # Trip declares only its type.
         .prefetch_related(Prefetch("stops", TripStop.objects.select_related("location")))
     )
 

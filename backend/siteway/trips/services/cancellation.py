@@ -15,6 +15,7 @@ from siteway.fleet.reservations import release_reservation
 from siteway.trips import messages
 from siteway.trips.constants import RESERVATION_MARGIN
 from siteway.trips.models import PassengerOutcome, Trip, TripPassenger, TripStatus
+from siteway.trips.plans import count_passengers
 from siteway.trips.services.closing import release_passengers
 from siteway.trips.services.events import publish_reservation_change, select_trip_audience
 from siteway.trips.services.locking import lock_current_passengers, lock_trip, validate_trip_status
@@ -128,5 +129,8 @@ def delete_passenger(passenger: TripPassenger) -> None:
     trip.save()
     # A shorter period cannot conflict, and save_reservation would refuse a vehicle that is out of service.
     Reservation.objects.filter(id=trip.id).update(
-        starts_at=trip.planned_start_at, ends_at=trip.planned_end_at + RESERVATION_MARGIN
+        starts_at=trip.planned_start_at,
+        ends_at=trip.planned_end_at + RESERVATION_MARGIN,
+        location_ids=trip.stop_location_ids,
+        required_seat_count=count_passengers(list(CommuteRequest.objects.filter(trip_passengers__trip=trip))),
     )

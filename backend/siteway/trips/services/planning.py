@@ -16,7 +16,7 @@ from siteway.fleet.reservations import save_reservation
 from siteway.trips import messages
 from siteway.trips.constants import REFERENCE_PREFIX, RESERVATION_MARGIN
 from siteway.trips.models import Trip, TripPassenger, TripStatus, TripStop
-from siteway.trips.plans import PlannedStop, select_stop_pair, validate_plan
+from siteway.trips.plans import PlannedStop, count_passengers, select_stop_pair, validate_plan
 from siteway.trips.selectors.planning import get_plan_locations, select_hub_requests
 from siteway.trips.services.events import publish_reservation_change, select_trip_audience
 from siteway.trips.services.locking import lock_trip, validate_trip_status
@@ -108,7 +108,7 @@ def save_plan(
         for sequence, stop in enumerate(stops, start=1)
     ]
     trip.set_route_fields(trip_stops)
-    save_reservation(build_reservation(trip))
+    save_reservation(build_reservation(trip, passenger_count=count_passengers(commute_requests)))
     trip.save()
     TripStop.objects.bulk_create(trip_stops)
     passengers = []
@@ -126,7 +126,7 @@ def save_plan(
     return TripPassenger.objects.bulk_create(passengers)
 
 
-def build_reservation(trip: Trip) -> Reservation:
+def build_reservation(trip: Trip, *, passenger_count: int) -> Reservation:
     return Reservation(
         id=trip.id,
         kind=ReservationKind.TRIP,
@@ -136,6 +136,8 @@ def build_reservation(trip: Trip) -> Reservation:
         driver_id=trip.driver_id,
         starts_at=trip.planned_start_at,
         ends_at=trip.planned_end_at + RESERVATION_MARGIN,
+        location_ids=trip.stop_location_ids,
+        required_seat_count=passenger_count,
     )
 
 
