@@ -1,14 +1,11 @@
 import type { Page } from "@playwright/test";
 
 import { getSeededAccount } from "../support/api";
+import { pressButton } from "../support/buttons";
 import { expect, getVisibleText, test } from "../support/fixtures";
 import { createAssignedTrip } from "../support/rides";
 
 const ADMINISTRATOR = getSeededAccount("admin");
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).click();
-}
 
 async function uploadUsers(page: Page, text: string) {
   await pressButton(page, "Import users");

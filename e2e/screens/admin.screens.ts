@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 
+import { pressButton } from "../support/buttons";
 import { describeScreen, DETAIL_STATES, LIST_STATES } from "../support/describe-screen";
 import { createTestHub } from "../support/hub";
 
@@ -11,10 +12,6 @@ const VALID_USERS = `${USER_HEADER}
 const PARTLY_REFUSED_USERS = `${VALID_USERS}
 00773,Tunde Bakare,tunde.bakare,Pilot,North Hub
 00774,Mei Tanaka,mei.tanaka.import@example.com,Planner,Nort Hub`;
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).first().click();
-}
 
 function openPath(path: string, buttonName: string | RegExp) {
   return async (page: Page) => {
@@ -98,7 +95,10 @@ describeScreen("location", {
   login: "admin",
   open: openLocation,
   dataStates: DETAIL_STATES,
-  otherStates: { "no-map": { settings: { isMapFailing: true } } },
+  otherStates: {
+    "no-map": { settings: { isMapFailing: true } },
+    deactivate: { act: (page) => pressButton(page, "Deactivate location") },
+  },
 });
 describeScreen("hub", { login: "admin", open: openRecord("hub", /East Hub/), dataStates: DETAIL_STATES });
 

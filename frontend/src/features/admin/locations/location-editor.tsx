@@ -4,15 +4,18 @@ import { useForm, useWatch } from "react-hook-form";
 import { z } from "zod";
 
 import {
+  api,
   useCreateLocationMutation,
   useGetLocationQuery,
   useUpdateLocationMutation,
   type Location,
-  type LocationCreateRequest,
 } from "@/api/generated";
+import { fetchQuery } from "@/api/paging";
 import { FormTextField } from "@/components/text-field";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
+import { useAppDispatch } from "@/hooks/use-store";
 
+import { countWork } from "../planned-work/affected-work";
 import { getHubChoice, MAX_NAME_LENGTH, nameSchema, requiredHubSchema } from "../records/field-schemas";
 import { HubField } from "../records/hub-field";
 import { EditorPlaceholder, RecordEditor, type SaveWarning } from "../records/record-editor";
@@ -33,18 +36,8 @@ const locationSchema = z
   })
   .transform(({ name, hub, coordinate }) => ({ name, hub_id: hub.id, ...coordinate }));
 
-function findLocationWarning(location: Location, fields: LocationCreateRequest): SaveWarning | undefined {
-  const effects: string[] = [];
-  if (fields.latitude !== location.latitude || fields.longitude !== location.longitude) {
-    effects.push("Trips and journeys already planned there go to the new position, and keep their times.");
-  }
-  if (fields.hub_id !== location.hub_id) {
-    effects.push(`New ride requests go to the other hub. Those already made stay with ${location.hub_name}.`);
-  }
-  return effects.length > 0 ? { title: `Move ${location.name}?`, message: effects.join(" ") } : undefined;
-}
-
 export function LocationEditor({ location }: { location?: Location }): ReactElement {
+  const dispatch = useAppDispatch();
   const [createLocation] = useCreateLocationMutation();
   const [updateLocation] = useUpdateLocationMutation();
   const form = useForm({
@@ -58,6 +51,20 @@ export function LocationEditor({ location }: { location?: Location }): ReactElem
   const [name, coordinateText] = useWatch({ control: form.control, name: ["name", "coordinate"] });
   const coordinate = parseCoordinate(useDebouncedValue(coordinateText));
 
+  async function findWarning(fields: z.output<typeof locationSchema>): Promise<SaveWarning | undefined> {
+    if (!location) return undefined;
+    const isMoved = fields.latitude !== location.latitude || fields.longitude !== location.longitude;
+    const work = isMoved
+      ? await fetchQuery(dispatch, api.endpoints.getLocationPlannedWork, { locationId: location.id })
+      : undefined;
+    const effects: string[] = [];
+    if (work && countWork(work) > 0) effects.push("Planned work goes to the new position, and keeps its times.");
+    if (fields.hub_id !== location.hub_id) {
+      effects.push(`New ride requests go to the other hub. Those already made stay with ${location.hub_name}.`);
+    }
+    return effects.length > 0 ? { title: `Move ${location.name}?`, message: effects.join(" "), work } : undefined;
+  }
+
   return (
     <RecordEditor
       kind="location"
@@ -69,7 +76,7 @@ export function LocationEditor({ location }: { location?: Location }): ReactElem
       updateRecord={(locationId, changes) =>
         updateLocation({ locationId, patchedLocationUpdateRequest: changes }).unwrap()
       }
-      findWarning={async (fields) => location && findLocationWarning(location, fields)}
+      findWarning={findWarning}
     >
       <FormTextField
         control={form.control}

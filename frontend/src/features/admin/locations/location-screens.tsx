@@ -2,15 +2,18 @@ import type { ReactElement } from "react";
 
 import {
   api,
+  useGetLocationPlannedWorkQuery,
   useGetLocationQuery,
   useGetSetupSummaryQuery,
   useUpdateLocationMutation,
   type Location,
 } from "@/api/generated";
-import { usePagedQuery } from "@/api/paging";
+import { fetchQuery, usePagedQuery } from "@/api/paging";
 import { RowGroup } from "@/components/card";
+import { useAppDispatch } from "@/hooks/use-store";
 import { formatNumber } from "@/utils/format-text";
 
+import { PlannedWorkSection } from "../planned-work/planned-work-list";
 import { ActivationButton } from "../records/activation-button";
 import { PropertyRow, RecordDetail } from "../records/record-detail";
 import { RecordList } from "../records/record-list";
@@ -30,7 +33,9 @@ function summarizeLocation(location: Location): RecordSummary {
 }
 
 function LocationDetailScreen({ id: locationId }: { id: string }): ReactElement {
+  const dispatch = useAppDispatch();
   const query = useGetLocationQuery({ locationId });
+  const plannedWork = useGetLocationPlannedWorkQuery({ locationId }).currentData;
   const [updateLocation] = useUpdateLocationMutation();
   return (
     <RecordDetail<Location> kind="location" query={query} summarizeRecord={summarizeLocation}>
@@ -41,11 +46,13 @@ function LocationDetailScreen({ id: locationId }: { id: string }): ReactElement 
             <PropertyRow icon="compass-outline" label="Coordinates" value={formatCoordinate({ latitude, longitude })} />
             <PropertyRow icon="business-outline" label="Pickups here are planned by" value={hubName} />
           </RowGroup>
+          <PlannedWorkSection work={plannedWork} />
           <ActivationButton
             kind="location"
             name={name}
             isActive={isActive}
             updateRecord={(changes) => updateLocation({ locationId, patchedLocationUpdateRequest: changes }).unwrap()}
+            fetchPlannedWork={() => fetchQuery(dispatch, api.endpoints.getLocationPlannedWork, { locationId })}
           />
         </>
       )}

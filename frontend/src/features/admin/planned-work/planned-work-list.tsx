@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 
 import type { PlannedWork } from "@/api/generated";
 import { Badge } from "@/components/badge";
@@ -12,10 +12,11 @@ import { formatDateTime } from "@/utils/format-time";
 
 import { countWork, describeWorkCounts } from "./affected-work";
 
-const SECTION_ITEM_COUNT = 3;
+const COLLAPSED_ITEM_COUNT = 3;
 
-function WorkRows({ work, maxItemCount }: { work: PlannedWork; maxItemCount?: number }): ReactElement {
-  const items = work.items.slice(0, maxItemCount);
+function WorkRows({ work }: { work: PlannedWork }): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const items = isExpanded ? work.items : work.items.slice(0, COLLAPSED_ITEM_COUNT);
   const unlistedCount = countWork(work) - items.length;
   return (
     <RowGroup>
@@ -27,7 +28,12 @@ function WorkRows({ work, maxItemCount }: { work: PlannedWork; maxItemCount?: nu
           subtitle={joinDetails(item.driver_name, item.vehicle_plate, item.hub_name)}
         />
       ))}
-      {unlistedCount > 0 && <ListRow title={<Text color="secondary">and {formatNumber(unlistedCount)} more</Text>} />}
+      {unlistedCount > 0 && (
+        <ListRow
+          title={<Text color="secondary">and {formatNumber(unlistedCount)} more</Text>}
+          onPress={isExpanded ? undefined : () => setIsExpanded(true)}
+        />
+      )}
     </RowGroup>
   );
 }
@@ -36,7 +42,7 @@ export function PlannedWorkSection({ work }: { work: PlannedWork | undefined }):
   if (!work || countWork(work) === 0) return null;
   return (
     <Section title="Planned work" trailing={describeWorkCounts(work)}>
-      <WorkRows work={work} maxItemCount={SECTION_ITEM_COUNT} />
+      <WorkRows work={work} />
     </Section>
   );
 }

@@ -2,6 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { delay, http } from "msw";
 
 import { advanceTime, renderApp } from "@/testing/render-app";
+import { fillField } from "@/testing/user-actions";
 
 import { buildSetupSummary, PLANNED_TRIP, plannedTrips } from "../../../../../dev/in-memory-api/admin";
 import { hubs, NORTH_HUB, vehicles } from "../../../../../dev/in-memory-api/company";
@@ -10,10 +11,6 @@ import { inMemoryApi, listReceivedRequests, setApiFault } from "../../../../../d
 
 async function pressText(text: string) {
   fireEvent.press(await screen.findByText(text));
-}
-
-async function fillField(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 function serveSetupSummary(overrides: Parameters<typeof buildSetupSummary>[0]) {
@@ -150,10 +147,59 @@ describe("a vehicle with a planned trip", () => {
     expect(vehicles.findRow("van")?.seat_count).toBe(4);
   });
 
-  test("gets a lower payload without a question", async () => {
-    await saveVan("Payload", "500");
+  test("has only its reduced capacity checked", async () => {
+    await saveVan("Seats", "0");
+
+    await screen.findByText("This affects 1 trip");
+
+    expect(listReceivedRequests("GET", "/vehicles/van/planned-work").at(-1)?.query).toEqual({ seat_count: "0" });
+  });
+
+  test("gains seats without a confirmation", async () => {
+    await saveVan("Seats", "20");
 
     expect(await screen.findByText("Changes saved")).toBeVisible();
+  });
+});
+
+describe("a location", () => {
+  async function moveLocation() {
+    await renderApp("/location/edit/pipe-yard", { login: "admin" });
+    await fillField("Coordinates", "4.8, 7.1");
+    await pressText("Save changes");
+  }
+
+  test("names its planned trip before it moves", async () => {
+    plannedTrips.saveRows(PLANNED_TRIP);
+
+    await moveLocation();
+
+    expect(await screen.findByText("This affects 1 trip")).toBeVisible();
+    expect(listReceivedRequests("PATCH", "/locations/pipe-yard")).toEqual([]);
+  });
+
+  test("lists its later trips on request", async () => {
+    plannedTrips.saveRows(...["T-1", "T-2", "T-3", "T-4"].map((id) => ({ ...PLANNED_TRIP, id, reference: id })));
+    await renderApp("/location/pipe-yard", { login: "admin" });
+
+    await pressText("and 1 more");
+
+    expect(screen.getByText(/^T-4/)).toBeVisible();
+  });
+
+  test("with no planned work moves without a confirmation", async () => {
+    await moveLocation();
+
+    expect(await screen.findByText("Changes saved")).toBeVisible();
+  });
+
+  test("names its planned trip before it is deactivated", async () => {
+    plannedTrips.saveRows(PLANNED_TRIP);
+    await renderApp("/location/pipe-yard", { login: "admin" });
+
+    await pressText("Deactivate location");
+
+    expect(await screen.findByText("This affects 1 trip")).toBeVisible();
   });
 });
 

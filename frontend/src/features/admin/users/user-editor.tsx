@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { ReactElement } from "react";
+import { useRef, type ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
 import { api, useCreateUserMutation, useGetUserQuery, useUpdateUserMutation, type User } from "@/api/generated";
@@ -32,10 +32,20 @@ export function UserEditor({ user }: { user?: User }): ReactElement {
   const dispatch = useAppDispatch();
   const profile = useProfile();
   const [createUser] = useCreateUserMutation();
+  const createAttemptCountRef = useRef(0);
   const [updateUser] = useUpdateUserMutation();
   const form = useForm({ resolver: zodResolver(userSchema), defaultValues: buildUserFormValues(user) });
   const { control } = form;
   const roles = useWatch({ control, name: "roles" });
+
+  async function createRecord(fields: UserFields & { id: string }): Promise<void> {
+    createAttemptCountRef.current += 1;
+    await createUser({ userCreateRequest: fields }).unwrap();
+    // An earlier attempt may have stored the user, and the server ignores the password of a repeated create.
+    if (createAttemptCountRef.current > 1 && fields.password !== undefined) {
+      await updateUser({ userId: fields.id, patchedUserUpdateRequest: { password: fields.password } }).unwrap();
+    }
+  }
 
   function isOwnAccessLost(fields: UserFields): boolean {
     return user?.id === profile.id && !fields.roles.includes("administrator");
@@ -57,7 +67,7 @@ export function UserEditor({ user }: { user?: User }): ReactElement {
       form={form}
       formFieldByApiField={{ hub_id: "hub", location_ids: "locations" }}
       record={user && { ...user, location_ids: user.locations.map((location) => location.id) }}
-      createRecord={(fields) => createUser({ userCreateRequest: fields }).unwrap()}
+      createRecord={createRecord}
       updateRecord={(userId, changes) => updateUser({ userId, patchedUserUpdateRequest: changes }).unwrap()}
       findWarning={findWarning}
       onSaved={(fields) => (isOwnAccessLost(fields) ? navigateToTab("/more") : navigateBack())}

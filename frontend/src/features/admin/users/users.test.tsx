@@ -1,9 +1,11 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { http, HttpResponse } from "msw";
 
 import { renderApp } from "@/testing/render-app";
 
 import { buildUser, PLANNED_TRIP, plannedTrips, users } from "../../../../../dev/in-memory-api/admin";
-import { listReceivedRequests } from "../../../../../dev/in-memory-api/server";
+import { buildApiUrl } from "../../../../../dev/in-memory-api/replies";
+import { inMemoryApi, listReceivedRequests } from "../../../../../dev/in-memory-api/server";
 
 async function toggleRoles(...labels: string[]) {
   fireEvent.press(await screen.findByLabelText(/^Roles:/));
@@ -38,6 +40,21 @@ test("a new user with no mailbox is sent with a password", async () => {
   fireEvent.changeText(await screen.findByLabelText("Password"), "copper-kettle-42");
 
   expect(await submitNewUser()).toMatchObject({ password: "copper-kettle-42" });
+});
+
+test("a password that changes between two attempts to add a user is saved", async () => {
+  await fillNewUser("Driver");
+  fireEvent.press(screen.getByText("Set a password"));
+  fireEvent.changeText(await screen.findByLabelText("Password"), "copper-kettle-42");
+  inMemoryApi.use(http.post(buildApiUrl("/users"), () => HttpResponse.error(), { once: true }));
+  fireEvent.press(screen.getByText("Add user"));
+  await screen.findByText(/cannot be reached/);
+
+  fireEvent.changeText(screen.getByLabelText("Password"), "silver-teapot-17");
+  await submitNewUser();
+
+  const userPath = `/users/${users.listRows().find((user) => user.name === "Ravi Menon")?.id}`;
+  expect(listReceivedRequests("PATCH", userPath)[0]?.body).toEqual({ password: "silver-teapot-17" });
 });
 
 test("a new clerk is sent with the chosen sites", async () => {

@@ -18,7 +18,7 @@ import { useAppDispatch } from "@/hooks/use-store";
 import { formatNumber } from "@/utils/format-text";
 import { VEHICLE_TYPES } from "@/widgets/vehicle-types";
 
-import { countWork, filterWork, listAffectedKinds } from "../planned-work/affected-work";
+import { countWork } from "../planned-work/affected-work";
 import { getHubChoice, requiredHubSchema } from "../records/field-schemas";
 import { HubField } from "../records/hub-field";
 import { EditorPlaceholder, RecordEditor, type SaveWarning } from "../records/record-editor";
@@ -64,12 +64,13 @@ export function VehicleEditor({ vehicle }: { vehicle?: Vehicle }): ReactElement 
 
   async function findWarning(fields: z.output<typeof vehicleSchema>): Promise<SaveWarning | undefined> {
     if (!vehicle) return undefined;
-    const affectedKinds = listAffectedKinds(vehicle, fields);
-    if (affectedKinds.length === 0) return undefined;
-    const plannedWork = await fetchQuery(dispatch, api.endpoints.getVehiclePlannedWork, { vehicleId: vehicle.id });
-    const work = filterWork(plannedWork, affectedKinds);
+    const seatCount = fields.seat_count < vehicle.seat_count ? fields.seat_count : undefined;
+    const payloadKg = fields.payload_kg < vehicle.payload_kg ? fields.payload_kg : undefined;
+    if (seatCount === undefined && payloadKg === undefined) return undefined;
+    const argument = { vehicleId: vehicle.id, seatCount, payloadKg };
+    const work = await fetchQuery(dispatch, api.endpoints.getVehiclePlannedWork, argument);
     if (countWork(work) === 0) return undefined;
-    return { title: `Reduce what ${vehicle.plate} carries?`, message: "What is planned may no longer fit.", work };
+    return { title: `Reduce what ${vehicle.plate} carries?`, message: "This work will need a larger vehicle.", work };
   }
 
   return (
