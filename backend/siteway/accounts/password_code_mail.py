@@ -4,7 +4,6 @@ import logging
 import string
 import time
 from datetime import datetime, timedelta
-from smtplib import SMTPRecipientsRefused
 
 from django.core.mail import EmailMessage
 from django.db import transaction
@@ -14,6 +13,7 @@ from django.utils.crypto import get_random_string, salted_hmac
 from siteway.accounts.constants import INVITATION_CODE_LIFETIME, PASSWORD_CODE_LENGTH, RESET_CODE_LIFETIME
 from siteway.accounts.models import PasswordCode, User, UserStatus
 from siteway.core.company_time import format_date_time
+from siteway.core.mail_errors import MESSAGE_REFUSAL_ERRORS, is_permanent_refusal
 
 logger = logging.getLogger(__name__)
 
@@ -32,8 +32,11 @@ def send_pending_codes() -> None:
     while time.monotonic() < deadline and (password_code := claim_pending_code()):
         try:
             send_code(password_code.email)
-        except SMTPRecipientsRefused:
-            logger.warning("The mail server refused the recipient of a password code; not retried")
+        except MESSAGE_REFUSAL_ERRORS as error:
+            if not is_permanent_refusal(error):
+                logger.warning("The mail server deferred a password code; retrying after %s", SEND_RETRY_DELAY)
+                continue
+            logger.warning("The mail server permanently refused a password code; not retried")
         except OSError as error:
             logger.warning("Could not send a password code; retrying after %s: %r", SEND_RETRY_DELAY, error)
             return

@@ -1,6 +1,6 @@
 import re
 from datetime import timedelta
-from smtplib import SMTPRecipientsRefused
+from smtplib import SMTPDataError, SMTPRecipientsRefused
 from unittest.mock import patch
 
 import pytest
@@ -165,9 +165,18 @@ def test_address_without_active_account_gets_no_email(db, mailoutbox, email):
 
 
 @pytest.mark.parametrize(
-    ("first_result", "expected_retry_count"), [(ConnectionRefusedError(), 1), (SMTPRecipientsRefused({}), 0), (1, 0)]
+    ("first_result", "expected_retry_count"),
+    [
+        (ConnectionRefusedError(), 1),
+        (SMTPRecipientsRefused({EMAIL: (450, b"Greylisted")}), 1),
+        (SMTPRecipientsRefused({EMAIL: (550, b"Unknown user")}), 0),
+        (SMTPDataError(554, b"Rejected"), 0),
+        (1, 0),
+    ],
 )
-def test_email_is_retried_only_after_outage(user, time_machine, mailoutbox, first_result, expected_retry_count):
+def test_email_is_retried_only_after_temporary_failure(
+    user, time_machine, mailoutbox, first_result, expected_retry_count
+):
     request_code()
     with patch.object(mail.EmailMessage, "send", side_effect=[first_result]):
         send_pending_password_codes()
