@@ -6,6 +6,7 @@ from django.db import transaction
 from django.utils import timezone
 from rest_framework.exceptions import AuthenticationFailed
 from rest_framework_simplejwt.exceptions import TokenError
+from rest_framework_simplejwt.token_blacklist.models import OutstandingToken
 from rest_framework_simplejwt.tokens import RefreshToken
 
 from siteway.accounts.authentication import get_token_user
@@ -22,6 +23,8 @@ class TokenPair:
 
 def issue_tokens(user: User) -> TokenPair:
     refresh_token = RefreshToken.for_user(user)
+    # simplejwt stores the encoded token, which anyone with a backup could use. Its blacklist needs only the jti.
+    OutstandingToken.objects.filter(jti=refresh_token["jti"]).update(token="")
     return TokenPair(access=str(refresh_token.access_token), refresh=str(refresh_token))
 
 

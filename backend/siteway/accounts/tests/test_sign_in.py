@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 from rest_framework.test import APIClient
+from rest_framework_simplejwt.token_blacklist.models import OutstandingToken
 
 from siteway.accounts.models import User
 from siteway.accounts.tests.factories import PASSWORD, UserFactory
@@ -34,6 +35,12 @@ def test_sign_in_accepts_email_in_any_case(user):
     tokens = post_sign_in(" Amara@Example.com ").json()
 
     assert get_profile(tokens).json()["id"] == str(user.id)
+
+
+def test_refresh_token_is_not_stored(user):
+    post_sign_in()
+
+    assert OutstandingToken.objects.get(user=user).token == ""
 
 
 def test_wrong_password_and_unknown_email_get_same_answer(user):
