@@ -10,6 +10,7 @@ from siteway.trip_suggestions.pooling.problem import Demand, PooledTrip, Pooling
 from siteway.trip_suggestions.pooling.routes import extract_valid_trips, split_where_empty
 from siteway.trip_suggestions.pooling.schedule import FleetSchedule
 from siteway.trip_suggestions.pooling.solver import solve_routes
+from siteway.trip_suggestions.pooling.vehicle_size import assign_smaller_vehicles
 from siteway.trips.constants import RESERVATION_MARGIN
 
 BATCH_SIZE = 40
@@ -99,4 +100,4 @@ def pool_requests(problem: PoolingProblem, report_progress: Callable[[float], No
         pending_demands = exclude_served_demands(later_demands, schedule.trips)
         report_progress(1 - len(pending_demands) / len(problem.commute_requests))
     pool_remaining_demands(exclude_served_demands(demands, schedule.trips), schedule)
-    return schedule.trips
+    return assign_smaller_vehicles(schedule.trips, problem)

@@ -39,6 +39,15 @@ def sum_free_time(busy_periods: Sequence[BusyPeriod], starts_at: datetime, ends_
     return sum((end - start for start, end in list_gaps(busy_periods, starts_at, ends_at)), timedelta(0))
 
 
+def build_trip_period(trip: PooledTrip) -> BusyPeriod:
+    return BusyPeriod(
+        starts_at=trip.stops[0].planned_at,
+        ends_at=trip.stops[-1].planned_at + RESERVATION_MARGIN,
+        start_location=trip.stops[0].location,
+        end_location=trip.stops[-1].location,
+    )
+
+
 class FleetSchedule:
     """The existing reservations and the trips pooled so far."""
 
@@ -50,12 +59,7 @@ class FleetSchedule:
         )
 
     def add_trip(self, trip: PooledTrip) -> None:
-        period = BusyPeriod(
-            starts_at=trip.stops[0].planned_at,
-            ends_at=trip.stops[-1].planned_at + RESERVATION_MARGIN,
-            start_location=trip.stops[0].location,
-            end_location=trip.stops[-1].location,
-        )
+        period = build_trip_period(trip)
         self.trips.append(trip)
         self.periods_by_id[trip.vehicle.id].append(period)
         self.periods_by_id[trip.driver.id].append(period)

@@ -70,6 +70,23 @@ def test_next_trip_starts_after_the_reservation_margin_and_the_empty_drive():
     assert [list_stops(trip) for trip in trips] == [[(CAMP, 0), (OFFICE, 10)], [(CAMP, 25), (OFFICE, 35)]]
 
 
+def test_only_driver_takes_the_smallest_vehicle_that_fits():
+    problem = build_problem([build_request(passenger_count=5)], vehicles=[BUS, VAN, CAR], drivers=[DRIVER])
+
+    [trip] = solve_problem(problem)
+
+    assert trip.vehicle == VAN
+
+
+@pytest.mark.parametrize("car_period", [build_busy_period(-10, 60), build_busy_period(-100, -60, JETTY)])
+def test_smaller_vehicle_is_not_taken_if_busy_or_further_away(car_period):
+    busy_periods_by_id = {CAR.id: [car_period]}
+
+    [trip] = solve_problem(build_problem([build_request()], vehicles=[BUS, CAR], busy_periods_by_id=busy_periods_by_id))
+
+    assert trip.vehicle == BUS
+
+
 def test_smallest_vehicle_that_fits_is_chosen():
     commute_requests = [build_request(passenger_count=5)]
 
