@@ -22,7 +22,7 @@ class PassengerState(TypedDict):
 class LiveState:
     status: str
     position: LatestPosition | None = None
-    stops: Sequence[TripStop] = ()
+    stops: tuple[TripStop, ...] = ()
     target_stop: TripStop | None = None
 
     @property
@@ -48,7 +48,7 @@ def build_live_state(
     return LiveState(
         status=trip.status,
         position=trip.position,
-        stops=stops if can_see_whole_trip else list_own_stops(stops, riding_passengers),
+        stops=tuple(stops if can_see_whole_trip else list_own_stops(stops, riding_passengers)),
         target_stop=find_own_target_stop(stops, riding_passengers) or find_next_stop(trip, stops),
     )
 

@@ -1,7 +1,5 @@
 from uuid import UUID
 
-from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models.functions import JSONObject
 from django.http import Http404
 
 from siteway.accounts.models import User
@@ -10,23 +8,36 @@ from siteway.trips.live import LiveState, build_live_state
 from siteway.trips.models import TripPassenger, TripStop
 from siteway.trips.selectors.trips import can_see_trip
 
-# Built once, because every passenger's app polls this query.
+# Every passenger's app polls these queries. Django spends more time on each selected column than PostgreSQL does,
+# so they select only the columns that build_live_state reads.
 CURRENT_PASSENGER_STATES = (
-    TripPassenger.objects.filter(is_current=True)
-    .order_by()
-    .values(state=JSONObject(outcome="outcome", pickup_stop_id="pickup_stop_id", dropoff_stop_id="dropoff_stop_id"))
+    TripPassenger.objects.filter(is_current=True).order_by().values("outcome", "pickup_stop_id", "dropoff_stop_id")
 )
-LIVE_STOPS = TripStop.objects.select_related("trip", "location")
+LIVE_STOPS = TripStop.objects.select_related("trip", "location").only(
+    "sequence",
+    "estimated_arrival_at",
+    "arrived_at",
+    "is_skipped",
+    "location__latitude",
+    "location__longitude",
+    "trip__hub_id",
+    "trip__driver_id",
+    "trip__status",
+    "trip__position_latitude",
+    "trip__position_longitude",
+    "trip__position_speed_kmh",
+    "trip__position_recorded_at",
+)
 
 
 def get_live_state(*, trip_id: UUID, user: User) -> LiveState:
-    """Read the trip, its stops and the user's own passengers in one query."""
-    own_states = CURRENT_PASSENGER_STATES.filter(trip_id=trip_id, commute_request__requestor_id=user.id)
-    stops = list(LIVE_STOPS.filter(trip_id=trip_id).annotate(own_passengers=ArraySubquery(own_states)))
+    stops = list(LIVE_STOPS.filter(trip_id=trip_id))
     if not stops:
         raise Http404
+
     trip = stops[0].trip
-    own_passengers = stops[0].own_passengers if user.has_role(Role.REQUESTOR) else []
+    own_states = CURRENT_PASSENGER_STATES.filter(trip_id=trip_id, commute_request__requestor_id=user.id)
+    own_passengers = list(own_states) if user.has_role(Role.REQUESTOR) else []
     can_see_whole_trip = can_see_trip(user, trip)
     if not can_see_whole_trip and not own_passengers:
         raise Http404

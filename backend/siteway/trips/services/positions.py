@@ -78,20 +78,18 @@ def publish_live_states(trip: Trip, stops: Sequence[TripStop], passengers: Seque
             )
         )
     audience = select_hub_planners(trip.hub_id) | select_users(Role.REQUESTOR, *states_by_user_id)
-    users = list(User.objects.filter(audience, is_active=True).only("roles", "hub_id"))
-    live_states = [
-        build_live_state(
-            trip,
-            stops,
-            own_passengers=states_by_user_id[user.id],
-            can_see_whole_trip=can_see_trip(user, trip),
+    live_state_by_user_id = {
+        user.id: build_live_state(
+            trip, stops, own_passengers=states_by_user_id[user.id], can_see_whole_trip=can_see_trip(user, trip)
         )
-        for user in users
-    ]
-    bodies = LiveStateSerializer(live_states, many=True).data
+        for user in User.objects.filter(audience, is_active=True).only("roles", "hub_id")
+    }
+    # The planners share one state, and so do passengers with the same stops.
+    distinct_states = list(set(live_state_by_user_id.values()))
+    body_by_state = dict(zip(distinct_states, LiveStateSerializer(distinct_states, many=True).data, strict=True))
     publish_events(
         {
-            user.id: {"type": "position", "trip_id": str(trip.id), "live": body}
-            for user, body in zip(users, bodies, strict=True)
+            user_id: {"type": "position", "trip_id": str(trip.id), "live": body_by_state[live_state]}
+            for user_id, live_state in live_state_by_user_id.items()
         }
     )
