@@ -1,4 +1,5 @@
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
+from django.contrib.auth.hashers import UNUSABLE_PASSWORD_PREFIX
 from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.db import models
@@ -11,6 +12,7 @@ from siteway.core.models import BaseModel
 from siteway.core.roles import Role
 from siteway.locations.models import Hub, Location
 
+HAS_NO_PASSWORD = models.Q(password__startswith=UNUSABLE_PASSWORD_PREFIX)
 USER_SEARCH_FIELDS = ["name", "email", "employee_number"]
 
 
@@ -39,6 +41,8 @@ class User(BaseModel, AbstractBaseUser):
         indexes = [
             GinIndex(fields=["roles"], name="user_roles"),
             models.Index(fields=["name", "id"], name="user_name"),
+            models.Index(fields=["name", "id"], condition=HAS_NO_PASSWORD, name="user_without_password"),
+            models.Index(fields=["is_active"], name="user_is_active"),
             # icontains compares upper-case values.
             GinIndex(*(OpClass(Upper(field), name="gin_trgm_ops") for field in USER_SEARCH_FIELDS), name="user_search"),
         ]

@@ -1,14 +1,11 @@
 from uuid import UUID
 
-from django.contrib.auth.hashers import UNUSABLE_PASSWORD_PREFIX
-from django.db.models import Count, Prefetch, Q, QuerySet
+from django.db.models import Prefetch, Q, QuerySet
 
-from siteway.accounts.models import USER_SEARCH_FIELDS, PrivacyNotice, User, UserStatus
+from siteway.accounts.models import HAS_NO_PASSWORD, USER_SEARCH_FIELDS, PrivacyNotice, User, UserStatus
 from siteway.core.errors import AccessDeniedError
 from siteway.core.roles import Role
 from siteway.locations.models import Location
-
-HAS_NO_PASSWORD = Q(password__startswith=UNUSABLE_PASSWORD_PREFIX)
 
 # The filter equivalent of User.status.
 FILTER_BY_USER_STATUS: dict[str, Q] = {
@@ -58,8 +55,9 @@ def list_active_administrators() -> QuerySet[User]:
 
 
 def count_users(users: QuerySet[User]) -> dict[str, int]:
-    return users.aggregate(
-        active_count=Count("id", filter=Q(is_active=True)),
-        invited_count=Count("id", filter=FILTER_BY_USER_STATUS[UserStatus.INVITED]),
-        inactive_count=Count("id", filter=FILTER_BY_USER_STATUS[UserStatus.INACTIVE]),
-    )
+    """Separate counts each read an index, whereas one aggregate would read the whole table."""
+    return {
+        "active_count": users.filter(is_active=True).count(),
+        "invited_count": users.filter(FILTER_BY_USER_STATUS[UserStatus.INVITED]).count(),
+        "inactive_count": users.filter(is_active=False).count(),
+    }
