@@ -71,7 +71,7 @@ def list_journeys(
     """List the hub's journeys, soonest first if the filter admits only unfinished ones, and otherwise latest first."""
     journeys = list_hub_journeys(planner)
     if search:
-        journeys = journeys.filter(build_search_filter(search))
+        journeys = journeys.filter(build_search_filter(search, hub_id=get_planner_hub_id(planner)))
     if status:
         journeys = journeys.filter(status=status)
     if start_date:
@@ -102,12 +102,14 @@ def build_boolean_filter(condition: Q, *, expected: bool | None) -> Q:
     return condition if expected else ~condition
 
 
-def build_search_filter(search: str) -> Q:
+def build_search_filter(search: str, *, hub_id: UUID) -> Q:
     # With literal ids, PostgreSQL can combine the segment indexes instead of scanning the table.
     location_ids = list(list_locations(search=search).values_list("id", flat=True))
     matching_segments = Segment.objects.filter(
         Q(cargo__icontains=search) | Q(origin__in=location_ids) | Q(destination__in=location_ids),
         journey=OuterRef("id"),
+        # PostgreSQL collects all matching segments first. Without this condition they would be those of every hub.
+        journey__hub_id=hub_id,
     )
     return (
         Q(reference__icontains=search)
