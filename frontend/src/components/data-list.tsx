@@ -42,6 +42,7 @@ export function DataList<Data>({ query, subject, buildCells, emptyState }: DataL
           ListFooterComponent={query.fetchNextPage && query.isFetching ? <Spinner label="Loading more" /> : null}
           refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
           automaticallyAdjustKeyboardInsets
           tabIndex={0}
           contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottom + spacing.md }}

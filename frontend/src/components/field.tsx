@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { useEffect, type ReactElement, type ReactNode } from "react";
+import { AccessibilityInfo, Platform, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
 import { colors, radius, sizes, spacing } from "@/theme";
 
@@ -18,6 +18,11 @@ export interface FieldProps {
 }
 
 export function ErrorMessage({ message }: { message: string | undefined }): ReactElement | null {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (message && Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
   return (
     <Row gap="sm" align="flex-start" accessible role="alert" aria-live="polite">

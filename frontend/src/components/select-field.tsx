@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 
 import { spacing } from "@/theme";
 
@@ -24,11 +24,18 @@ export function SelectField({
   ...fieldProps
 }: SelectFieldProps): ReactElement {
   const text = valueText || placeholder;
+
+  function openPicker(): void {
+    // The text field that has the focus would otherwise keep its keyboard open above the picker.
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <Field {...fieldProps}>
       <Touchable
         aria-label={`${fieldProps.label}: ${text}`}
-        onPress={() => onPress()}
+        onPress={openPicker}
         style={getFieldBoxStyle({ hasError: Boolean(fieldProps.errorMessage) })}
       >
         {icon && <Icon name={icon} />}

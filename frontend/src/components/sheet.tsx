@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from "react";
-import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { KeyboardAvoidingView, KeyboardController } from "react-native-keyboard-controller";
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -10,6 +10,8 @@ import { ANIMATION_DURATION_MS, colors, radius, spacing } from "@/theme";
 
 import { IconButton } from "./icon-button";
 import { Column, Row } from "./layout";
+import { SheetModal } from "./sheet-modal";
+import { SheetScrollView } from "./sheet-scroll-view";
 import { Text } from "./text";
 
 const DISMISS_DISTANCE = 80;
@@ -48,24 +50,26 @@ export function Sheet({ title, isTitleHidden, onClose, children, footer, isTall 
       if (translationY > DISMISS_DISTANCE) onClose();
     });
 
+  function handleBackdropPress(): void {
+    // A multiline field's keyboard has no key that hides it, and closing the sheet instead would lose the text.
+    if (KeyboardController.isVisible()) void KeyboardController.dismiss();
+    else onClose();
+  }
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <SheetModal title={title} onClose={onClose}>
       <GestureHandlerRootView>
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.overlay}>
           <Pressable
             role="button"
             aria-label="Dismiss"
-            onPress={() => onClose()}
+            onPress={handleBackdropPress}
             style={[styles.backdrop, { minHeight: top + spacing.xl }]}
           />
-          <Animated.View style={[styles.sheet, isTall && styles.tallSheet, { paddingBottom: bottomInset }, slideStyle]}>
+          <Animated.View
+            onAccessibilityEscape={() => onClose()}
+            style={[styles.sheet, isTall && styles.tallSheet, { paddingBottom: bottomInset }, slideStyle]}
+          >
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false} style={styles.header}>
                 <View style={styles.handle} />
@@ -79,17 +83,7 @@ export function Sheet({ title, isTitleHidden, onClose, children, footer, isTall 
                 )}
               </View>
             </GestureDetector>
-            {isTall ? (
-              children
-            ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                alwaysBounceVertical={false}
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
-            )}
+            {isTall ? children : <SheetScrollView>{children}</SheetScrollView>}
             {footer ? (
               <Column gap="sm" style={styles.footer}>
                 {footer}
@@ -98,7 +92,7 @@ export function Sheet({ title, isTitleHidden, onClose, children, footer, isTall 
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
-    </Modal>
+    </SheetModal>
   );
 }
 
@@ -121,6 +115,5 @@ const styles = StyleSheet.create({
   header: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   handle: { width: 36, height: 4, alignSelf: "center", borderRadius: radius.pill, backgroundColor: colors.inputBorder },
   title: { flex: 1 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.lg },
 });
