@@ -1,6 +1,9 @@
 import type { ExpoConfig } from "expo/config";
+import { AndroidConfig, withGradleProperties } from "expo/config-plugins";
 
 const BACKGROUND_COLOR = "#07070F";
+// Android's default of 6 MB would have to hold the cached records, the drafts and the outbox of every user of a phone.
+const ANDROID_STORAGE_LIMIT_MB = "64";
 const applicationId = process.env.APPLICATION_ID ?? "app.siteway.mobile";
 const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
@@ -21,6 +24,8 @@ const config: ExpoConfig = {
     allowBackup: false,
     // expo-task-manager delivers positions through persisted jobs, which need this permission.
     permissions: ["android.permission.RECEIVE_BOOT_COMPLETED"],
+    // Expo's project template requests this one, which the app does not use.
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
   },
   extra: { hasGoogleMapsApiKey: Boolean(googleMapsApiKey) },
   plugins: [
@@ -54,4 +59,11 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withGradleProperties(config, (gradleConfig) => {
+  AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+    gradleConfig.modResults,
+    "AsyncStorage_db_size_in_MB",
+    ANDROID_STORAGE_LIMIT_MB,
+  );
+  return gradleConfig;
+});

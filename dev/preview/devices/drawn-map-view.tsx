@@ -37,14 +37,14 @@ function createProjection(
 
 function Marker({
   coordinate,
-  project,
+  projectCoordinate,
   children,
 }: {
   coordinate: Coordinate;
-  project: Projection;
+  projectCoordinate: Projection;
   children: ReactNode;
 }): ReactElement {
-  return <View style={[styles.marker, project(useAnimatedCoordinate(coordinate))]}>{children}</View>;
+  return <View style={[styles.marker, projectCoordinate(useAnimatedCoordinate(coordinate))]}>{children}</View>;
 }
 
 /** Places the markers by their coordinates on an invented street grid. */
@@ -58,7 +58,7 @@ export function DrawnMapView({
 }: MapViewProps): ReactElement {
   const patternId = useId();
   const [size, setSize] = useState({ width: 0, height: 0 });
-  const project = createProjection(
+  const projectCoordinate = createProjection(
     [...stops, ...vehicles].map((marker) => marker.coordinate),
     size,
     topInset,
@@ -86,7 +86,7 @@ export function DrawnMapView({
         </svg>
         <polyline
           points={route
-            .map(project)
+            .map(projectCoordinate)
             .map(({ left, top }) => `${left},${top}`)
             .join(" ")}
           fill="none"
@@ -97,12 +97,12 @@ export function DrawnMapView({
         />
       </svg>
       {stops.map((stop) => (
-        <Marker key={stop.id} coordinate={stop.coordinate} project={project}>
+        <Marker key={stop.id} coordinate={stop.coordinate} projectCoordinate={projectCoordinate}>
           <StopMarkerView stop={stop} />
         </Marker>
       ))}
       {vehicles.map((vehicle) => (
-        <Marker key={vehicle.id} coordinate={vehicle.coordinate} project={project}>
+        <Marker key={vehicle.id} coordinate={vehicle.coordinate} projectCoordinate={projectCoordinate}>
           <Pressable
             testID="vehicle-marker"
             role="button"

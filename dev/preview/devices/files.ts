@@ -14,7 +14,7 @@ function pickFile(accept: string): Promise<File | null> {
   });
 }
 
-async function shrinkToDataUri(file: File): Promise<string> {
+async function resizeToDataUri(file: File): Promise<string> {
   const bitmap = await createImageBitmap(file, { resizeWidth: PHOTO_WIDTH_PX });
   const canvas = Object.assign(document.createElement("canvas"), { width: bitmap.width, height: bitmap.height });
   canvas.getContext("2d")?.drawImage(bitmap, 0, 0);
@@ -27,7 +27,7 @@ export const photoService: PhotoService = {
     const file = await pickFile("image/*");
     if (!file) return { status: "cancelled" };
     const path = `photos/${crypto.randomUUID()}.jpg`;
-    localStorage.setItem(path, await shrinkToDataUri(file));
+    localStorage.setItem(path, await resizeToDataUri(file));
     return { status: "captured", path };
   },
   recoverInterruptedCapture: async () => null,

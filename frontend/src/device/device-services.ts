@@ -57,7 +57,7 @@ export interface LocationService {
   /** Updates continue while the screen is locked. Call it only in the foreground. */
   startUpdates(): Promise<void>;
   stopUpdates(): Promise<void>;
-  /** Set it at start-up, because the system can deliver samples while no screen is mounted. */
+  /** Set it outside React, because the system can deliver samples while no screen is mounted. */
   setSampleListener(listener: (samples: LocationSample[]) => Promise<void>): void;
 }
 

@@ -7,13 +7,14 @@ import { colors, getTranslucentColor, radius, spacing } from "@/theme";
 
 import type { MapStop, MapVehicle } from "./device-services";
 
-// Each marker has a fixed size and is centred on its coordinate.
+// Each marker has a fixed size and is centred on its coordinate. Its root is not collapsable, because Android sizes
+// the marker's bitmap by its first native child.
 export const STOP_MARKER_SIZE = { width: 190, height: 88 };
 export const VEHICLE_MARKER_SIZE = { width: 56, height: 56 };
 
 export function StopMarkerView({ stop }: { stop: MapStop }): ReactElement {
   return (
-    <View style={styles.stop}>
+    <View collapsable={false} style={styles.stop}>
       <View style={styles.stopLabel}>
         <Text variant="tab" numberOfLines={1} ellipsizeMode="middle" allowFontScaling={false}>
           {stop.label}
@@ -26,7 +27,10 @@ export function StopMarkerView({ stop }: { stop: MapStop }): ReactElement {
 
 export function VehicleMarkerView({ vehicle }: { vehicle: MapVehicle }): ReactElement {
   return (
-    <View style={[styles.vehicleHalo, { backgroundColor: getTranslucentColor(vehicle.tone, 0.18) }]}>
+    <View
+      collapsable={false}
+      style={[styles.vehicleHalo, { backgroundColor: getTranslucentColor(vehicle.tone, 0.18) }]}
+    >
       <View style={[styles.vehicleDot, { backgroundColor: colors[vehicle.tone] }]}>
         <Icon name={vehicle.icon} color="onAccent" />
       </View>

@@ -1,5 +1,6 @@
 import * as Location from "expo-location";
 import * as TaskManager from "expo-task-manager";
+import { Platform } from "react-native";
 
 import { locationService } from "./location-service";
 
@@ -13,6 +14,39 @@ jest.mock("expo-location", () => ({
 }));
 
 const [taskName, runTask] = jest.mocked(TaskManager.defineTask).mock.calls[0];
+
+function buildTaskBody(speed = 10) {
+  return { data: { locations: [{ coords: { latitude: 1, longitude: 2, accuracy: 5, speed }, timestamp: 9 }] } };
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test("a sample that arrives before the listener is set is delivered to it", async () => {
+  let unregisteredService;
+  jest.isolateModules(() => (unregisteredService = jest.requireActual("./location-service").locationService));
+  const [, runUnregisteredTask] = jest.mocked(TaskManager.defineTask).mock.lastCall;
+  const listener = jest.fn();
+  void runUnregisteredTask(buildTaskBody());
+  await jest.advanceTimersByTimeAsync(500);
+
+  unregisteredService.setSampleListener(listener);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test("on Android a task ends less than 2 seconds before the next sample", async () => {
+  const replacedPlatform = jest.replaceProperty(Platform, "OS", "android");
+  locationService.setSampleListener(jest.fn());
+  const nextSampleAtMs = Date.now() + 5000;
+
+  const remainingMs = runTask(buildTaskBody()).then(() => nextSampleAtMs - Date.now());
+  await jest.advanceTimersByTimeAsync(5000);
+  replacedPlatform.restore();
+
+  expect(await remainingMs).toBe(1000);
+});
 
 test.each([
   [{ granted: false }, true, "denied"],
@@ -35,7 +69,8 @@ test.each([
   const listener = jest.fn();
   locationService.setSampleListener(listener);
 
-  await runTask({ data: { locations: [{ coords: { latitude: 1, longitude: 2, accuracy: 5, speed }, timestamp: 9 }] } });
+  void runTask(buildTaskBody(speed));
+  await jest.advanceTimersByTimeAsync(0);
 
   expect(listener).toHaveBeenCalledWith([
     { latitude: 1, longitude: 2, accuracyM: 5, speedKmh: expectedSpeedKmh, deviceTimeMs: 9 },

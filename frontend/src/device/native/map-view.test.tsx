@@ -11,19 +11,19 @@ jest.mock("react-native-maps", () => {
     useImperativeHandle(ref, () => ({ fitToCoordinates: mockFitToCoordinates }));
     return <View testID="google-map" {...props} />;
   }
-  return { __esModule: true, default: GoogleMap, Marker: () => null, Polyline: () => null };
+  return { __esModule: true, default: GoogleMap, Marker: View, Polyline: () => null };
 });
 
 const mockFitToCoordinates = jest.fn();
 const onLoadFailure = jest.fn();
 
-function buildMap(vehicleLatitude = 4.8) {
+function buildMap(vehicleLatitude = 4.8, tone = "accent") {
   const stop = { id: "stop", label: "North Camp", coordinate: { latitude: 4.9, longitude: 7 } };
   const vehicle = {
     id: "van",
     label: "Van",
     icon: "bus",
-    tone: "accent",
+    tone,
     coordinate: { latitude: vehicleLatitude, longitude: 7 },
   };
   return <NativeMapView stops={[stop]} vehicles={[vehicle]} onLoadFailure={onLoadFailure} />;
@@ -75,4 +75,30 @@ test.each([
   screen.rerender(buildMap(4.81));
 
   expect(mockFitToCoordinates).toHaveBeenCalledTimes(expectedFitCount);
+});
+
+test("a marker stops tracking view changes once it is drawn", () => {
+  render(buildMap());
+
+  act(() => jest.advanceTimersByTime(1000));
+
+  expect(screen.getByLabelText("Van")).toHaveProp("tracksViewChanges", false);
+});
+
+test("a vehicle whose tone changes is drawn again", () => {
+  render(buildMap());
+  act(() => jest.advanceTimersByTime(1000));
+
+  screen.rerender(buildMap(4.8, "warning"));
+
+  expect(screen.getByLabelText("Van")).toHaveProp("tracksViewChanges", true);
+});
+
+test("the padding of a short map is less than its height", () => {
+  render(buildMap());
+  fireEvent(screen.getByTestId("google-map"), "layout", { nativeEvent: { layout: { height: 120 } } });
+
+  fireEvent(screen.getByTestId("google-map"), "mapLoaded");
+
+  expect(mockFitToCoordinates.mock.lastCall[1].edgePadding).toMatchObject({ top: 48, bottom: 48 });
 });

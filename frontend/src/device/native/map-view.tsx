@@ -1,19 +1,18 @@
 import Constants from "expo-constants";
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
-import GoogleMap, { Marker, Polyline, PROVIDER_GOOGLE, type MapStyleElement } from "react-native-maps";
+import { StyleSheet, View } from "react-native";
+import GoogleMap, { Polyline, PROVIDER_GOOGLE, type MapStyleElement } from "react-native-maps";
 
 import { colors } from "@/theme";
 
-import type { MapVehicle, MapViewProps } from "../device-services";
-import { StopMarkerView, VehicleMarkerView } from "../map-markers";
-import { useAnimatedCoordinate } from "../use-animated-coordinate";
+import type { MapViewProps } from "../device-services";
+import { StopMarker, VehicleMarker } from "./native-markers";
 
 // react-native-maps has no tile error event, so a map that has not loaded by then counts as failed.
 const LOAD_TIMEOUT_MS = 12_000;
 const EDGE_PADDING = 72;
+const MAX_PADDING_FRACTION = 0.4;
 const MAX_ZOOM_LEVEL = 17;
-const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 const MAP_STYLE: MapStyleElement[] = [
   { elementType: "geometry", stylers: [{ color: colors.mapLand }] },
@@ -25,21 +24,6 @@ const MAP_STYLE: MapStyleElement[] = [
   { featureType: "road.highway", elementType: "geometry", stylers: [{ color: colors.mapHighway }] },
   { featureType: "water", elementType: "geometry", stylers: [{ color: colors.mapWater }] },
 ];
-
-function VehicleMarker({ vehicle, onPress }: { vehicle: MapVehicle; onPress: () => void }): ReactElement {
-  const coordinate = useAnimatedCoordinate(vehicle.coordinate);
-  return (
-    <Marker
-      coordinate={coordinate}
-      anchor={CENTER_ANCHOR}
-      zIndex={1}
-      accessibilityLabel={vehicle.label}
-      onPress={onPress}
-    >
-      <VehicleMarkerView vehicle={vehicle} />
-    </Marker>
-  );
-}
 
 export function NativeMapView({
   stops,
@@ -53,6 +37,7 @@ export function NativeMapView({
   const hasApiKey = Constants.expoConfig?.extra?.hasGoogleMapsApiKey === true;
   const mapRef = useRef<GoogleMap>(null);
   const [isLoaded, setIsLoaded] = useState(false);
+  const heightRef = useRef(0);
   const markers = [...stops, ...vehicles];
   const firstCoordinate = markers[0]?.coordinate;
 
@@ -64,7 +49,14 @@ export function NativeMapView({
   }, [isLoaded, hasApiKey]);
 
   const fitMarkers = useEffectEvent(() => {
-    const edgePadding = { top: topInset + EDGE_PADDING, right: EDGE_PADDING, bottom: EDGE_PADDING, left: EDGE_PADDING };
+    // On a short map, such as a card or a phone in landscape, the full padding would leave no area for the markers.
+    const maxPadding = Math.floor(heightRef.current * MAX_PADDING_FRACTION);
+    const edgePadding = {
+      top: Math.min(topInset + EDGE_PADDING, maxPadding),
+      bottom: Math.min(EDGE_PADDING, maxPadding),
+      left: EDGE_PADDING,
+      right: EDGE_PADDING,
+    };
     const coordinates = markers.map((marker) => marker.coordinate);
     if (coordinates.length > 0) mapRef.current?.fitToCoordinates(coordinates, { edgePadding });
   });
@@ -78,31 +70,32 @@ export function NativeMapView({
   }, [isFollowing, coordinatesKey]);
 
   if (!hasApiKey) return null;
+  // The map forwards onLayout only once it is ready, which is after its first layout.
   return (
-    <GoogleMap
-      ref={mapRef}
-      provider={PROVIDER_GOOGLE}
-      style={styles.map}
-      customMapStyle={MAP_STYLE}
-      initialRegion={firstCoordinate && { ...firstCoordinate, latitudeDelta: 0.1, longitudeDelta: 0.1 }}
-      maxZoomLevel={MAX_ZOOM_LEVEL}
-      toolbarEnabled={false}
-      rotateEnabled={false}
-      pitchEnabled={false}
-      moveOnMarkerPress={false}
-      onRegionChangeComplete={(_region, { isGesture }) => isGesture && setPannedMarkerIds(markerIds)}
-      onMapLoaded={() => setIsLoaded(true)}
-    >
-      {route.length > 1 && <Polyline coordinates={route} strokeColor={colors.accent} strokeWidth={3} />}
-      {stops.map((stop) => (
-        <Marker key={stop.id} coordinate={stop.coordinate} anchor={CENTER_ANCHOR} accessibilityLabel={stop.label}>
-          <StopMarkerView stop={stop} />
-        </Marker>
-      ))}
-      {vehicles.map((vehicle) => (
-        <VehicleMarker key={vehicle.id} vehicle={vehicle} onPress={() => onVehiclePress?.(vehicle.id)} />
-      ))}
-    </GoogleMap>
+    <View onLayout={({ nativeEvent }) => (heightRef.current = nativeEvent.layout.height)} style={styles.map}>
+      <GoogleMap
+        ref={mapRef}
+        provider={PROVIDER_GOOGLE}
+        style={styles.map}
+        customMapStyle={MAP_STYLE}
+        initialRegion={firstCoordinate && { ...firstCoordinate, latitudeDelta: 0.1, longitudeDelta: 0.1 }}
+        maxZoomLevel={MAX_ZOOM_LEVEL}
+        toolbarEnabled={false}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        moveOnMarkerPress={false}
+        onRegionChangeComplete={(_region, { isGesture }) => isGesture && setPannedMarkerIds(markerIds)}
+        onMapLoaded={() => setIsLoaded(true)}
+      >
+        {route.length > 1 && <Polyline coordinates={route} strokeColor={colors.accent} strokeWidth={3} />}
+        {stops.map((stop) => (
+          <StopMarker key={stop.id} stop={stop} />
+        ))}
+        {vehicles.map((vehicle) => (
+          <VehicleMarker key={vehicle.id} vehicle={vehicle} onPress={() => onVehiclePress?.(vehicle.id)} />
+        ))}
+      </GoogleMap>
+    </View>
   );
 }
 

@@ -10,7 +10,8 @@ import { NativeMapView } from "./map-view";
 import { photoService } from "./photo-service";
 
 // The default accessibility fails while an iPhone is locked, which is when a driver's positions upload.
-const SECURE_STORE_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
+// THIS_DEVICE_ONLY keeps a restored backup from copying the tokens to another phone.
+const SECURE_STORE_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const nativeDeviceServices: DeviceServices = {
   MapView: NativeMapView,
