@@ -8,7 +8,7 @@ import {
 
 import type { SecureStorage } from "@/device/device-services";
 
-import { NETWORK_ERROR } from "./api-error";
+import { NETWORK_ERROR, rethrowWithParsedBody } from "./api-error";
 import type { AccessToken, TokenPair } from "./generated";
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -29,6 +29,7 @@ export class ApiClient {
     private readonly secureStorage: SecureStorage,
   ) {
     this.http = createAxios({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS, paramsSerializer: { indexes: null } });
+    this.http.interceptors.response.use(null, rethrowWithParsedBody);
   }
 
   getCredentials(): Credentials | null {

@@ -34,6 +34,18 @@ const TIMEOUT_ERROR = buildApiError(
 );
 const TOO_LARGE_ERROR = buildApiError(413, "body_too_large", "This is too large to send.");
 
+/** An axios interceptor. A download's error body arrives in the requested binary form, which toApiError cannot read. */
+export async function rethrowWithParsedBody(error: unknown): Promise<never> {
+  const response = isAxiosError(error) ? error.response : undefined;
+  if (response?.config.responseType && String(response.headers["content-type"]).startsWith("application/json")) {
+    // React Native's Response decodes an ArrayBuffer as Latin-1.
+    const isBlob = response.config.responseType === "blob";
+    const text = isBlob ? await new Response(response.data).text() : new TextDecoder().decode(response.data);
+    response.data = JSON.parse(text);
+  }
+  throw error;
+}
+
 export function toApiError(error: unknown): ApiError {
   if (isApiError(error)) return error;
   if (!isAxiosError(error)) return buildApiError(null, "unexpected_error", getUserMessage(error));

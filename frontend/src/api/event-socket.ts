@@ -8,6 +8,7 @@ const MAX_RECONNECT_DELAY_MS = 30_000;
 
 export type SocketEvent =
   | { type: "ready" }
+  | { type: "reconnected" }
   | { type: "unauthenticated" }
   | { type: "changed"; topics: Topic[] }
   | { type: "notification"; notification: Notification }
@@ -32,6 +33,7 @@ export class EventSocket {
     const socket = new WebSocket(`${this.apiClient.baseUrl.replace(/^http/, "ws")}/api/v1/events`);
     socket.onopen = () => socket.send(JSON.stringify({ token: this.apiClient.getCredentials()?.access }));
     socket.onmessage = (message) => {
+      if (this.failureCount > 0) this.emitEvent({ type: "reconnected" });
       this.failureCount = 0;
       this.emitEvent(JSON.parse(String(message.data)) as SocketEvent);
     };

@@ -101,3 +101,12 @@ test("the Date header corrects a phone clock that is two hours fast", async () =
 
   expect(Math.round(store.getState().session.current.serverOffsetMs / 60_000)).toBe(-120);
 });
+
+test.each(["blob", "arraybuffer"])("a refused %s download reports the server's message", async (responseType) => {
+  const store = await createSignedInStore();
+  inMemoryApi.use(http.get(buildApiUrl("/hubs"), () => replyWithError(404, "not_found", "“North” does not exist.")));
+
+  const download = store.dispatch(sendRequest({ url: "/api/v1/hubs", responseType }));
+
+  await expect(waitForPromise(download)).rejects.toMatchObject({ status: 404, message: "“North” does not exist." });
+});

@@ -1,5 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
+import type { RootState } from "@/shell/store";
+
 import type { Profile, Role } from "./generated";
 
 /** What the app needs to start without a connection. */
@@ -66,3 +68,7 @@ export const {
   serverOffsetChanged,
   reachabilityChanged,
 } = sessionSlice.actions;
+
+export function selectHasAppAccess(state: RootState): boolean {
+  return state.session.current?.profile.has_accepted_privacy_notice ?? false;
+}

@@ -57,8 +57,15 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
   );
 }
 
-export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+export function ToastProvider({ isSignedIn, children }: { isSignedIn: boolean; children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
+
+  // A toast can hold a user's notification, which must not stay on the sign-in screen.
+  const [wasSignedIn, setWasSignedIn] = useState(isSignedIn);
+  if (isSignedIn !== wasSignedIn) {
+    setWasSignedIn(isSignedIn);
+    if (!isSignedIn) setToast(null);
+  }
 
   useEffect(() => {
     if (!toast) return;

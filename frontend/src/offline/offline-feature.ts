@@ -7,6 +7,6 @@ import type { OutboxHandler } from "./outbox-types";
 export interface OfflineFeature {
   resources: OfflineResource[];
   outboxHandlers: OutboxHandler[];
-  /** Runs once at start-up, outside React. Returns a function that stops the work. */
+  /** Runs once, outside React, after the stored session is restored. Returns a function that stops the work. */
   startBackgroundWork?(store: AppStore): () => void;
 }

@@ -55,15 +55,25 @@ function toArgument({ name, topics }: OfflineResource): SnapshotArgument {
   return { name, topics };
 }
 
+/** Android rejects the read of a value over 2 MB. The server can replace a snapshot, so that must not block sign-in. */
+async function readStoredSnapshot(userId: string, name: string): Promise<Snapshot<unknown> | undefined> {
+  try {
+    return await readStoredValue<Snapshot<unknown>>(buildStorageKey("cache", userId, name));
+  } catch (error) {
+    console.warn(`Could not read offline resource "${name}"`, error);
+    return undefined;
+  }
+}
+
 export function loadStoredSnapshots(userId: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { offlineResources }) => {
-    for (const resource of offlineResources) {
-      const value = await readStoredValue<Snapshot<unknown>>(buildStorageKey("cache", userId, resource.name));
-      if (!value) continue;
-      dispatch(
-        snapshotApi.util.upsertQueryEntries([{ endpointName: "getSnapshot", arg: toArgument(resource), value }]),
-      );
-    }
+    // Every read finishes first, because a refocus between two reads would drop the entries that have no subscriber yet.
+    const snapshots = await Promise.all(offlineResources.map(({ name }) => readStoredSnapshot(userId, name)));
+    const entries = offlineResources.flatMap((resource, index) => {
+      const value = snapshots[index];
+      return value ? [{ endpointName: "getSnapshot" as const, arg: toArgument(resource), value }] : [];
+    });
+    dispatch(snapshotApi.util.upsertQueryEntries(entries));
   };
 }
 

@@ -1,4 +1,4 @@
-import { api } from "@/api/generated";
+import { addTagTypes as ALL_TOPICS, api } from "@/api/generated";
 import type { Topic } from "@/api/topics";
 
 import type { AppDispatch, AppThunk } from "./store";
@@ -6,7 +6,10 @@ import type { AppDispatch, AppThunk } from "./store";
 // A busy hub produces several changes a second, and each invalidation refetches every open list.
 const INVALIDATION_INTERVAL_MS = 1000;
 
-function createThrottledInvalidator(dispatch: AppDispatch): { addTopics(topics: Topic[]): void; cancel(): void } {
+function createThrottledInvalidator(dispatch: AppDispatch): {
+  addTopics(topics: readonly Topic[]): void;
+  cancel(): void;
+} {
   const pendingTopics = new Set<Topic>();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -34,6 +37,8 @@ export function startLiveUpdates(): AppThunk<() => void> {
     const unsubscribe = eventSocket.subscribe((event) => {
       if (event.type === "changed") invalidator.addTopics(event.topics);
       if (event.type === "notification") invalidator.addTopics(["notifications"]);
+      // The server does not replay the events that it published while the socket was closed.
+      if (event.type === "reconnected") invalidator.addTopics(ALL_TOPICS);
       // The profile call refreshes the access token, or finds out why the user has lost access.
       if (event.type === "unauthenticated") invalidator.addTopics(["profile"]);
     });

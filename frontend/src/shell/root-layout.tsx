@@ -10,12 +10,11 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactElement } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { selectHasAppAccess } from "@/api/session-slice";
 import { ToastProvider } from "@/components/toast";
 import { useAppSelector } from "@/hooks/use-store";
 import { WindowBottomInsetContext } from "@/hooks/use-window-bottom-inset";
 import { colors } from "@/theme";
-
-import { selectHasAppAccess } from "./start-app";
 
 const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, Inter_800ExtraBold, ...Ionicons.font };
 const NAVIGATION_THEME = {
@@ -39,7 +38,7 @@ export function RootLayout(): ReactElement | null {
   return (
     <ThemeProvider value={NAVIGATION_THEME}>
       <WindowBottomInsetContext value={bottom}>
-        <ToastProvider>
+        <ToastProvider isSignedIn={isSignedIn}>
           <StatusBar style="light" />
           <Stack screenOptions={{ headerShown: false }}>
             <Stack.Protected guard={hasAppAccess}>

@@ -58,6 +58,7 @@ export const sizes = {
   sidebarWidth: 220,
   listPaneWidth: 380,
   wideLayoutMinWidth: 900,
+  wideLayoutMinHeight: 480,
 } as const;
 
 export const fonts = {

@@ -1,6 +1,6 @@
 import type { AppStore, RootState } from "@/shell/store";
 
-type Cleanup = () => void;
+export type Cleanup = () => void;
 
 /** Like useEffect, outside React: runs `effect` now and whenever the selected value changes. */
 export function observeStore<Value>(

@@ -24,7 +24,7 @@ export function summarizeChart(title: string, points: readonly ChartPoint[], uni
     `${formatValue(value, unit)}, ${points[index]?.label}`;
   if (values.length === 1) return `${title}: ${describeValue(latest)}`;
 
-  const lowest = values.reduce((result, each) => (each.value < result.value ? each : result));
-  const highest = values.reduce((result, each) => (each.value > result.value ? each : result));
-  return `${title}: lowest ${describeValue(lowest)}; highest ${describeValue(highest)}; latest ${describeValue(latest)}`;
+  const minimum = values.reduce((first, second) => (second.value < first.value ? second : first));
+  const maximum = values.reduce((first, second) => (second.value > first.value ? second : first));
+  return `${title}: lowest ${describeValue(minimum)}; highest ${describeValue(maximum)}; latest ${describeValue(latest)}`;
 }

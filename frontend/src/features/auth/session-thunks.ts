@@ -1,6 +1,6 @@
 import { toApiError } from "@/api/api-error";
 import { api, type Profile, type SignInRequest, type TokenPair } from "@/api/generated";
-import { estimateServerOffsetMs } from "@/api/send-request";
+import { estimateServerOffsetMs } from "@/api/server-offset";
 import { sessionEnded, sessionStarted, type Session } from "@/api/session-slice";
 import { loadStoredSnapshots } from "@/offline/offline-resource";
 import { closeOutbox, openOutbox } from "@/offline/outbox-thunks";
