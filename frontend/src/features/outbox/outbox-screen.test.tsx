@@ -3,7 +3,8 @@ import { router } from "expo-router";
 import { http } from "msw";
 
 import { renderApp } from "@/testing/render-app";
-import { fillField, openLoadingEnd, openSegment, pressButton, refuseNextEvent } from "@/testing/segment-actions";
+import { openLoadingEnd, openSegment, refuseNextEvent } from "@/testing/segment-actions";
+import { fillField, pressButton } from "@/testing/user-actions";
 
 import { buildJourney, buildSegment, journeys } from "../../../../dev/in-memory-api/journey-samples";
 import { buildApiUrl, replyWithError } from "../../../../dev/in-memory-api/replies";

@@ -7,6 +7,7 @@ import { ErrorMessage } from "@/components/field";
 import { Icon, type IconName } from "@/components/icon";
 import { IconButton } from "@/components/icon-button";
 import { Column, Row } from "@/components/layout";
+import { Text } from "@/components/text";
 import { Touchable } from "@/components/touchable";
 import { useDeviceServices, type PhotoSource } from "@/device/device-services";
 import { useAsyncAction } from "@/hooks/use-async-action";
@@ -27,8 +28,8 @@ interface PhotoInputProps {
   caption: string;
   value: PhotoValue;
   onChange: (value: PhotoValue) => void;
-  /** Text beside the tiles. */
-  children?: ReactNode;
+  /** Text beside the tiles while no photo is attached. */
+  children: ReactNode;
 }
 
 function SourceTile({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }): ReactElement {
@@ -90,7 +91,14 @@ export function PhotoInput({ caption, value, onChange, children }: PhotoInputPro
           </>
         )}
         <Column gap="none" isFlexible>
-          {children}
+          {photo ? (
+            <>
+              <Text variant="strong">Photo added</Text>
+              <Text variant="caption">Tap it to enlarge.</Text>
+            </>
+          ) : (
+            children
+          )}
         </Column>
         {photo && (
           <IconButton icon="trash-outline" accessibilityLabel="Remove photo" onPress={() => removePhoto(photo)} />

@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { Modal, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -16,12 +16,13 @@ const DOUBLE_TAP_SCALE = 2.5;
 interface PhotoViewerProps {
   uri: string;
   caption: string;
+  footer?: ReactNode;
   onClose: () => void;
 }
 
 /** A full-screen photo that zooms with a pinch or a double tap. */
-export function PhotoViewer({ uri, caption, onClose }: PhotoViewerProps): ReactElement {
-  const { top } = useSafeAreaInsets();
+export function PhotoViewer({ uri, caption, footer, onClose }: PhotoViewerProps): ReactElement {
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const { width, height } = useSafeAreaFrame();
   const scale = useSharedValue(1);
   // The visible part of the zoomed photo on each axis, from -0.5 to 0.5.
@@ -75,12 +76,18 @@ export function PhotoViewer({ uri, caption, onClose }: PhotoViewerProps): ReactE
             </Animated.View>
           </View>
         </GestureDetector>
-        <Row style={[styles.header, { paddingTop: top + spacing.md }]}>
+        <Row
+          style={[
+            styles.header,
+            { paddingTop: top + spacing.md, paddingLeft: left + spacing.lg, paddingRight: right + spacing.lg },
+          ]}
+        >
           <Text variant="strong" numberOfLines={2} style={styles.fill}>
             {caption}
           </Text>
           <IconButton icon="close" accessibilityLabel="Close photo" onPress={onClose} />
         </Row>
+        <View style={[styles.footer, { bottom: bottom + spacing.xl }]}>{footer}</View>
       </GestureHandlerRootView>
     </Modal>
   );
@@ -89,11 +96,11 @@ export function PhotoViewer({ uri, caption, onClose }: PhotoViewerProps): ReactE
 const styles = StyleSheet.create({
   viewer: { flex: 1, overflow: "hidden", backgroundColor: colors.background },
   fill: { flex: 1 },
+  footer: { position: "absolute", alignSelf: "center" },
   header: {
     position: "absolute",
     left: 0,
     right: 0,
-    paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
     backgroundColor: colors.backdrop,
   },

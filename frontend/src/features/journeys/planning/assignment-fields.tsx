@@ -4,7 +4,7 @@ import type { DriverSummary, Segment, VehicleSummary } from "@/api/generated";
 import { DriverField } from "@/widgets/assignment/driver-field";
 import { VehicleField } from "@/widgets/assignment/vehicle-field";
 
-import type { PlannedPeriod } from "./format-period";
+import type { PlannedPeriod } from "../format-period";
 import { getOverallPeriod } from "./schedule";
 
 interface AssignmentFieldsProps {

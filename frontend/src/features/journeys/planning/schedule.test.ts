@@ -1,4 +1,4 @@
-import type { PlannedPeriod } from "./format-period";
+import type { PlannedPeriod } from "../format-period";
 import { getDefaultPeriod, moveSegment, scheduleNextOccurrence } from "./schedule";
 
 function buildPeriods(...timeRanges: string[]) {

@@ -1,7 +1,7 @@
 import { addDays, countDaysBetween, fromWallClock, toCalendarDate } from "@/utils/company-time";
 import { formatTime } from "@/utils/format-time";
 
-import type { PlannedPeriod } from "./format-period";
+import type { PlannedPeriod } from "../format-period";
 
 const MINUTE_MS = 60_000;
 const DEFAULT_LEAD_TIME_MS = 60 * MINUTE_MS;

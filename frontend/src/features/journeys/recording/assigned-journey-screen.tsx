@@ -13,23 +13,16 @@ import { Screen, ScrollBody } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
 import { Section } from "@/components/section";
 import { Text } from "@/components/text";
-import { formatNumber, joinDetails } from "@/utils/format-text";
-import { formatDateTime, formatShortDateTime, formatTime } from "@/utils/format-time";
+import { formatDateTime } from "@/utils/format-time";
 import { SyncBanner } from "@/widgets/sync-banner";
 
+import { formatPeriodAndWeight } from "../format-period";
 import { JOURNEY_STATUS_PILLS } from "../labels";
-import type { LocalJourney, LocalSegment } from "./apply-outbox";
+import type { LocalJourney } from "./apply-outbox";
 import { JourneyBanner, MissingJourneyMessage } from "./journey-notices";
 import { SegmentCard } from "./segment-card";
 import { findCurrentSegment } from "./segment-rules";
 import { useAssignedJourneys } from "./use-assigned-journeys";
-
-function describePlan(segment: LocalSegment): string {
-  return joinDetails(
-    `${formatShortDateTime(segment.planned_start_at)}–${formatTime(segment.planned_end_at)}`,
-    segment.weight_kg !== null && `${formatNumber(segment.weight_kg)} kg`,
-  );
-}
 
 function JourneyDetails({ journey }: { journey: LocalJourney }): ReactElement {
   const { driver, vehicle, planner_name: plannerName } = journey;
@@ -53,7 +46,7 @@ function JourneyDetails({ journey }: { journey: LocalJourney }): ReactElement {
             key={segment.id}
             segment={segment}
             isCurrent={segment === currentSegment}
-            trailing={<Text variant="caption">{describePlan(segment)}</Text>}
+            trailing={<Text variant="caption">{formatPeriodAndWeight(segment)}</Text>}
             onOpen={() => router.push(`/segment/${segment.id}`)}
           />
         ))}

@@ -8,6 +8,7 @@ import { Button } from "@/components/button";
 import { ConfirmSheet } from "@/components/confirm-sheet";
 import { ErrorMessage, Field } from "@/components/field";
 import { ActionBar, ScrollBody } from "@/components/screen";
+import { Text } from "@/components/text";
 import { useShowToast } from "@/components/toast";
 import { useAppDispatch } from "@/hooks/use-store";
 import { getNow } from "@/utils/clock";
@@ -121,7 +122,9 @@ export function EventForm(props: EventFormProps): ReactElement {
             caption={joinDetails(EVENT_TYPE_LABELS[type], segment.cargo)}
             value={photoField.value}
             onChange={photoField.onChange}
-          />
+          >
+            <Text variant="caption">Show the cargo, or any damage.</Text>
+          </PhotoInput>
         </Field>
         <RecordedEvents segment={segment} />
         {footer}

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { renderApp } from "@/testing/render-app";
-import { buildEvents, pressButton, saveSegment } from "@/testing/segment-actions";
+import { buildEvents, saveSegment } from "@/testing/segment-actions";
+import { pressButton } from "@/testing/user-actions";
 
 import { profiles } from "../../../../../dev/in-memory-api/accounts";
 import { buildJourney, buildSegment, journeys } from "../../../../../dev/in-memory-api/journey-samples";

@@ -4,14 +4,8 @@ import { delay, http, HttpResponse } from "msw";
 import { signInWithTokens, signOut } from "@/features/auth/session-thunks";
 import type { AppStore } from "@/shell/store";
 import { advanceTime, renderApp } from "@/testing/render-app";
-import {
-  fillField,
-  interceptNextEntryWrite,
-  openLoadingEnd,
-  openSegment,
-  pressButton,
-  saveSegment,
-} from "@/testing/segment-actions";
+import { interceptNextEntryWrite, openLoadingEnd, openSegment, saveSegment } from "@/testing/segment-actions";
+import { fillField, pressButton } from "@/testing/user-actions";
 
 import { findCaller } from "../../../../../dev/in-memory-api/accounts";
 import { buildApiUrl } from "../../../../../dev/in-memory-api/replies";

@@ -1,13 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { delay, http } from "msw";
 
-import {
-  fillField,
-  interceptNextEntryWrite,
-  openLoadingEnd,
-  openSegment,
-  pressButton,
-} from "@/testing/segment-actions";
+import { interceptNextEntryWrite, openLoadingEnd, openSegment } from "@/testing/segment-actions";
+import { fillField, pressButton } from "@/testing/user-actions";
 
 import { buildApiUrl } from "../../../../../dev/in-memory-api/replies";
 import { recordedEvents } from "../../../../../dev/in-memory-api/segments";

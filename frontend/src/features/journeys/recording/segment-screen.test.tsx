@@ -2,14 +2,8 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { emitSocketEvent } from "@/testing/fake-socket";
 import { advanceTime, renderApp } from "@/testing/render-app";
-import {
-  buildEvents,
-  fillField,
-  openLoadingEnd,
-  openSegment,
-  pressButton,
-  saveSegment,
-} from "@/testing/segment-actions";
+import { buildEvents, openLoadingEnd, openSegment, saveSegment } from "@/testing/segment-actions";
+import { fillField, pressButton } from "@/testing/user-actions";
 
 import {
   buildJourney,

@@ -14,11 +14,11 @@ import { useShowToast } from "@/components/toast";
 import { getToday } from "@/utils/company-time";
 import { playSuccessHaptic } from "@/utils/haptics";
 import { MAX_NOTE_LENGTH } from "@/utils/limits";
+import { FormSheet } from "@/widgets/form-sheet";
 
 import { EVENT_TYPES, isEndEventType } from "../../event-types";
 import { EVENT_TYPE_LABELS } from "../../labels";
 import { formatQuantity } from "../../quantity";
-import { FormSheet } from "../form-sheet";
 import { TimestampField } from "../timestamp-field";
 import {
   buildCorrectionRequest,

@@ -9,7 +9,7 @@ import { formatNumber, joinDetails } from "@/utils/format-text";
 import { formatShortDateTime } from "@/utils/format-time";
 import { VEHICLE_TYPES } from "@/widgets/vehicle-types";
 
-import { formatPlannedPeriod } from "../format-period";
+import { formatPlannedPeriod } from "../../format-period";
 
 export function JourneyOverview({ journey }: { journey: Journey }): ReactElement {
   const { vehicle, driver, sent_at: sentAt } = journey;

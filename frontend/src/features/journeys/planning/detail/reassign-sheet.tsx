@@ -9,10 +9,10 @@ import { ErrorMessage } from "@/components/field";
 import { Text } from "@/components/text";
 import { useShowToast } from "@/components/toast";
 import { playSuccessHaptic } from "@/utils/haptics";
+import { FormSheet } from "@/widgets/form-sheet";
 
 import { AssignmentFields } from "../assignment-fields";
 import { ASSIGNMENT_FIELD_BY_API_FIELD, assignmentSchema } from "../form-schemas";
-import { FormSheet } from "../form-sheet";
 
 const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 

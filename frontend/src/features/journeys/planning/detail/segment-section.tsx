@@ -15,7 +15,7 @@ import { joinDetails } from "@/utils/format-text";
 import { SEGMENT_STATUS_PILLS } from "../../labels";
 import { formatQuantity } from "../../quantity";
 import { describeSegmentFlag, FLAG_EXPLANATIONS } from "../flag-descriptions";
-import { formatPeriodAndWeight, formatRecordedPeriod } from "../format-period";
+import { formatPeriodAndWeight, formatRecordedPeriod } from "../../format-period";
 import { CorrectionSheet } from "./correction-sheet";
 import { FlagMessage } from "./flag-message";
 import { ConflictLog, EventTimeline } from "./segment-events";

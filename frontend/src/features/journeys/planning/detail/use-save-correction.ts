@@ -1,8 +1,8 @@
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 
-import { toApiError } from "@/api/api-error";
 import { useCorrectSegmentMutation, type SegmentCorrectionCreateRequest } from "@/api/generated";
+import { isIdConflict } from "@/api/id-conflict";
 
 /** Returns a function that saves a correction. A retry reuses the id, so that a lost reply causes no duplicate. */
 export function useSaveCorrection(segmentId: string): (request: SegmentCorrectionCreateRequest) => Promise<void> {
@@ -15,8 +15,8 @@ export function useSaveCorrection(segmentId: string): (request: SegmentCorrectio
     try {
       await postCorrection(correctionId);
     } catch (error) {
-      if (toApiError(error).code !== "id_conflict") throw error;
-      // An earlier attempt was stored with other values. A new correction outranks it.
+      if (!isIdConflict(error)) throw error;
+      // Corrections are append-only, so a new one replaces the stored attempt.
       const nextId = randomUUID();
       setCorrectionId(nextId);
       await postCorrection(nextId);

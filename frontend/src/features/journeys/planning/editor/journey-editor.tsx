@@ -14,7 +14,7 @@ import { useNow } from "@/hooks/use-now";
 import { joinDetails } from "@/utils/format-text";
 
 import { AssignmentFields } from "../assignment-fields";
-import { formatPlannedPeriod } from "../format-period";
+import { formatPlannedPeriod } from "../../format-period";
 import { getOverallPeriod } from "../schedule";
 import { DiscardDraftSheet } from "./discard-draft-sheet";
 import type { JourneyPlan } from "./journey-form";

@@ -2,6 +2,7 @@ import type { FieldErrors, FieldPath } from "react-hook-form";
 import { z } from "zod";
 
 import type { DriverSummary, JourneyDraftRequest, VehicleSummary } from "@/api/generated";
+import { formatList } from "@/utils/format-list";
 
 import { ASSIGNMENT_FIELD_BY_API_FIELD } from "../form-schemas";
 import type { SegmentPlan } from "./segment-form";
@@ -48,6 +49,8 @@ export function mapApiFields(plan: JourneyPlan): Record<string, FieldPath<Journe
 
 /** Names what has errors, because those fields may be scrolled out of view: "Check the vehicle and the driver." */
 export function summarizeErrors({ segments, vehicle, driver }: FieldErrors<JourneyPlan>): string | undefined {
-  const subjects = [segments && "the segments", vehicle && "the vehicle", driver && "the driver"].filter(Boolean);
-  return subjects.length > 0 ? `Check ${subjects.join(" and ")}.` : undefined;
+  const subjects = [segments && "the segments", vehicle && "the vehicle", driver && "the driver"].filter(
+    (subject) => subject !== undefined,
+  );
+  return subjects.length > 0 ? `Check ${formatList(subjects)}.` : undefined;
 }

@@ -11,7 +11,7 @@ import { spacing } from "@/theme";
 import { joinDetails } from "@/utils/format-text";
 
 import { formatQuantity } from "../../quantity";
-import { formatPeriodAndWeight } from "../format-period";
+import { formatPeriodAndWeight } from "../../format-period";
 import type { SegmentPlan } from "./segment-form";
 
 interface SegmentPlanCardProps {

@@ -7,8 +7,8 @@ import { ErrorMessage } from "@/components/field";
 import { Row } from "@/components/layout";
 import { FormTextField } from "@/components/text-field";
 import { formatCount } from "@/utils/format-text";
+import { FooterConfirmation, FormSheet } from "@/widgets/form-sheet";
 
-import { FooterConfirmation, FormSheet } from "../form-sheet";
 import { CargoFields, LocationField, PeriodFields } from "./segment-fields";
 import { segmentSchema, type SegmentFormValues, type SegmentPlan } from "./segment-form";
 

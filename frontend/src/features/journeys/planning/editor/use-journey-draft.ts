@@ -1,13 +1,12 @@
-import { randomUUID } from "expo-crypto";
-import { useRef, useState } from "react";
+import { useState } from "react";
 
-import { toApiError } from "@/api/api-error";
 import {
   useCreateJourneyMutation,
   useUpdateJourneyMutation,
   type Journey,
   type JourneyDraftRequest,
 } from "@/api/generated";
+import { useUpsert } from "@/api/use-upsert";
 
 interface JourneyDraft {
   journeyId: string;
@@ -20,31 +19,16 @@ interface JourneyDraft {
 
 /** Saves one draft under one id. `saveDraft` can be repeated after any failure, with the same or other values. */
 export function useJourneyDraft(openedDraft: Journey | undefined): JourneyDraft {
-  const [journeyId] = useState(() => openedDraft?.id ?? randomUUID());
+  const { recordId: journeyId, upsertRecord } = useUpsert(openedDraft?.id);
   const [savedJourney, setSavedJourney] = useState(openedDraft);
-  const isCreatedRef = useRef(openedDraft !== undefined);
   const [createJourney] = useCreateJourneyMutation();
   const [updateJourney, { error: updateError }] = useUpdateJourneyMutation();
 
-  function updateDraft(request: JourneyDraftRequest): Promise<Journey> {
-    return updateJourney({ journeyId, journeyDraftRequest: request }).unwrap();
-  }
-
-  async function createDraft(request: JourneyDraftRequest): Promise<Journey> {
-    try {
-      const journey = await createJourney({ journeyCreateRequest: { ...request, id: journeyId } }).unwrap();
-      isCreatedRef.current = true;
-      return journey;
-    } catch (error) {
-      if (toApiError(error).code !== "id_conflict") throw error;
-      // An earlier attempt, whose reply was lost, created the draft with other values.
-      isCreatedRef.current = true;
-      return updateDraft(request);
-    }
-  }
-
   async function saveDraft(request: JourneyDraftRequest): Promise<Journey> {
-    const journey = await (isCreatedRef.current ? updateDraft(request) : createDraft(request));
+    const journey = await upsertRecord({
+      createRecord: () => createJourney({ journeyCreateRequest: { ...request, id: journeyId } }).unwrap(),
+      updateRecord: () => updateJourney({ journeyId, journeyDraftRequest: request }).unwrap(),
+    });
     setSavedJourney(journey);
     return journey;
   }

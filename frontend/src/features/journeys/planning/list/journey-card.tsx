@@ -15,7 +15,7 @@ import { joinDetails } from "@/utils/format-text";
 
 import { JOURNEY_STATUS_PILLS } from "../../labels";
 import { FLAG_LABELS } from "../flag-descriptions";
-import { formatPlannedPeriod } from "../format-period";
+import { formatPlannedPeriod } from "../../format-period";
 
 interface JourneyAlert {
   tone: Tone;

@@ -12,7 +12,7 @@ interface FooterConfirmationProps {
   onCancel: () => void;
 }
 
-/** Confirms in the sheet's own footer, so that iOS never has to dismiss two modals at once. */
+/** Confirms in the sheet's own footer, so that the form stays visible. */
 export function FooterConfirmation({
   question,
   confirmLabel,
