@@ -5,7 +5,6 @@ import type {
   CampaignCounts,
   CampaignCreateRequest,
   CampaignTarget,
-  ChecklistTemplate,
   Inspector,
   PatchedCampaignFieldsRequest,
   Vehicle,
@@ -17,23 +16,6 @@ import { buildApiUrl, replyWithNoContent, replyWithPage, replyWithRow } from "./
 type TargetRow = CampaignTarget & { id: string };
 
 export const INSPECTOR: Inspector = { id: "inspector", name: "Grace Obi", hub_name: "North Hub" };
-
-export function buildTemplate(overrides: Partial<ChecklistTemplate> = {}): ChecklistTemplate {
-  const items = overrides.items ?? [
-    { code: "tread_depth", label: "Tread depth", is_critical: true },
-    { code: "spare_tyre", label: "Spare tyre and jack", is_critical: false },
-  ];
-  return {
-    id: "tyre-template",
-    name: "Tyre check",
-    is_routine: false,
-    is_active: true,
-    ...overrides,
-    items,
-    item_count: items.length,
-    critical_item_count: items.filter((item) => item.is_critical).length,
-  };
-}
 
 export function buildCampaign(overrides: Partial<Campaign> = {}): Campaign {
   return {
@@ -69,19 +51,8 @@ export function buildTarget(vehicle: Vehicle, overrides: Partial<CampaignTarget>
   };
 }
 
-const ROUTINE_TEMPLATE = buildTemplate({
-  id: "routine",
-  name: "Routine inspection",
-  is_routine: true,
-  items: [
-    { code: "service_brakes", label: "Brakes", is_critical: true },
-    { code: "horn", label: "Horn", is_critical: false },
-  ],
-});
-
 export const campaigns = createCollection<Campaign & { isDiscarded?: boolean }>();
 export const campaignTargets = createCollection<TargetRow>();
-export const templates = createCollection([ROUTINE_TEMPLATE, buildTemplate()]);
 
 function listCampaigns(status: string | null): Campaign[] {
   return campaigns.listRows().filter((row) => !row.isDiscarded && (!status || row.status === status));
@@ -91,12 +62,6 @@ function saveCampaign(id: unknown, changes: Partial<Campaign> & { isDiscarded?: 
   const campaign = buildCampaign({ ...campaigns.findRow(id), ...changes });
   campaigns.saveRows(campaign);
   return campaign;
-}
-
-function saveTemplate(id: unknown, changes: Partial<ChecklistTemplate>): ChecklistTemplate {
-  const template = buildTemplate({ ...templates.findRow(id), ...changes });
-  templates.saveRows(template);
-  return template;
 }
 
 export const campaignHandlers = [
@@ -130,14 +95,4 @@ export const campaignHandlers = [
     return replyWithNoContent();
   }),
   http.get(buildApiUrl("/inspectors"), () => replyWithPage([INSPECTOR])),
-  http.get(buildApiUrl("/checklist-templates"), () => replyWithPage(templates.listRows())),
-  http.get(buildApiUrl("/checklist-templates/:id"), ({ params }) => replyWithRow(templates.findRow(params.id))),
-  http.post<never, Partial<ChecklistTemplate>>(buildApiUrl("/checklist-templates"), async ({ request }) => {
-    const body = await request.json();
-    return replyWithRow(saveTemplate(body.id, body));
-  }),
-  http.put<{ id: string }, Partial<ChecklistTemplate>>(
-    buildApiUrl("/checklist-templates/:id"),
-    async ({ params, request }) => replyWithRow(saveTemplate(params.id, await request.json())),
-  ),
 ];

@@ -3,7 +3,6 @@ import { http, HttpResponse } from "msw";
 import type {
   CampaignWorklist,
   ChecklistItem,
-  ChecklistTemplate,
   DefectCounts,
   DefectDetail,
   InspectedVehicle,
@@ -15,29 +14,12 @@ import type {
   WorklistVehicle,
 } from "@/api/generated";
 
-import { findCaller } from "./accounts";
 import { createCollection } from "./collection";
 import { VAN } from "./company";
 import { buildApiUrl, replyWithPage, replyWithRow } from "./replies";
 
 const YESTERDAY_MORNING = "2027-01-07T09:00:00+05:30";
 const INSPECTED_VAN: InspectedVehicle = { ...VAN, is_out_of_service: false };
-
-export const BRAKES_ITEM: ChecklistItem = { code: "service_brakes", label: "Service brakes", is_critical: true };
-export const HORN_ITEM: ChecklistItem = { code: "horn", label: "Horn", is_critical: false };
-export const TREAD_ITEM: ChecklistItem = { code: "tread_depth", label: "Tread depth", is_critical: false };
-
-export function buildRoutineTemplate(items = [BRAKES_ITEM, HORN_ITEM]): ChecklistTemplate {
-  return {
-    id: "routine-template",
-    name: "Routine inspection",
-    is_routine: true,
-    is_active: true,
-    item_count: items.length,
-    critical_item_count: items.filter((item) => item.is_critical).length,
-    items,
-  };
-}
 
 export function buildWorklistVehicle(overrides: Partial<WorklistVehicle> = {}): WorklistVehicle {
   return {
@@ -101,7 +83,7 @@ export function buildInspection(overrides: Partial<Inspection> = {}): Inspection
     id: "inspection-1",
     vehicle: INSPECTED_VAN,
     kind: "routine",
-    template_id: "routine-template",
+    template_id: "routine",
     template_name: "Routine inspection",
     campaign_id: null,
     campaign_title: null,
@@ -122,7 +104,6 @@ export function buildInspection(overrides: Partial<Inspection> = {}): Inspection
   };
 }
 
-export const routineTemplates = createCollection([buildRoutineTemplate()]);
 export const worklistVehicles = createCollection([buildWorklistVehicle()]);
 export const worklistCampaigns = createCollection<WorklistCampaign>();
 export const inspections = createCollection<Inspection>();
@@ -144,10 +125,6 @@ export const inspectionHandlers = [
   ),
   http.get(buildApiUrl("/inspection-worklist/campaigns"), () =>
     replyWithRow({ campaigns: worklistCampaigns.listRows() } satisfies CampaignWorklist),
-  ),
-  // Other callers fall through to campaigns.ts, which stores an editable template with the id "routine".
-  http.get(buildApiUrl("/checklist-templates/routine"), ({ request }) =>
-    findCaller(request)?.roles.includes("inspector") ? replyWithRow(routineTemplates.listRows()[0]) : undefined,
   ),
   http.get(buildApiUrl("/vehicles/:id/inspection-status"), ({ params }) =>
     replyWithRow(worklistVehicles.findRow(params.id)),

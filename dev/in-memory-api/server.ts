@@ -6,6 +6,7 @@ import { accountHandlers } from "./accounts";
 import { adminHandlers } from "./admin";
 import { analyticsHandlers } from "./analytics";
 import { campaignHandlers } from "./campaigns";
+import { checklistHandlers } from "./checklists";
 import { resetCollections } from "./collection";
 import { commuteRequestHandlers } from "./commute-requests";
 import { companyHandlers } from "./company";
@@ -60,6 +61,7 @@ export const inMemoryApi = setupServer(
   ...journeyPlanningHandlers,
   ...inspectionHandlers,
   ...campaignHandlers,
+  ...checklistHandlers,
   ...analyticsHandlers,
   ...adminHandlers,
   ...notificationHandlers,

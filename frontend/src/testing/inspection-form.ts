@@ -3,12 +3,7 @@ import { fireEvent, screen, within } from "@testing-library/react-native";
 import type { InspectionCreateRequest } from "@/api/generated";
 
 import { listReceivedRequests } from "../../../dev/in-memory-api/server";
-import { advanceTime } from "./render-app";
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-  await advanceTime(0);
-}
+import { pressButton } from "./user-actions";
 
 export async function findResultOption(itemLabel: string, name: string) {
   return within(await screen.findByLabelText(itemLabel)).getByRole("radio", { name });

@@ -29,16 +29,6 @@ export function openLoadingEnd() {
   return openSegment({ events: buildEvents("load_start") });
 }
 
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name, disabled: false }));
-  await advanceTime(50);
-}
-
-export async function fillField(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  await advanceTime(0);
-}
-
 export function refuseNextEvent(segmentId: string, code: string, message: string) {
   const url = buildApiUrl(`/segments/${segmentId}/events`);
   inMemoryApi.use(http.post(url, () => replyWithError(422, code, message), { once: true }));

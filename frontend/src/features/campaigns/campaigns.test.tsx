@@ -4,9 +4,11 @@ import { http } from "msw";
 import { renderApp } from "@/testing/render-app";
 
 import { buildCampaign, buildTarget, campaigns, campaignTargets } from "../../../../dev/in-memory-api/campaigns";
+import { TREAD_ITEM } from "../../../../dev/in-memory-api/checklists";
 import { TRUCK, VAN } from "../../../../dev/in-memory-api/company";
+import { buildDefect, defects } from "../../../../dev/in-memory-api/inspections";
 import { buildApiUrl, replyWithError } from "../../../../dev/in-memory-api/replies";
-import { inMemoryApi } from "../../../../dev/in-memory-api/server";
+import { inMemoryApi, listReceivedRequests } from "../../../../dev/in-memory-api/server";
 
 async function openCampaign(overrides = {}) {
   campaigns.saveRows(buildCampaign(overrides));
@@ -36,6 +38,24 @@ test("a published campaign shows its coverage and defects", async () => {
   expect(await screen.findByText("75%")).toBeVisible();
   expect(screen.getByText("18 of 24")).toBeVisible();
   expect(screen.getByText("3 still open")).toBeVisible();
+});
+
+test("the Defects tile lists the defects of its campaign", async () => {
+  defects.saveRows(buildDefect(TREAD_ITEM));
+  await openCampaign();
+
+  fireEvent.press(await screen.findByText("3 still open"));
+
+  expect(await screen.findByText("Tread depth")).toBeVisible();
+  expect(listReceivedRequests("GET", "/defects")).toMatchObject([{ query: { campaign_id: "campaign-1" } }]);
+});
+
+test("the Out of service tile lists the vehicles that its caption omits", async () => {
+  await openCampaign({ findings: { defect_count: 2, open_defect_count: 2, out_of_service_vehicles: [TRUCK, VAN] } });
+
+  fireEvent.press(await screen.findByText(`${TRUCK.plate} and 1 more`));
+
+  expect(screen.getByText(VAN.plate)).toBeVisible();
 });
 
 test("Inspected replaces the remaining vehicles with the inspected ones and their results", async () => {

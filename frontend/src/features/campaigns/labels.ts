@@ -1,10 +1,9 @@
-import type { CampaignSummary, OwnerDepartment } from "@/api/generated";
+import type { CampaignSummary } from "@/api/generated";
 import type { PillProps } from "@/components/pill";
 import { getToday, parseCalendarDate } from "@/utils/company-time";
 import { formatCount, joinDetails } from "@/utils/format-text";
 import { formatDate } from "@/utils/format-time";
-
-export const LABEL_BY_DEPARTMENT: Record<OwnerDepartment, string> = { workshop: "Workshop", hse: "HSE" };
+import { LABEL_BY_DEPARTMENT } from "@/widgets/departments";
 
 export function getStatusPill({ status, has_started }: CampaignSummary): PillProps {
   if (status === "draft") return { label: "Draft", tone: "info" };

@@ -1,6 +1,7 @@
 import type { InspectedVehicle, OpenDefect } from "@/api/generated";
 import type { PillProps } from "@/components/pill";
 import { countDaysBetween, type CalendarDate } from "@/utils/company-time";
+import { formatList } from "@/utils/format-list";
 import { formatCount, joinDetails } from "@/utils/format-text";
 import { VEHICLE_TYPES } from "@/widgets/vehicle-types";
 
@@ -13,11 +14,6 @@ export function describeVehicle(vehicle: Pick<InspectedVehicle, "type" | "hub_na
 
 export function describeFailCount(failCount: number): string {
   return failCount === 0 ? "No fails" : formatCount(failCount, "fail");
-}
-
-/** "A", "A and B" or "A, B and C" */
-export function formatList(phrases: string[]): string {
-  return phrases.length > 1 ? `${phrases.slice(0, -1).join(", ")} and ${phrases.at(-1)}` : phrases.join("");
 }
 
 export function formatLabels(items: Pick<OpenDefect, "label">[]): string {

@@ -1,5 +1,6 @@
 import { isApiError } from "@/api/api-error";
 import { api, type InspectionAnswerRequest, type InspectionCreateRequest } from "@/api/generated";
+import { isIdConflict } from "@/api/id-conflict";
 import { useAppSelector } from "@/hooks/use-store";
 import { filterByHandler, selectOutboxEntries } from "@/offline/outbox-selectors";
 import { enqueueEntry } from "@/offline/outbox-thunks";
@@ -20,10 +21,6 @@ export type InspectionEntry = OutboxEntry<SignedInspection>;
 
 export function isCampaignRefusal(error: unknown): boolean {
   return isApiError(error) && "campaign_id" in error.field_errors;
-}
-
-function isIdConflict(error: unknown): boolean {
-  return isApiError(error) && error.status === 409;
 }
 
 export function buildAnswerRequests(items: DraftItem[]): Required<InspectionAnswerRequest>[] {

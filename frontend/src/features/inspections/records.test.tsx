@@ -1,16 +1,15 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { pressButton } from "@/testing/inspection-form";
-import { renderApp } from "@/testing/render-app";
+import { advanceTime, renderApp } from "@/testing/render-app";
+import { pressButton } from "@/testing/user-actions";
 
+import { BRAKES_ITEM, HORN_ITEM } from "../../../../dev/in-memory-api/checklists";
 import {
-  BRAKES_ITEM,
   buildDefect,
   buildInspection,
   buildOpenDefect,
   buildWorklistVehicle,
   defects,
-  HORN_ITEM,
   inspections,
   worklistVehicles,
 } from "../../../../dev/in-memory-api/inspections";
@@ -35,6 +34,28 @@ test("a superseded effect gives the vehicle's present status", async () => {
   await renderApp("/inspection/inspection-1", { login: "hse" });
 
   expect(await screen.findByText("A later inspection returned KT 117 VN to service.")).toBeVisible();
+});
+
+test("the defect list downloads thumbnails, and the full size only for an opened photo", async () => {
+  defects.saveRows(buildDefect(HORN_ITEM));
+  await renderApp("/defects", { login: "inspector" });
+
+  await pressButton("View photo: Horn");
+  await advanceTime(1000);
+
+  const queries = listReceivedRequests("GET", "/inspections/inspection-1/photos/photo-1").map(({ query }) => query);
+  expect(queries).toEqual([{ is_thumbnail: "true" }, {}]);
+});
+
+test("the photo viewer offers a retry when the full size does not load", async () => {
+  defects.saveRows(buildDefect(HORN_ITEM));
+  await renderApp("/defects", { login: "inspector" });
+  const thumbnail = await screen.findByLabelText("View photo: Horn");
+  setApiFault("offline");
+
+  fireEvent.press(thumbnail);
+
+  expect(await screen.findByRole("button", { name: "Retry full size" })).toBeEnabled();
 });
 
 test("Closed lists only the closed defects", async () => {

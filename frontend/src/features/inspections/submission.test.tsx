@@ -2,15 +2,9 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { http } from "msw";
 
-import {
-  answerItem,
-  failItem,
-  findResultOption,
-  listSubmittedBodies,
-  pressButton,
-  signAndSubmit,
-} from "@/testing/inspection-form";
+import { answerItem, failItem, findResultOption, listSubmittedBodies, signAndSubmit } from "@/testing/inspection-form";
 import { advanceTime, renderApp } from "@/testing/render-app";
+import { pressButton } from "@/testing/user-actions";
 
 import { buildWorklistCampaign, inspections, worklistCampaigns } from "../../../../dev/in-memory-api/inspections";
 import { buildApiUrl, replyWithError } from "../../../../dev/in-memory-api/replies";

@@ -2,20 +2,20 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import type { Campaign, CampaignFindings } from "@/api/generated";
+import type { Campaign } from "@/api/generated";
 import { Button } from "@/components/button";
 import { RowGroup } from "@/components/card";
 import { Column, Row } from "@/components/layout";
 import { ListRow } from "@/components/list-row";
 import { ProgressRing } from "@/components/progress-ring";
 import { Sheet } from "@/components/sheet";
-import { StatTile } from "@/components/stat-tile";
 import { Text } from "@/components/text";
 import { spacing } from "@/theme";
 import { formatCount, formatNumber, joinDetails } from "@/utils/format-text";
 
 import { describeTiming, getCoveragePercent } from "../labels";
 import { CampaignOverview } from "./campaign-overview";
+import { FindingTiles } from "./finding-tiles";
 
 function Statistic({ value, caption }: { value: string; caption: string }): ReactElement {
   return (
@@ -23,32 +23,6 @@ function Statistic({ value, caption }: { value: string; caption: string }): Reac
       <Text variant="heading">{value}</Text>
       <Text variant="caption">{caption}</Text>
     </Column>
-  );
-}
-
-function formatPlates([firstVehicle, ...otherVehicles]: { plate: string }[]): string {
-  if (!firstVehicle) return "None right now";
-  return otherVehicles.length > 0 ? `${firstVehicle.plate} and ${otherVehicles.length} more` : firstVehicle.plate;
-}
-
-function FindingTiles({ findings }: { findings: CampaignFindings }): ReactElement {
-  const { defect_count, open_defect_count, out_of_service_vehicles } = findings;
-  const openDefectText = open_defect_count > 0 ? `${formatNumber(open_defect_count)} still open` : "All closed";
-  return (
-    <Row gap="sm" align="stretch">
-      <StatTile
-        tone={open_defect_count > 0 ? "warning" : "neutral"}
-        label="Defects"
-        value={formatNumber(defect_count)}
-        caption={defect_count > 0 ? openDefectText : "None found"}
-      />
-      <StatTile
-        tone={out_of_service_vehicles.length > 0 ? "danger" : "neutral"}
-        label="Out of service"
-        value={formatNumber(out_of_service_vehicles.length)}
-        caption={formatPlates(out_of_service_vehicles)}
-      />
-    </Row>
   );
 }
 
@@ -102,7 +76,7 @@ export function CoverageSummary({ campaign }: { campaign: Campaign }): ReactElem
         </Row>
         <OverviewRow campaign={campaign} />
       </RowGroup>
-      <FindingTiles findings={campaign.findings} />
+      <FindingTiles campaign={campaign} />
     </Column>
   );
 }

@@ -2,40 +2,36 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { http, HttpResponse } from "msw";
 
 import { advanceTime, renderApp } from "@/testing/render-app";
+import { fillField, pressButton } from "@/testing/user-actions";
 
 import { buildCampaign, campaigns, INSPECTOR } from "../../../../../dev/in-memory-api/campaigns";
 import { TRUCK, VAN } from "../../../../../dev/in-memory-api/company";
 import { buildApiUrl, replyWithError, replyWithPage } from "../../../../../dev/in-memory-api/replies";
 import { inMemoryApi, listReceivedRequests, setApiFault } from "../../../../../dev/in-memory-api/server";
 
-async function pressControl(name, role = "button") {
+async function selectOption(name, role) {
   fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(0);
-}
-
-async function enterText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
   await advanceTime(0);
 }
 
 async function fillDraft() {
   await renderApp("/campaign/new", { login: "hse" });
-  await enterText("Title", "Brake week");
-  await enterText("Focus", "Pads and discs.");
-  await pressControl("Checklist: Choose");
-  await pressControl(/Tyre check/, "radio");
+  await fillField("Title", "Brake week");
+  await fillField("Focus", "Pads and discs.");
+  await pressButton("Checklist: Choose");
+  await selectOption(/Tyre check/, "radio");
 }
 
 async function fillPublishableDraft() {
   await fillDraft();
-  await pressControl("Inspectors: Choose");
-  await pressControl(/Grace Obi/, "checkbox");
-  await pressControl(/^Done/);
+  await pressButton("Inspectors: Choose");
+  await selectOption(/Grace Obi/, "checkbox");
+  await pressButton(/^Done/);
 }
 
 async function confirmPublish() {
-  await pressControl("Publish");
-  await pressControl("Publish campaign");
+  await pressButton("Publish");
+  await pressButton("Publish campaign");
 }
 
 function overrideNextPost(path, buildReply) {
@@ -45,7 +41,7 @@ function overrideNextPost(path, buildReply) {
 test("Save draft stores a campaign without inspectors and does not publish it", async () => {
   await fillDraft();
 
-  await pressControl("Save draft");
+  await pressButton("Save draft");
 
   expect(await screen.findByText("Draft saved")).toBeVisible();
   expect(campaigns.listRows()).toMatchObject([
@@ -55,9 +51,9 @@ test("Save draft stores a campaign without inspectors and does not publish it", 
 
 test("Publish names every field that blocks it", async () => {
   await renderApp("/campaign/new", { login: "hse" });
-  await pressControl("Chosen vehicles", "radio");
+  await selectOption("Chosen vehicles", "radio");
 
-  await pressControl("Publish");
+  await pressButton("Publish");
 
   expect(await screen.findByText("Check the title, focus, checklist, vehicles and inspectors.")).toBeVisible();
   expect(screen.queryByText("Publish this campaign?")).toBeNull();
@@ -66,7 +62,7 @@ test("Publish names every field that blocks it", async () => {
 test("a start date after the end date shows an error", async () => {
   await renderApp("/campaign/new", { login: "hse" });
 
-  await pressControl(/^First day/);
+  await pressButton(/^First day/);
   fireEvent(screen.getByTestId("date-time-picker"), "confirm", new Date("2027-02-01T12:00:00+05:30"));
 
   expect(await screen.findByText("The last day cannot be before the first day.")).toBeVisible();
@@ -74,19 +70,38 @@ test("a start date after the end date shows an error", async () => {
 
 test("a type shortcut adds its vehicles to those already chosen", async () => {
   await fillDraft();
-  await pressControl("Chosen vehicles", "radio");
-  await pressControl("Vehicles: Choose");
-  await pressControl(/KT 117 VN/, "checkbox");
-  await pressControl(/^Done/);
+  await selectOption("Chosen vehicles", "radio");
+  await pressButton("Vehicles: Choose");
+  await selectOption(/KT 117 VN/, "checkbox");
+  await pressButton(/^Done/);
   inMemoryApi.use(http.get(buildApiUrl("/vehicles"), () => replyWithPage([TRUCK])));
 
-  await pressControl("Add all trucks");
+  await pressButton("Add all trucks");
   await screen.findByText("2 vehicles");
-  await pressControl("Save draft");
+  await pressButton("Save draft");
 
   await screen.findByText("Draft saved");
   expect(campaigns.listRows()).toMatchObject([{ vehicle_ids: [VAN.id, TRUCK.id] }]);
 });
+
+test.each(["/campaign/new", "/campaign/campaign-1/edit"])(
+  "a template created from %s is selected in the same form",
+  async (url) => {
+    campaigns.saveRows(buildCampaign({ status: "draft" }));
+    await renderApp(url, { login: "hse" });
+    await fillField("Title", "Winch week");
+    await pressButton("New checklist");
+    await fillField("Name", "Winches");
+    await pressButton("Add item");
+    await fillField("What to check", "Winch cable");
+    await pressButton("Done");
+
+    await pressButton("Save");
+
+    expect(await screen.findByLabelText("Checklist: Winches")).toBeVisible();
+    expect(screen.getByLabelText("Title")).toHaveDisplayValue("Winch week");
+  },
+);
 
 test("an edit after a refused publish updates the same campaign", async () => {
   await fillPublishableDraft();
@@ -96,7 +111,7 @@ test("an edit after a refused publish updates the same campaign", async () => {
   await confirmPublish();
   await screen.findByText("Check the inspectors.");
 
-  await enterText("Title", "Brake month");
+  await fillField("Title", "Brake month");
   await confirmPublish();
 
   await screen.findByText("Campaign published");
@@ -124,7 +139,7 @@ test("a create that conflicts with its own earlier attempt becomes an update", a
     return replyWithError(409, "id_conflict", "This was already saved with other values.");
   });
 
-  await pressControl("Save draft");
+  await pressButton("Save draft");
 
   await screen.findByText("Draft saved");
   expect(campaigns.listRows()).toMatchObject([{ title: "Brake week" }]);
@@ -137,7 +152,7 @@ test.each([
   await fillDraft();
   setApiFault(fault);
 
-  await pressControl("Save draft");
+  await pressButton("Save draft");
   await advanceTime(15_000);
 
   expect(await screen.findByText(message)).toBeVisible();
@@ -148,8 +163,8 @@ test("a published campaign sends only its title, focus and inspectors", async ()
   campaigns.saveRows(buildCampaign());
   await renderApp("/campaign/campaign-1/edit", { login: "hse" });
 
-  await enterText("Title", "Wet season tyres");
-  await pressControl("Save changes");
+  await fillField("Title", "Wet season tyres");
+  await pressButton("Save changes");
 
   await screen.findByText("Changes saved");
   expect(listReceivedRequests("PATCH", "/campaigns/campaign-1")[0].body).toEqual({
@@ -161,10 +176,10 @@ test("a published campaign sends only its title, focus and inspectors", async ()
 
 test("leaving an edited campaign asks first", async () => {
   await renderApp("/campaigns", { login: "hse" });
-  await pressControl("New campaign");
-  await enterText("Title", "Brake week");
+  await pressButton("New campaign");
+  await fillField("Title", "Brake week");
 
-  await pressControl("Back");
+  await pressButton("Back");
 
   expect(await screen.findByText("Discard your changes?")).toBeVisible();
 });
@@ -172,10 +187,10 @@ test("leaving an edited campaign asks first", async () => {
 test("a saved edit returns to the updated campaign without asking", async () => {
   campaigns.saveRows(buildCampaign({ status: "draft" }));
   await renderApp("/campaign/campaign-1", { login: "hse" });
-  await pressControl("Edit");
-  await enterText("Title", "Wet season tyres");
+  await pressButton("Edit");
+  await fillField("Title", "Wet season tyres");
 
-  await pressControl("Save draft");
+  await pressButton("Save draft");
 
   expect(await screen.findByRole("heading", { name: "Wet season tyres" })).toBeVisible();
   expect(screen.queryByText("Discard your changes?")).toBeNull();

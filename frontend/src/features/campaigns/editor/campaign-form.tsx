@@ -14,6 +14,7 @@ import { ActionBar, ScrollBody } from "@/components/screen";
 import { Section } from "@/components/section";
 import { FormTextField } from "@/components/text-field";
 import { useShowToast } from "@/components/toast";
+import { formatList } from "@/utils/format-list";
 import { playSuccessHaptic } from "@/utils/haptics";
 import { MAX_NOTE_LENGTH } from "@/utils/limits";
 import { navigateBack } from "@/utils/navigation";
@@ -51,9 +52,7 @@ const LABEL_BY_FIELD: Partial<Record<keyof CampaignValues, string>> = {
 /** The form is taller than a phone's screen, so the action bar names the invalid fields. */
 function summarizeErrors(errors: FieldErrors<CampaignValues>): string | undefined {
   const labels = Object.entries(LABEL_BY_FIELD).flatMap(([fieldName, label]) => (fieldName in errors ? [label] : []));
-  const lastLabel = labels.pop();
-  if (!lastLabel) return undefined;
-  return labels.length > 0 ? `Check the ${labels.join(", ")} and ${lastLabel}.` : `Check the ${lastLabel}.`;
+  return labels.length > 0 ? `Check the ${formatList(labels)}.` : undefined;
 }
 
 export function CampaignForm({ campaign }: { campaign?: Campaign }): ReactElement {

@@ -3,9 +3,9 @@ import { useController, type Control } from "react-hook-form";
 
 import { Field } from "@/components/field";
 import { SegmentedControl } from "@/components/segmented-control";
+import { LABEL_BY_DEPARTMENT } from "@/widgets/departments";
 
 import type { CampaignValues } from "../campaign-values";
-import { LABEL_BY_DEPARTMENT } from "../labels";
 
 const OPTIONS = Object.entries(LABEL_BY_DEPARTMENT).map(([value, label]) => ({ value, label }));
 

@@ -6,9 +6,9 @@ import {
   useUpdateCampaignMutation,
   type Campaign,
 } from "@/api/generated";
+import { useUpsert } from "@/api/use-upsert";
 
 import { toCampaignRequest, type CampaignValues } from "../campaign-values";
-import { useUpsert } from "../use-upsert";
 
 interface CampaignWrites {
   saveCampaign(values: CampaignValues): Promise<Campaign>;

@@ -7,10 +7,10 @@ import type { ChecklistItem } from "@/api/generated";
 import { Button } from "@/components/button";
 import { RowGroup } from "@/components/card";
 import { Row } from "@/components/layout";
-import { Sheet } from "@/components/sheet";
 import { SwitchRow } from "@/components/switch-row";
 import { Text } from "@/components/text";
 import { FormTextField } from "@/components/text-field";
+import { FormSheet } from "@/widgets/form-sheet";
 
 import { MAX_ITEM_COUNT, MAX_ITEM_LABEL_LENGTH } from "../limits";
 import { findDuplicateItem, findItemByCode, insertItem, removeItem, resolveItemCode } from "./template-items";
@@ -85,7 +85,12 @@ export function ItemSheet({ editedItem, items, storedItems, onChange, onClose }:
   );
 
   return (
-    <Sheet title={`Item ${itemIndex + 1}`} onClose={onClose} footer={footer}>
+    <FormSheet
+      title={`Item ${itemIndex + 1}`}
+      hasUnsavedChanges={form.formState.isDirty}
+      onClose={onClose}
+      footer={footer}
+    >
       <FormTextField
         control={form.control}
         name="label"
@@ -121,6 +126,6 @@ export function ItemSheet({ editedItem, items, storedItems, onChange, onClose }:
           selectTextOnFocus
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

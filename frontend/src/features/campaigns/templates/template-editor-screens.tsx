@@ -6,6 +6,7 @@ import { IconButton } from "@/components/icon-button";
 import { QueryView } from "@/components/query-view";
 import { Screen } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
+import { navigateBack } from "@/utils/navigation";
 
 import { TemplateForm } from "./template-form";
 
@@ -18,15 +19,28 @@ function TemplateCopyForm({ sourceId }: { sourceId: string }): ReactElement {
   );
 }
 
+type NewTemplateParameters = {
+  /** The template to copy. */
+  sourceId?: string;
+  /** The path of the campaign editor that opened this screen, and that selects the new template. */
+  editorPath?: string;
+};
+
 export function NewTemplateScreen(): ReactElement {
-  const { sourceId } = useLocalSearchParams<{ sourceId?: string }>();
+  const { sourceId, editorPath } = useLocalSearchParams<NewTemplateParameters>();
+
+  function closeScreen(templateId: string): void {
+    if (editorPath?.startsWith("/campaign/")) router.dismissTo(`${editorPath}?newTemplateId=${templateId}`);
+    else navigateBack();
+  }
+
   return (
     <Screen>
       <ScreenHeader title="New checklist" subtitle="For campaigns" />
       {sourceId ? (
         <TemplateCopyForm sourceId={sourceId} />
       ) : (
-        <TemplateForm initialValues={{ name: "", items: [], is_active: true }} />
+        <TemplateForm initialValues={{ name: "", items: [], is_active: true }} onSaved={closeScreen} />
       )}
     </Screen>
   );

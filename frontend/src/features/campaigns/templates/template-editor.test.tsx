@@ -1,14 +1,10 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { advanceTime, renderApp } from "@/testing/render-app";
+import { pressButton } from "@/testing/user-actions";
 
-import { buildTemplate, templates } from "../../../../../dev/in-memory-api/campaigns";
+import { BRAKES_ITEM, buildTemplate, templates } from "../../../../../dev/in-memory-api/checklists";
 import { setApiFault } from "../../../../../dev/in-memory-api/server";
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-  await advanceTime(0);
-}
 
 async function openEditor(url = "/checklist/tyre-template") {
   await renderApp(url, { login: "hse" });
@@ -57,6 +53,15 @@ test("Done closes the sheet without an item when no label is entered", async () 
   expect(screen.getByText("2 items")).toBeVisible();
 });
 
+test("closing the sheet with a typed label asks first", async () => {
+  await openEditor();
+  await pressButton("Add item");
+
+  await submitItemLabel("Valve caps", "Close");
+
+  expect(screen.getByText("Discard your changes?")).toBeVisible();
+});
+
 test("a template without items is not saved", async () => {
   await openEditor("/checklist/new");
 
@@ -69,10 +74,10 @@ test("an added routine item keeps the routine template's code", async () => {
   await openEditor();
 
   await pressButton("Add routine items");
-  fireEvent.press(await screen.findByRole("checkbox", { name: /Brakes/ }));
+  fireEvent.press(await screen.findByRole("checkbox", { name: /Service brakes/ }));
   await pressButton(/^Done/);
 
-  expect((await saveTemplate()).items.at(-1)).toEqual({ code: "service_brakes", label: "Brakes", is_critical: true });
+  expect((await saveTemplate()).items.at(-1)).toEqual(BRAKES_ITEM);
 });
 
 test("a renamed item keeps its code", async () => {

@@ -10,6 +10,7 @@ import {
   type ChecklistItem,
 } from "@/api/generated";
 import { useFormSubmit } from "@/api/use-form-submit";
+import { useUpsert } from "@/api/use-upsert";
 import { Button } from "@/components/button";
 import { RowGroup } from "@/components/card";
 import { DiscardGuard } from "@/components/discard-guard";
@@ -24,7 +25,6 @@ import { playSuccessHaptic } from "@/utils/haptics";
 import { navigateBack } from "@/utils/navigation";
 
 import { MAX_ITEM_COUNT, MAX_NAME_LENGTH } from "../limits";
-import { useUpsert } from "../use-upsert";
 import { ItemList } from "./item-list";
 import { ItemSheet } from "./item-sheet";
 import { RoutineItemPicker } from "./routine-item-picker";
@@ -45,9 +45,15 @@ interface TemplateFormProps {
   initialValues: TemplateValues;
   existingId?: string;
   canDeactivate?: boolean;
+  onSaved?: (templateId: string) => void;
 }
 
-export function TemplateForm({ initialValues, existingId, canDeactivate }: TemplateFormProps): ReactElement {
+export function TemplateForm({
+  initialValues,
+  existingId,
+  canDeactivate,
+  onSaved = navigateBack,
+}: TemplateFormProps): ReactElement {
   const form = useForm({ resolver: zodResolver(templateSchema), defaultValues: initialValues });
   const { errors } = form.formState;
   const {
@@ -71,7 +77,7 @@ export function TemplateForm({ initialValues, existingId, canDeactivate }: Templ
     });
     playSuccessHaptic();
     showToast({ title: "Checklist saved" });
-    navigateBack();
+    onSaved(templateId);
   }
 
   const { submitForm, isSubmitting, hasUnsavedChanges, errorMessage } = useFormSubmit(form, saveValues);

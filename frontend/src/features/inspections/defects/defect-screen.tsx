@@ -14,7 +14,7 @@ import { joinDetails } from "@/utils/format-text";
 import { formatDateTime } from "@/utils/format-time";
 
 import { InspectActionBar } from "../inspect-action-bar";
-import { InspectionThumbnail } from "../inspection-photo";
+import { InspectionThumbnail } from "../inspection-thumbnail";
 import { getDefectPill } from "../rows/defect-row";
 import { FailRow } from "../rows/fail-row";
 import { StatusRow } from "../rows/status-row";

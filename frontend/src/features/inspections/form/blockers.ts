@@ -1,7 +1,7 @@
+import { formatList } from "@/utils/format-list";
 import { formatCount } from "@/utils/format-text";
 import { getAttachedPhoto } from "@/widgets/photos/photo-input";
 
-import { formatList } from "../descriptions";
 import type { Answer, InspectionDraft } from "../inspection-draft";
 import { parseOdometerKm } from "./odometer";
 

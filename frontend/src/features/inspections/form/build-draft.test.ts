@@ -1,13 +1,7 @@
 import type { ChecklistItem, ItemResult } from "@/api/generated";
 
-import {
-  BRAKES_ITEM,
-  buildOpenDefect,
-  buildRoutineTemplate,
-  buildWorklistVehicle,
-  HORN_ITEM,
-  TREAD_ITEM,
-} from "../../../../../dev/in-memory-api/inspections";
+import { BRAKES_ITEM, buildRoutineTemplate, HORN_ITEM, TREAD_ITEM } from "../../../../../dev/in-memory-api/checklists";
+import { buildOpenDefect, buildWorklistVehicle } from "../../../../../dev/in-memory-api/inspections";
 import type { InspectionDraft } from "../inspection-draft";
 import { buildEmptyDraft, resumeDraft } from "./build-draft";
 

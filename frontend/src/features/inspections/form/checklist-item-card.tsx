@@ -44,7 +44,6 @@ interface FailFieldsProps {
 
 function FailFields({ item, isValidationShown, onChange }: FailFieldsProps): ReactElement {
   const missingInputs = listMissingItemInputs(item.answer);
-  const isPhotoMissing = missingInputs.includes("photo");
   return (
     <>
       <TextField
@@ -58,10 +57,10 @@ function FailFields({ item, isValidationShown, onChange }: FailFieldsProps): Rea
         errorMessage={isValidationShown && missingInputs.includes("remark") ? "Say what is wrong." : undefined}
       />
       <PhotoInput caption={item.label} value={item.answer.photo} onChange={(photo) => onChange({ photo })}>
-        <Text variant="strong" color={isPhotoMissing ? "danger" : "primary"}>
-          {isPhotoMissing ? "Add a photo" : "Photo added"}
+        <Text variant="strong" color="danger">
+          Add a photo
         </Text>
-        <Text variant="caption">{isPhotoMissing ? "Every fail needs one." : "Tap it to enlarge."}</Text>
+        <Text variant="caption">Every fail needs one.</Text>
       </PhotoInput>
       {item.isAlwaysCritical ? (
         <Text variant="caption">A critical fail takes this vehicle out of service.</Text>

@@ -1,17 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import * as segmentedControlModule from "@/components/segmented-control";
-import {
-  answerItem,
-  failItem,
-  findResultOption,
-  listSubmittedBodies,
-  pressButton,
-  signAndSubmit,
-} from "@/testing/inspection-form";
+import { answerItem, failItem, findResultOption, listSubmittedBodies, signAndSubmit } from "@/testing/inspection-form";
 import { advanceTime, renderApp } from "@/testing/render-app";
+import { pressButton } from "@/testing/user-actions";
 
-import { buildRoutineTemplate, routineTemplates } from "../../../../../dev/in-memory-api/inspections";
+import { buildRoutineTemplate, templates } from "../../../../../dev/in-memory-api/checklists";
 
 const renderForm = () => renderApp("/inspect/van", { login: "inspector" });
 
@@ -21,7 +15,7 @@ test("an answer on a 200-item checklist renders only its own item again", async 
     label: `Item ${index}`,
     is_critical: false,
   }));
-  routineTemplates.saveRows(buildRoutineTemplate(items));
+  templates.saveRows(buildRoutineTemplate(items));
   const renderSpy = jest.spyOn(segmentedControlModule, "SegmentedControl");
   await renderForm();
   const passOption = await findResultOption("Item 199", "Pass");

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useCallback, useEffect, useRef, useState, type ReactElement } from "react";
+import { useCallback, useDeferredValue, useEffect, useRef, useState, type ReactElement } from "react";
 import { AccessibilityInfo, Keyboard, StyleSheet, View, type TextInput } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
@@ -20,6 +20,8 @@ import { listMissingItemInputs, listMissingSignOffInputs } from "./blockers";
 import { ChecklistItemCard } from "./checklist-item-card";
 import { SignOffFields } from "./sign-off-fields";
 import { SubmitBar } from "./submit-bar";
+
+const INITIAL_RENDERED_ITEM_COUNT = 20;
 
 interface InspectionFormProps {
   /** Read once, at mount. */
@@ -53,6 +55,8 @@ export function InspectionForm({
   const isEdited = draft !== uneditedDraft;
   const { vehicle, campaign, items } = draft;
   const answerCount = countAnswers(items);
+  // showFirstBlocker measures any card, so all are mounted. Those outside the viewport follow in a background render.
+  const renderedItemCount = useDeferredValue(items.length, INITIAL_RENDERED_ITEM_COUNT);
 
   useEffect(() => {
     if (isEdited) onChange(draft);
@@ -113,7 +117,7 @@ export function InspectionForm({
               message="It returns to service when nothing fails and every critical defect passes."
             />
           )}
-          {items.map((item) => (
+          {items.slice(0, renderedItemCount).map((item) => (
             <ChecklistItemCard
               key={item.code}
               item={item}

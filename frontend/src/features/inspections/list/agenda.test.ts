@@ -1,8 +1,5 @@
-import {
-  buildRoutineTemplate,
-  buildWorklistCampaign,
-  buildWorklistVehicle,
-} from "../../../../../dev/in-memory-api/inspections";
+import { buildRoutineTemplate } from "../../../../../dev/in-memory-api/checklists";
+import { buildWorklistCampaign, buildWorklistVehicle } from "../../../../../dev/in-memory-api/inspections";
 import { buildEmptyDraft } from "../form/build-draft";
 import { buildAgenda } from "./agenda";
 

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import type { OwnerDepartment } from "@/api/generated";
 import { Column, Row } from "@/components/layout";
 import { Pill } from "@/components/pill";
 import { ProgressBar } from "@/components/progress-bar";
@@ -9,10 +8,9 @@ import { Text } from "@/components/text";
 import { spacing } from "@/theme";
 import { formatCount, formatNumber, joinDetails } from "@/utils/format-text";
 import { formatDate } from "@/utils/format-time";
+import { LABEL_BY_DEPARTMENT } from "@/widgets/departments";
 
 import type { CampaignTasks } from "./agenda";
-
-const LABEL_BY_DEPARTMENT: Record<OwnerDepartment, string> = { hse: "HSE", workshop: "Workshop" };
 
 interface CampaignSummaryProps extends Omit<CampaignTasks, "tasks"> {
   isFocusShown: boolean;

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { answerItem, pressButton } from "@/testing/inspection-form";
+import { answerItem } from "@/testing/inspection-form";
 import { renderApp } from "@/testing/render-app";
+import { pressButton } from "@/testing/user-actions";
 
 import {
   buildInspection,

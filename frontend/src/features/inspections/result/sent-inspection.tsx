@@ -13,7 +13,7 @@ import { Section } from "@/components/section";
 import { joinDetails } from "@/utils/format-text";
 import { formatDateTime } from "@/utils/format-time";
 
-import { InspectionThumbnail } from "../inspection-photo";
+import { InspectionThumbnail } from "../inspection-thumbnail";
 import { DefectRow } from "../rows/defect-row";
 import { VehicleRow } from "../rows/vehicle-row";
 import { OutcomeCard } from "./outcome-card";

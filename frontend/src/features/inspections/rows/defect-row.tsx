@@ -6,7 +6,7 @@ import { Text } from "@/components/text";
 import { formatDateTime } from "@/utils/format-time";
 
 import { CRITICAL_PILL } from "../descriptions";
-import { InspectionThumbnail } from "../inspection-photo";
+import { InspectionThumbnail } from "../inspection-thumbnail";
 import { FailRow } from "./fail-row";
 
 export function getDefectPill(defect: Defect): PillProps {

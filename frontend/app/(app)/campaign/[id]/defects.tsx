@@ -1,0 +1,1 @@
+export { CampaignDefectsScreen as default } from "@/features/inspections/defects/campaign-defects-screen";
