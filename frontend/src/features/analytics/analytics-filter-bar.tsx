@@ -46,17 +46,13 @@ export function AnalyticsFilterBar({ filter, onChange }: AnalyticsFilterBarProps
           isSelected={hub !== null}
           onPress={() => setOpenSheet("hub")}
         />
+        {customRange && (
+          <Chip isMenu isSelected label={formatDateRange(customRange)} onPress={() => setOpenSheet("dates")} />
+        )}
         <ChipOptions
           options={PRESET_OPTIONS}
           value={customRange ? null : presetDayCount}
           onChange={(dayCount) => onChange({ hub, presetDayCount: dayCount, customRange: null })}
-        />
-        <Chip
-          isMenu
-          icon="calendar-outline"
-          label={customRange ? formatDateRange(customRange) : "Custom dates"}
-          isSelected={customRange !== null}
-          onPress={() => setOpenSheet("dates")}
         />
       </ChipRow>
       {openSheet === "hub" && (

@@ -7,6 +7,7 @@ import { ScreenHeader } from "@/components/screen-header";
 import { usePollingOptions } from "@/hooks/use-polling-options";
 
 import { AnalyticsFilterBar, DEFAULT_FILTER, getFilterRange } from "./analytics-filter-bar";
+import { CustomDatesButton } from "./custom-dates-button";
 import { formatDateRange } from "./date-range";
 import { ReportView } from "./report-view";
 import { ShareButton } from "./share-button";
@@ -27,7 +28,12 @@ export function AnalyticsScreen(): ReactElement {
         isTab
         title="Analytics"
         subtitle={formatDateRange(range)}
-        trailing={<ShareButton hub={filter.hub} range={range} />}
+        trailing={
+          <>
+            <CustomDatesButton range={range} onSelect={(customRange) => setFilter({ ...filter, customRange })} />
+            <ShareButton hub={filter.hub} range={range} />
+          </>
+        }
       >
         <AnalyticsFilterBar filter={filter} onChange={setFilter} />
       </ScreenHeader>

@@ -15,7 +15,7 @@ async function openAnalytics() {
 }
 
 async function submitStartDate(date: string) {
-  fireEvent.press(screen.getByText("Custom dates"));
+  fireEvent.press(screen.getByLabelText("Custom dates"));
   fireEvent.press(screen.getByLabelText(/^From:/));
   fireEvent(screen.getByTestId("date-time-picker"), "confirm", new Date(`${date}T12:00:00+05:30`));
   fireEvent.press(screen.getByText("Show figures"));

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
-import { shareCsvFile } from "@/api/downloads";
-import { Button } from "@/components/button";
+import { shareSpreadsheet } from "@/api/downloads";
+import { IconButton } from "@/components/icon-button";
 import { useShowToast } from "@/components/toast";
 import { useAsyncAction } from "@/hooks/use-async-action";
 import { useAppDispatch } from "@/hooks/use-store";
@@ -27,21 +27,16 @@ export function ShareButton({ hub, range }: ShareButtonProps): ReactElement {
   const { runAction, isRunning } = useAsyncAction(async () => {
     try {
       await dispatch(
-        shareCsvFile(buildFileName({ hub, range }), "/api/v1/analytics/export", { ...range, hub_id: hub?.id }),
+        shareSpreadsheet(buildFileName({ hub, range }), "csv", "/api/v1/analytics/export", {
+          ...range,
+          hub_id: hub?.id,
+        }),
       );
     } catch (error) {
       showToast({ tone: "danger", title: "The figures were not shared", message: getUserMessage(error) });
     }
   });
   return (
-    <Button
-      label="CSV"
-      accessibilityLabel="Share as CSV"
-      icon="share-outline"
-      variant="secondary"
-      isCompact
-      isLoading={isRunning}
-      onPress={runAction}
-    />
+    <IconButton icon="share-outline" accessibilityLabel="Share as CSV" isDisabled={isRunning} onPress={runAction} />
   );
 }
