@@ -1,7 +1,9 @@
 import type { Page } from "@playwright/test";
 
+import { pressButton } from "../support/buttons";
 import { expect, getVisibleText, test as base } from "../support/fixtures";
 import type { TestHub } from "../support/hub";
+import { dropNextReply } from "../support/lost-replies";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -24,10 +26,6 @@ const test = base.extend<{ scenario: Scenario; ownerPage: Page }>({
     await provide(page);
   },
 });
-
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole("button", { name, exact: true }).click();
-}
 
 async function fillField(page: Page, name: string, text: string) {
   await page.getByRole("textbox", { name, exact: true }).fill(text);
@@ -70,11 +68,6 @@ async function confirmPublish(page: Page) {
   await pressButton(page, "Publish campaign");
 }
 
-/** The server handles the next matching request, but its reply never reaches the app. */
-async function dropNextReply(page: Page, urlPattern: RegExp) {
-  await page.route(urlPattern, (route) => route.fetch().then(() => route.abort()), { times: 1 });
-}
-
 async function listStoredCampaigns({ owner, title }: Scenario) {
   return (await owner.api.get(`/campaigns?search=${encodeURIComponent(title)}`)).results;
 }
@@ -103,6 +96,7 @@ test("coverage of a campaign on a new template rises after an inspection", async
   await selectOption(ownerPage, "Parking brake");
   await pressButton(ownerPage, /^Done/);
   await pressButton(ownerPage, "Save");
+  await ownerPage.getByRole("button", { name: `Checklist: ${templateName}` }).waitFor();
   await fillCampaign(ownerPage, scenario, templateName);
   await confirmPublish(ownerPage);
   await expect(getVisibleText(ownerPage, "0 of 2")).toBeVisible();

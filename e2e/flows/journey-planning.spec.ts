@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { expect, getVisibleText, test } from "../support/fixtures";
 import type { TestHub } from "../support/hub";
+import { dropNextReply } from "../support/lost-replies";
 
 function getTimestamp(minuteOffset: number) {
   return new Date(Date.now() + minuteOffset * 60_000).toISOString();
@@ -42,11 +43,6 @@ async function addSegment(page: Page, destinationName: string, cargo: string) {
   await page.getByRole("textbox", { name: "Quantity" }).fill("12,5");
   await page.getByRole("radio", { name: "pallets" }).click();
   await pressButton(page, "Add to journey");
-}
-
-/** The server handles the next POST to `urlPattern`, and the app gets a network error. */
-async function dropNextReply(page: Page, urlPattern: RegExp) {
-  await page.route(urlPattern, (route) => route.fetch().then(() => route.abort()), { times: 1 });
 }
 
 test("a planner plans two segments and sends them to a driver", async ({ hub, openPhone }) => {

@@ -1,10 +1,11 @@
 import type { Page } from "@playwright/test";
 
 import { disconnectApi, restoreApi } from "../support/api-conditions";
+import { pressButton } from "../support/buttons";
 import { COMPANY_TIME_ZONE } from "../support/environment";
 import { expect, getVisibleText, test } from "../support/fixtures";
 import type { TestHub } from "../support/hub";
-import { pressButton, takePhoto } from "../support/segment-actions";
+import { takePhoto } from "../support/photos";
 
 const HOUR_MS = 60 * 60 * 1000;
 const OFFLINE_BANNER = /^Offline · last synced .*\d\d:\d\d$/;

@@ -1,15 +1,12 @@
 import type { Page } from "@playwright/test";
 
 import { disconnectApi } from "../support/api-conditions";
+import { pressButtons } from "../support/buttons";
 import { describeScreen, DETAIL_STATES, LIST_STATES } from "../support/describe-screen";
 
 const ACTIVE_CAMPAIGN = "Rainy season tyres";
 const ENDED_CAMPAIGN = "Truck load securing";
 const DRAFT_CAMPAIGN = "Bus seat belts and exits";
-
-async function pressButtons(page: Page, ...names: (string | RegExp)[]) {
-  for (const name of names) await page.getByRole("button", { name, exact: true }).click();
-}
 
 /** Searches first, because the campaigns of other tests can push a seeded one out of the rendered rows. */
 async function openCampaign(page: Page, title: string, ...buttonNames: (string | RegExp)[]) {
@@ -35,6 +32,12 @@ describeScreen("campaign-coverage", {
     details: { act: (page) => pressButtons(page, /^Details/) },
     ended: { open: (page) => openCampaign(page, ENDED_CAMPAIGN) },
   },
+});
+
+describeScreen("campaign-defects", {
+  login: "hse",
+  open: (page) => openCampaign(page, ACTIVE_CAMPAIGN, /still open$/),
+  dataStates: LIST_STATES,
 });
 
 describeScreen("campaign-draft", {

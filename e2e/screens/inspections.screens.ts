@@ -1,10 +1,10 @@
 import type { Page } from "@playwright/test";
 
 import { disconnectApi } from "../support/api-conditions";
+import { pressButton } from "../support/buttons";
 import { describeScreen, DETAIL_STATES, LIST_STATES } from "../support/describe-screen";
 import { API_URL } from "../support/environment";
 import { answerItem, failItem, openRoutineForm, passAllItems, signAndSubmit } from "../support/inspection-form";
-import { pressButton } from "../support/segment-actions";
 
 const TYRE_REMARK = "Rear left: cord is showing";
 

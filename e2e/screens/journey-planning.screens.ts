@@ -1,11 +1,8 @@
 import type { Page } from "@playwright/test";
 
 import { failApi } from "../support/api-conditions";
+import { pressButtons } from "../support/buttons";
 import { describeScreen, DETAIL_STATES, LIST_STATES } from "../support/describe-screen";
-
-async function pressButtons(page: Page, ...names: (string | RegExp)[]) {
-  for (const name of names) await page.getByRole("button", { name, exact: true }).first().click();
-}
 
 async function openList(page: Page, filterLabel = "Active") {
   await page.goto("/journeys");
@@ -74,7 +71,7 @@ describeScreen("journey-planner", {
 
 describeScreen("journey-segment-editor", {
   login: "planner",
-  open: (page) => openDraft(page).then(() => pressButtons(page, /Cement · /)),
+  open: (page) => openDraft(page).then(() => pressButtons(page, /Cement.* bags/)),
   otherStates: {
     invalid: { open: openDraft, act: (page) => pressButtons(page, "Add segment", "Add to journey") },
     remove: { act: (page) => pressButtons(page, "Remove") },

@@ -1,10 +1,11 @@
 import type { Page } from "@playwright/test";
 
 import { disconnectApi } from "../support/api-conditions";
+import { pressButton } from "../support/buttons";
 import { describeScreen, DETAIL_STATES, LIST_STATES } from "../support/describe-screen";
 import { getVisibleText } from "../support/fixtures";
 import { createTestHub } from "../support/hub";
-import { pressButton, takePhoto } from "../support/segment-actions";
+import { takePhoto } from "../support/photos";
 
 const REFUSAL = {
   code: "location_not_assigned",
@@ -36,7 +37,8 @@ async function recordRefusedEvent(page: Page) {
   await openActiveLoad(page);
   await interceptEvents(page, 403, REFUSAL);
   await fillShortage(page);
-  await pressButton(page, "Record loading end");
+  // On a tablet, the list pane has a button of the same name.
+  await page.getByRole("button", { name: "Record loading end" }).last().click();
   await getVisibleText(page, REFUSAL.message).waitFor();
   await page.getByRole("status").waitFor({ state: "hidden" });
 }

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { takePhoto } from "./segment-actions";
+import { takePhoto } from "./photos";
 
 /** Opens the vehicle's routine form from the Inspections tab. */
 export async function openRoutineForm(page: Page, plate: string) {

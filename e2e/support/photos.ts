@@ -1,11 +1,9 @@
 import type { Page } from "@playwright/test";
 import path from "node:path";
 
-const PHOTO_PATH = path.join(__dirname, "../../frontend/assets/icon.png");
+import { pressButton } from "./buttons";
 
-export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).last().click();
-}
+const PHOTO_PATH = path.join(__dirname, "../../frontend/assets/icon.png");
 
 export async function takePhoto(page: Page) {
   const fileChooser = page.waitForEvent("filechooser");
