@@ -13,15 +13,11 @@ import type {
 import { createCollection } from "./collection";
 import { HEAD_OFFICE, locations, NORTH_CAMP, VAN } from "./company";
 import { buildApiUrl, replyWithPage, replyWithRow } from "./replies";
+import { buildTimestamp } from "./timestamps";
 
 const OPEN_STATUSES: RequestStatus[] = ["submitted", "assigned", "in_progress"];
 
 export const RIDE_TRIP_ID = "ride-trip";
-
-/** Returns `time` ("07:42" or "07:42:15") on the day that tests start, in the company's zone. */
-export function buildTimestamp(time: string): string {
-  return `2027-01-08T${time}+05:30`;
-}
 
 export const RIDE: Ride = {
   trip_reference: "T-2318",

@@ -17,6 +17,7 @@ import type {
 import { createCollection } from "./collection";
 import { DRIVER, HEAD_OFFICE, MAIN_STORE, NORTH_CAMP, VAN } from "./company";
 import { buildApiUrl, replyWithPage, replyWithRow } from "./replies";
+import { buildTimestamp } from "./timestamps";
 
 export const driverTrips = createCollection<Trip>();
 
@@ -42,11 +43,6 @@ const SCORE_SUMMARY: ScoreSummary = {
   average_score_change: 2,
   series: [{ date: "2027-01-07", average_score: 93, trip_count: 58 }],
 };
-
-/** `time` is "HH:mm" in the company's zone, on the day that the tests' clock shows. */
-export function buildTimestamp(time: string): string {
-  return new Date(`2027-01-08T${time}:00+05:30`).toISOString();
-}
 
 export function buildStop(
   sequence: number,

@@ -1,11 +1,7 @@
 import type { CommuteRequestDetail, SuggestionRun, Trip, TripStop, TripSuggestion } from "@/api/generated";
 
 import { DRIVER, HEAD_OFFICE, NORTH_CAMP, VAN } from "./company";
-
-/** Returns the timestamp of `time` ("HH:mm") on the tests' date. */
-export function buildTimestamp(time: string): string {
-  return `2027-01-08T${time}:00+05:30`;
-}
+import { buildTimestamp } from "./timestamps";
 
 export function buildQueuedRequest(overrides: Partial<CommuteRequestDetail> = {}): CommuteRequestDetail {
   return {

@@ -13,19 +13,17 @@ import type {
   TripDraftRequest,
   TripProposal,
 } from "@/api/generated";
+import { countPassengers } from "@/utils/passenger-count";
 
 import { createCollection, type Collection } from "./collection";
 import { locations, NORTH_CAMP } from "./company";
-import { buildHubTrip, buildSuggestionRun, buildTimestamp } from "./planning-samples";
+import { buildHubTrip, buildSuggestionRun } from "./planning-samples";
 import { buildApiUrl, replyWithPage, replyWithRow } from "./replies";
+import { buildTimestamp } from "./timestamps";
 
 export const queuedRequests = createCollection<CommuteRequestDetail>();
 export const hubTrips = createCollection<Trip>();
 export const suggestionRuns = createCollection<SuggestionRun>();
-
-function countPassengers(requests: CommuteRequestDetail[]): number {
-  return requests.reduce((total, request) => total + request.passenger_count, 0);
-}
 
 /** `prefix` is the start of a timestamp: a date, or a date and an hour. */
 function listWaitingRequests(prefix = ""): CommuteRequestDetail[] {

@@ -19,7 +19,7 @@ export function LocationPicker(props: PickerProps<Location>): ReactElement {
       emptyState={{
         icon: "location-outline",
         title: "No locations yet",
-        message: "An administrator adds the company's sites.",
+        message: "An administrator adds the company’s sites.",
       }}
       describeOption={(location) => ({
         title: location.name,

@@ -32,8 +32,8 @@ const STEP_BY_STATUS: Record<RequestStatus, TimelineStep> = {
   no_show: { state: "failed", title: "No-show" },
 };
 
-function RequestDetails({ request }: { request: CommuteRequestDetail }): ReactElement {
-  const steps = request.status_changes.map((change) => ({
+function RequestDetails({ commuteRequest }: { commuteRequest: CommuteRequestDetail }): ReactElement {
+  const steps = commuteRequest.status_changes.map((change) => ({
     ...STEP_BY_STATUS[change.status],
     subtitle: change.reason,
     trailing: formatShortDateTime(change.occurred_at),
@@ -42,18 +42,18 @@ function RequestDetails({ request }: { request: CommuteRequestDetail }): ReactEl
     <>
       <Card>
         <Column gap="xs">
-          <Text variant="title">{formatDateTime(request.pickup_at)}</Text>
-          <RouteText names={[request.pickup_location.name, request.dropoff_location.name]} />
+          <Text variant="title">{formatDateTime(commuteRequest.pickup_at)}</Text>
+          <RouteText names={[commuteRequest.pickup_location.name, commuteRequest.dropoff_location.name]} />
         </Column>
         <Divider />
         <Row>
-          <Avatar name={request.requestor_name} />
+          <Avatar name={commuteRequest.requestor_name} />
           <Column gap="none" isFlexible>
-            <Text variant="strong">{request.requestor_name}</Text>
-            <Text variant="caption">{formatCount(request.passenger_count, "passenger")}</Text>
+            <Text variant="strong">{commuteRequest.requestor_name}</Text>
+            <Text variant="caption">{formatCount(commuteRequest.passenger_count, "passenger")}</Text>
           </Column>
         </Row>
-        {request.note !== "" && <Text color="secondary">“{request.note}”</Text>}
+        {commuteRequest.note !== "" && <Text color="secondary">“{commuteRequest.note}”</Text>}
       </Card>
       <Section title="History">
         <Card>
@@ -66,7 +66,7 @@ function RequestDetails({ request }: { request: CommuteRequestDetail }): ReactEl
 
 export function RequestSheet({ requestId, onClose }: { requestId: string; onClose: () => void }): ReactElement {
   const query = useGetRequestQuery({ requestId });
-  const request = query.currentData;
+  const commuteRequest = query.currentData;
   const [isCancelSheetOpen, setIsCancelSheetOpen] = useState(false);
   const [cancelRequest] = useCancelRequestMutation();
   const showToast = useShowToast();
@@ -77,20 +77,24 @@ export function RequestSheet({ requestId, onClose }: { requestId: string; onClos
     onClose();
   }
 
-  const cancelButton = request && OPEN_STATUSES.includes(request.status) && (
+  const cancelButton = commuteRequest && OPEN_STATUSES.includes(commuteRequest.status) && (
     <Button label="Cancel request" variant="danger" onPress={() => setIsCancelSheetOpen(true)} />
   );
 
   return (
     <Sheet title="Request" onClose={onClose} footer={cancelButton}>
-      {request ? <RequestDetails request={request} /> : <QueryPlaceholder query={query} subject="the request" />}
-      {request && isCancelSheetOpen && (
+      {commuteRequest ? (
+        <RequestDetails commuteRequest={commuteRequest} />
+      ) : (
+        <QueryPlaceholder query={query} subject="the request" />
+      )}
+      {commuteRequest && isCancelSheetOpen && (
         <ReasonSheet
           icon="close-circle"
           tone="danger"
           title="Cancel this request?"
-          message={`${request.requestor_name} loses the ride and sees your reason.`}
-          placeholder="For example: the site is closed"
+          message={`${commuteRequest.requestor_name} loses the ride and sees your reason.`}
+          placeholder="For example, the site is closed"
           confirmLabel="Cancel and notify"
           cancelLabel="Keep request"
           onConfirm={submitCancellation}

@@ -24,10 +24,11 @@ interface VehicleFieldProps {
   errorMessage?: string;
 }
 
-function describeCapacity(vehicle: VehicleSummary, { passengerCount }: VehicleRequirements): string {
-  const capacity =
-    passengerCount === undefined ? `${formatNumber(vehicle.payload_kg)} kg` : formatCount(vehicle.seat_count, "seat");
-  return joinDetails(VEHICLE_TYPES[vehicle.type].label, capacity);
+function describeCapacity(vehicle: VehicleSummary, { passengerCount, weightKg }: VehicleRequirements): string {
+  const { label } = VEHICLE_TYPES[vehicle.type];
+  if (passengerCount !== undefined) return joinDetails(label, formatCount(vehicle.seat_count, "seat"));
+  const payloadText = `${formatNumber(vehicle.payload_kg)} kg`;
+  return joinDetails(label, weightKg ? `${formatNumber(weightKg)} of ${payloadText}` : payloadText);
 }
 
 function getLoadFraction(

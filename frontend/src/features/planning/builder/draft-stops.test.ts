@@ -1,6 +1,6 @@
 import { setCompanyTimeZone } from "@/utils/company-time";
 
-import { buildTimestamp } from "../../../../../dev/in-memory-api/planning-samples";
+import { buildTimestamp } from "../../../../../dev/in-memory-api/timestamps";
 import { describePickupDeviation, moveStop, removeRequestStops, setStopTime } from "./draft-stops";
 
 function buildStop(locationId: string, time: string, pickupRequestIds: string[] = []) {

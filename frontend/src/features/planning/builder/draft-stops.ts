@@ -1,8 +1,7 @@
 import type { DraftStopRequest, PlannedStopRequest, ProposedStop } from "@/api/generated";
 import { addDays, fromWallClock, toCalendarDate } from "@/utils/company-time";
 import { formatDuration, formatTime } from "@/utils/format-time";
-
-import { countMinutesBetween } from "../minutes";
+import { countRoundedMinutesBetween } from "@/utils/minutes";
 
 type TimedStop = Pick<ProposedStop, "location" | "planned_at">;
 
@@ -27,7 +26,7 @@ export function moveStop(stops: TimedStop[], fromIndex: number, toIndex: number)
 
 /** The time picker keeps the date, but a change from 23:55 to 00:05 means the next date. */
 function resolvePickedDate(previousAt: string, pickedAt: string): string {
-  const shiftMinutes = countMinutesBetween(previousAt, pickedAt);
+  const shiftMinutes = countRoundedMinutesBetween(previousAt, pickedAt);
   if (Math.abs(shiftMinutes) <= MAX_SAME_DATE_SHIFT_MINUTES) return pickedAt;
   const date = addDays(toCalendarDate(pickedAt), shiftMinutes < 0 ? 1 : -1);
   return fromWallClock(date, formatTime(pickedAt)).toISOString();
@@ -49,7 +48,9 @@ export function removeRequestStops(stops: ProposedStop[], requestId: string): Dr
 
 /** Returns a warning if a passenger is picked up before the requested time, or long after it. */
 export function describePickupDeviation(stop: ProposedStop): string | null {
-  const waitMinutes = stop.pickups.map((pickup) => countMinutesBetween(pickup.requested_pickup_at, stop.planned_at));
+  const waitMinutes = stop.pickups.map((pickup) =>
+    countRoundedMinutesBetween(pickup.requested_pickup_at, stop.planned_at),
+  );
   const [minWaitMinutes, maxWaitMinutes] = [Math.min(0, ...waitMinutes), Math.max(0, ...waitMinutes)];
   if (minWaitMinutes < 0) return `${formatDuration(-minWaitMinutes)} earlier than asked`;
   return maxWaitMinutes > MAX_UNREMARKED_WAIT_MINUTES ? `${formatDuration(maxWaitMinutes)} later than asked` : null;

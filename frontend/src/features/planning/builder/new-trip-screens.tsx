@@ -3,8 +3,9 @@ import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 
 import { useCreateTripMutation, useGetSuggestionRunQuery } from "@/api/generated";
+import { getNow } from "@/utils/clock";
 
-import { toPlannedStop } from "./draft-stops";
+import { buildSuggestionValues } from "./suggestion-values";
 import { BuilderPlaceholder, TripBuilder } from "./trip-builder";
 
 export function NewTripScreen(): ReactElement {
@@ -34,12 +35,7 @@ export function SuggestedTripScreen(): ReactElement {
     <TripBuilder
       title="New trip"
       tripId={suggestion.id}
-      defaultValues={{
-        request_ids: suggestion.requests.map((request) => request.id),
-        stops: suggestion.stops.map(toPlannedStop),
-        vehicle: suggestion.vehicle,
-        driver: suggestion.driver,
-      }}
+      defaultValues={buildSuggestionValues(suggestion, getNow())}
       saveTrip={(plan) => createTrip({ tripCreateRequest: { id: suggestion.id, ...plan } }).unwrap()}
     />
   );

@@ -14,16 +14,16 @@ import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { formatCount, joinDetails } from "@/utils/format-text";
 import { formatShortDateTime } from "@/utils/format-time";
 
-function describeRequest(request: CommuteRequest): Pick<ListRowProps, "title" | "subtitle" | "leading"> {
+function describeRequest(commuteRequest: CommuteRequest): Pick<ListRowProps, "title" | "subtitle" | "leading"> {
   const details = joinDetails(
-    formatShortDateTime(request.pickup_at),
-    formatCount(request.passenger_count, "passenger"),
-    request.note,
+    formatShortDateTime(commuteRequest.pickup_at),
+    formatCount(commuteRequest.passenger_count, "passenger"),
+    commuteRequest.note,
   );
   return {
-    leading: <Avatar name={request.requestor_name} />,
-    title: request.requestor_name,
-    subtitle: `${request.pickup_location.name} → ${request.dropoff_location.name}\n${details}`,
+    leading: <Avatar name={commuteRequest.requestor_name} />,
+    title: commuteRequest.requestor_name,
+    subtitle: `${commuteRequest.pickup_location.name} → ${commuteRequest.dropoff_location.name}\n${details}`,
   };
 }
 
@@ -38,9 +38,9 @@ function RequestPicker(pickerProps: PickerProps<CommuteRequest>): ReactElement {
       subject="the queue"
       search={{ placeholder: "Search by name or site", value: searchText, onChange: setSearchText }}
       emptyState={{ icon: "checkmark-done", title: "No requests waiting", message: "Every request has a trip." }}
-      describeOption={(request) => ({
-        ...describeRequest(request),
-        isDisabled: pickerProps.selectedIds.includes(request.id),
+      describeOption={(commuteRequest) => ({
+        ...describeRequest(commuteRequest),
+        isDisabled: pickerProps.selectedIds.includes(commuteRequest.id),
       })}
     />
   );
@@ -63,21 +63,21 @@ export function RequestsField({
   errorMessage,
 }: RequestsFieldProps): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const requests = proposedRequests.filter((request) => requestIds.includes(request.id));
+  const commuteRequests = proposedRequests.filter((commuteRequest) => requestIds.includes(commuteRequest.id));
   return (
     <Section title="Requests">
       <RowGroup tone={errorMessage ? "danger" : undefined}>
-        {requests.map((request) => (
+        {commuteRequests.map((commuteRequest) => (
           <ListRow
-            key={request.id}
-            {...describeRequest(request)}
+            key={commuteRequest.id}
+            {...describeRequest(commuteRequest)}
             action={
-              requests.length > 1 && (
+              commuteRequests.length > 1 && (
                 <IconButton
                   isPlain
                   icon="remove-circle-outline"
-                  accessibilityLabel={`Remove ${request.requestor_name}`}
-                  onPress={() => onRemove(request.id)}
+                  accessibilityLabel={`Remove ${commuteRequest.requestor_name}`}
+                  onPress={() => onRemove(commuteRequest.id)}
                 />
               )
             }
@@ -90,7 +90,7 @@ export function RequestsField({
         <RequestPicker
           title="Add a request"
           selectedIds={requestIds}
-          onSelect={(request) => onAdd(request.id)}
+          onSelect={(commuteRequest) => onAdd(commuteRequest.id)}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

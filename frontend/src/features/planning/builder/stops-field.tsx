@@ -11,8 +11,10 @@ import { ReorderableList } from "@/components/reorderable-list";
 import { Section } from "@/components/section";
 import { Text } from "@/components/text";
 import { Touchable } from "@/components/touchable";
+import { useNow } from "@/hooks/use-now";
 import { colors, radius, spacing } from "@/theme";
 import { formatTime } from "@/utils/format-time";
+import { countRoundedMinutesBetween } from "@/utils/minutes";
 import { TimePicker } from "@/widgets/date-time-fields";
 
 import { describeStopCounts } from "../wording";
@@ -33,7 +35,8 @@ function StopRow({ stop, index, handle, onTimeChange }: StopRowProps): ReactElem
   const { width, fontScale } = useWindowDimensions();
   const isNumberShown = width / fontScale >= STOP_NUMBER_MIN_WINDOW_WIDTH;
   const timeLabel = `Time at ${stop.location.name}`;
-  const deviation = describePickupDeviation(stop);
+  const hasPassed = countRoundedMinutesBetween(useNow(), stop.planned_at) < 0;
+  const warning = hasPassed ? "This time has passed" : describePickupDeviation(stop);
   return (
     <>
       {index > 0 && <Divider />}
@@ -43,9 +46,9 @@ function StopRow({ stop, index, handle, onTimeChange }: StopRowProps): ReactElem
         subtitle={
           <>
             <Text variant="caption">{describeStopCounts(stop) || "Nobody gets on or off"}</Text>
-            {deviation !== null && (
+            {warning !== null && (
               <Text variant="caption" color="warning">
-                {deviation}
+                {warning}
               </Text>
             )}
           </>

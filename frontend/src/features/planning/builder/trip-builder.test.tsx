@@ -17,10 +17,10 @@ import {
   buildHubTrip,
   buildQueuedRequest,
   buildRunningHubTrip,
-  buildTimestamp,
 } from "../../../../../dev/in-memory-api/planning-samples";
 import { buildApiUrl, replyWithError } from "../../../../../dev/in-memory-api/replies";
 import { inMemoryApi, listReceivedRequests, setApiFault } from "../../../../../dev/in-memory-api/server";
+import { buildTimestamp } from "../../../../../dev/in-memory-api/timestamps";
 
 const RAVI_REQUEST = buildQueuedRequest();
 const GRACE_REQUEST = buildQueuedRequest({ id: "grace", requestor_name: "Grace Obi", pickup_location: MAIN_STORE });
@@ -111,6 +111,15 @@ test("a stop is saved with the time that the planner picked", async () => {
   await screen.findByLabelText("Time at North Camp: 09:05");
 
   expect(await saveTrip()).toHaveProperty("stops.0.planned_at", pickedAt.toISOString());
+});
+
+test("a stop that is planned in the past shows a warning", async () => {
+  await renderBuilder();
+
+  fireEvent.press(screen.getByLabelText("Time at North Camp: 09:00"));
+  fireEvent(screen.getByTestId("date-time-picker"), "confirm", new Date(buildTimestamp("07:00")));
+
+  expect(await screen.findByText("This time has passed")).toBeVisible();
 });
 
 test("a removed request is left out of the trip", async () => {

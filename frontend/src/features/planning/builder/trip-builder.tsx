@@ -28,9 +28,9 @@ interface TripBuilderProps {
   fixedRoute?: ReactNode;
 }
 
-function describeProposal({ requests, passenger_count, stops }: TripProposal): string {
+function describeProposal({ requests: commuteRequests, passenger_count, stops }: TripProposal): string {
   return joinDetails(
-    formatCount(requests.length, "request"),
+    formatCount(commuteRequests.length, "request"),
     formatCount(passenger_count, "passenger"),
     formatStopPeriod(stops),
   );

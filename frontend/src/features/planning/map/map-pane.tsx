@@ -35,9 +35,9 @@ export function MapPane({ header, children, ...mapProps }: MapPaneProps): ReactE
 }
 
 const styles = StyleSheet.create({
+  // The panel does not overlap the map, whose bottom edge carries the provider's required logo.
   panel: {
     maxHeight: "48%",
-    marginTop: -radius.sheet,
     paddingTop: spacing.sm,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

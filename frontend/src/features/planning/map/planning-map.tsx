@@ -3,14 +3,11 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Badge } from "@/components/badge";
-import { Banner } from "@/components/banner";
-import { Button } from "@/components/button";
-import { RowGroup } from "@/components/card";
-import { Column } from "@/components/layout";
 import { ListRow } from "@/components/list-row";
 import { Text } from "@/components/text";
 import { useDeviceServices } from "@/device/device-services";
 import { colors, radius, spacing } from "@/theme";
+import { MapFallback } from "@/widgets/map-fallback";
 
 import type { MapMarkers } from "./markers";
 
@@ -21,28 +18,20 @@ export interface PlanningMapProps {
 
 function MarkerList({ markers, onVehiclePress, onRetry }: PlanningMapProps & { onRetry: () => void }): ReactElement {
   return (
-    <Column>
-      <Banner
-        tone="neutral"
-        icon="map-outline"
-        title="The map did not load"
-        action={<Button label="Retry" accessibilityLabel="Retry the map" variant="text" isCompact onPress={onRetry} />}
-      />
-      <RowGroup>
-        {markers.vehicles?.map(({ id, icon, tone, plate, description }) => (
-          <ListRow
-            key={id}
-            leading={<Badge icon={icon} tone={tone} size={32} />}
-            title={plate}
-            subtitle={description}
-            onPress={onVehiclePress && (() => onVehiclePress(id))}
-          />
-        ))}
-        {markers.stops.map(({ id, label }) => (
-          <ListRow key={id} leading={<Badge icon="location" tone="neutral" size={32} />} title={<Text>{label}</Text>} />
-        ))}
-      </RowGroup>
-    </Column>
+    <MapFallback onRetry={onRetry}>
+      {markers.vehicles?.map(({ id, icon, tone, plate, description }) => (
+        <ListRow
+          key={id}
+          leading={<Badge icon={icon} tone={tone} size={32} />}
+          title={plate}
+          subtitle={description}
+          onPress={onVehiclePress && (() => onVehiclePress(id))}
+        />
+      ))}
+      {markers.stops.map(({ id, label }) => (
+        <ListRow key={id} leading={<Badge icon="location" tone="neutral" size={32} />} title={<Text>{label}</Text>} />
+      ))}
+    </MapFallback>
   );
 }
 
@@ -87,5 +76,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.mapLand,
   },
   pane: { flex: 1 },
-  paneList: { padding: spacing.lg, paddingBottom: radius.sheet + spacing.lg },
+  paneList: { padding: spacing.lg },
 });

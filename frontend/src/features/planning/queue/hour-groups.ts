@@ -5,14 +5,14 @@ import { formatRelativeDate } from "@/utils/format-time";
 
 interface HourGroup {
   title: string;
-  requests: CommuteRequest[];
+  commuteRequests: CommuteRequest[];
   /** The server's total, which includes the rows of pages that are not loaded yet. */
   passengerCount: number | undefined;
 }
 
-/** Groups `requests` in their order. A title names its date unless that is `shownDate`. */
+/** Groups `commuteRequests` in their order. A title names its date unless that is `shownDate`. */
 export function groupRequestsByHour(
-  requests: CommuteRequest[],
+  commuteRequests: CommuteRequest[],
   hours: QueueHour[],
   shownDate: CalendarDate | undefined,
 ): HourGroup[] {
@@ -24,11 +24,11 @@ export function groupRequestsByHour(
 
   const hourByTitle = new Map(hours.map((hour) => [formatTitle(hour.starts_at, hour.is_priority), hour]));
   const groupByTitle = new Map<string, HourGroup>();
-  for (const request of requests) {
-    const title = formatTitle(request.pickup_at, request.is_urgent || request.is_returned);
+  for (const commuteRequest of commuteRequests) {
+    const title = formatTitle(commuteRequest.pickup_at, commuteRequest.is_urgent || commuteRequest.is_returned);
     const passengerCount = hourByTitle.get(title)?.passenger_count;
-    const group = groupByTitle.get(title) ?? { title, requests: [], passengerCount };
-    group.requests.push(request);
+    const group = groupByTitle.get(title) ?? { title, commuteRequests: [], passengerCount };
+    group.commuteRequests.push(commuteRequest);
     groupByTitle.set(title, group);
   }
   return [...groupByTitle.values()];

@@ -2,13 +2,13 @@ import type { QueueSummary } from "@/api/generated";
 import type { StateMessageProps } from "@/components/state-message";
 import { formatCount } from "@/utils/format-text";
 import { formatDate } from "@/utils/format-time";
+import { countRoundedMinutesBetween } from "@/utils/minutes";
 
-import { countMinutesBetween } from "../minutes";
 import { ALL_DAY, formatQueueDate, type QueueFilter } from "./queue-filter";
 
 /** "due in 18 minutes", "due now" or "5 minutes overdue" */
 function describeDueTime(pickupAt: string, now: Date): string {
-  const minuteCount = countMinutesBetween(now, pickupAt);
+  const minuteCount = countRoundedMinutesBetween(now, pickupAt);
   if (minuteCount === 0) return "due now";
   const duration = formatCount(Math.abs(minuteCount), "minute");
   return minuteCount > 0 ? `due in ${duration}` : `${duration} overdue`;

@@ -8,6 +8,7 @@ import { Timeline, type TimelineStep } from "@/components/timeline";
 import type { MapStop } from "@/device/device-services";
 import { formatCount, joinDetails } from "@/utils/format-text";
 import { formatTime } from "@/utils/format-time";
+import { countPassengers } from "@/utils/passenger-count";
 
 import { useGetTripProposalQuery } from "../builder/proposal-api";
 import { buildRouteMarkers } from "../map/markers";
@@ -15,12 +16,12 @@ import { MapPane } from "../map/map-pane";
 import { describeStopCounts, formatStopPeriod } from "../wording";
 
 /** One marker for each pickup location, with the number of people who wait there. */
-function buildPickupMarkers(requests: CommuteRequest[]): MapStop[] {
-  const locationById = new Map(requests.map(({ pickup_location }) => [pickup_location.id, pickup_location]));
+function buildPickupMarkers(commuteRequests: CommuteRequest[]): MapStop[] {
+  const locationById = new Map(commuteRequests.map(({ pickup_location }) => [pickup_location.id, pickup_location]));
   return [...locationById.values()].map((location) => {
-    const passengerCount = requests
-      .filter((request) => request.pickup_location.id === location.id)
-      .reduce((total, request) => total + request.passenger_count, 0);
+    const passengerCount = countPassengers(
+      commuteRequests.filter(({ pickup_location }) => pickup_location.id === location.id),
+    );
     return { id: location.id, coordinate: location, label: `${location.name} · ${passengerCount}` };
   });
 }
@@ -35,22 +36,22 @@ function buildStopStep(stop: ProposedStop): TimelineStep {
 }
 
 interface QueuePaneProps {
-  requests: CommuteRequest[];
+  commuteRequests: CommuteRequest[];
   selectedRequests: CommuteRequest[];
 }
 
 /** The tablet's second pane: where people wait, or the route that the selected requests would take. */
-export function QueuePane({ requests, selectedRequests }: QueuePaneProps): ReactElement {
+export function QueuePane({ commuteRequests, selectedRequests }: QueuePaneProps): ReactElement {
   const hasSelection = selectedRequests.length > 0;
   const { data: proposal, error } = useGetTripProposalQuery(
-    { request_ids: selectedRequests.map((request) => request.id), stops: [] },
+    { request_ids: selectedRequests.map(({ id }) => id), stops: [] },
     { skip: !hasSelection },
   );
 
   if (!hasSelection || !proposal || error) {
     return (
       <MapPane
-        markers={{ stops: buildPickupMarkers(requests) }}
+        markers={{ stops: buildPickupMarkers(commuteRequests) }}
         header={<ScreenHeader title="Where people are waiting" subtitle="Select requests to preview their route." />}
       >
         <ErrorMessage message={error?.message} />

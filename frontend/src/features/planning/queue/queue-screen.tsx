@@ -15,6 +15,7 @@ import { useNow } from "@/hooks/use-now";
 import { usePollingOptions } from "@/hooks/use-polling-options";
 import { getToday } from "@/utils/company-time";
 import { formatCount } from "@/utils/format-text";
+import { countPassengers } from "@/utils/passenger-count";
 
 import { RequestSheet } from "../request-sheet";
 import { groupRequestsByHour } from "./hour-groups";
@@ -25,20 +26,19 @@ import { QueuePane } from "./queue-pane";
 import { RequestCard } from "./request-card";
 import { useRequestSelection } from "./use-request-selection";
 
-function openTripBuilder(requests: CommuteRequest[]): void {
-  router.push({ pathname: "/trip/new", params: { requestIds: requests.map((request) => request.id).join(",") } });
+function openTripBuilder(commuteRequests: CommuteRequest[]): void {
+  router.push({ pathname: "/trip/new", params: { requestIds: commuteRequests.map(({ id }) => id).join(",") } });
 }
 
-function SelectionBar({ requests }: { requests: CommuteRequest[] }): ReactElement {
-  const passengerCount = requests.reduce((total, request) => total + request.passenger_count, 0);
+function SelectionBar({ commuteRequests }: { commuteRequests: CommuteRequest[] }): ReactElement {
   return (
     <ActionBar>
       <Row>
         <Column gap="none" isFlexible aria-live="polite">
-          <Text variant="strong">{requests.length} selected</Text>
-          <Text variant="caption">{formatCount(passengerCount, "passenger")}</Text>
+          <Text variant="strong">{commuteRequests.length} selected</Text>
+          <Text variant="caption">{formatCount(countPassengers(commuteRequests), "passenger")}</Text>
         </Column>
-        <Button label="Create trip" icon="add" onPress={() => openTripBuilder(requests)} />
+        <Button label="Create trip" icon="add" onPress={() => openTripBuilder(commuteRequests)} />
       </Row>
     </ActionBar>
   );
@@ -58,25 +58,25 @@ export function QueueScreen(): ReactElement {
     { topics: ["requests"], ...pollingOptions },
   );
   const { data: summary, refetch: refetchSummary } = useGetQueueSummaryQuery(filter, pollingOptions);
-  const requests = query.currentData;
+  const commuteRequests = query.currentData;
   const hourGroups = useMemo(
-    () => groupRequestsByHour(requests ?? [], summary?.hours ?? [], filter.date),
-    [requests, summary, filter.date],
+    () => groupRequestsByHour(commuteRequests ?? [], summary?.hours ?? [], filter.date),
+    [commuteRequests, summary, filter.date],
   );
-  const { selectedRequests, toggleRequest } = useRequestSelection(requests);
+  const { selectedRequests, toggleRequest } = useRequestSelection(commuteRequests);
   const [openRequestId, setOpenRequestId] = useState<string | null>(null);
 
-  const renderRequest = (request: CommuteRequest): ReactElement => (
+  const renderRequest = (commuteRequest: CommuteRequest): ReactElement => (
     <RequestCard
-      request={request}
-      isSelected={selectedRequests.includes(request)}
-      onToggle={() => toggleRequest(request.id)}
-      onOpen={() => setOpenRequestId(request.id)}
+      commuteRequest={commuteRequest}
+      isSelected={selectedRequests.includes(commuteRequest)}
+      onToggle={() => toggleRequest(commuteRequest.id)}
+      onOpen={() => setOpenRequestId(commuteRequest.id)}
     />
   );
 
   function buildCells([firstRequest]: CommuteRequest[]): ListCell[] {
-    const hourCells = hourGroups.flatMap(({ title, requests: rows, passengerCount }) => {
+    const hourCells = hourGroups.flatMap(({ title, commuteRequests: rows, passengerCount }) => {
       const trailing = passengerCount === undefined ? undefined : formatCount(passengerCount, "passenger");
       return buildSection({ title, trailing, rows, renderRow: renderRequest, layout: "cards" });
     });
@@ -88,7 +88,11 @@ export function QueueScreen(): ReactElement {
 
   return (
     <SplitView
-      detail={requests?.length ? <QueuePane requests={requests} selectedRequests={selectedRequests} /> : null}
+      detail={
+        commuteRequests?.length ? (
+          <QueuePane commuteRequests={commuteRequests} selectedRequests={selectedRequests} />
+        ) : null
+      }
       placeholder={{
         icon: "map-outline",
         title: "No pickups to show",
@@ -99,7 +103,7 @@ export function QueueScreen(): ReactElement {
         <QueueHeader
           filter={filter}
           summary={summary}
-          hasRequests={Boolean(requests?.length)}
+          hasRequests={Boolean(commuteRequests?.length)}
           onFilterChange={setFilter}
         />
         <DataList
@@ -108,7 +112,7 @@ export function QueueScreen(): ReactElement {
           buildCells={buildCells}
           emptyState={buildEmptyQueueState(filter, summary?.days ?? [], setFilter)}
         />
-        {selectedRequests.length > 0 && <SelectionBar requests={selectedRequests} />}
+        {selectedRequests.length > 0 && <SelectionBar commuteRequests={selectedRequests} />}
         {openRequestId !== null && <RequestSheet requestId={openRequestId} onClose={() => setOpenRequestId(null)} />}
       </Screen>
     </SplitView>

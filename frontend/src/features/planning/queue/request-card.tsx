@@ -14,23 +14,23 @@ import { formatCount, joinDetails } from "@/utils/format-text";
 import { formatTime } from "@/utils/format-time";
 
 interface RequestCardProps {
-  request: CommuteRequest;
+  commuteRequest: CommuteRequest;
   isSelected: boolean;
   onToggle: () => void;
   onOpen: () => void;
 }
 
-export function RequestCard({ request, isSelected, onToggle, onOpen }: RequestCardProps): ReactElement {
-  const locationNames = [request.pickup_location.name, request.dropoff_location.name];
-  const pickupTime = formatTime(request.pickup_at);
+export function RequestCard({ commuteRequest, isSelected, onToggle, onOpen }: RequestCardProps): ReactElement {
+  const locationNames = [commuteRequest.pickup_location.name, commuteRequest.dropoff_location.name];
+  const pickupTime = formatTime(commuteRequest.pickup_at);
   return (
     <Card tone={isSelected ? "accent" : undefined} style={styles.card}>
       <ListRow
         accessibilityLabel={joinDetails(
-          request.requestor_name,
+          commuteRequest.requestor_name,
           locationNames.join(" to "),
           pickupTime,
-          formatCount(request.passenger_count, "passenger"),
+          formatCount(commuteRequest.passenger_count, "passenger"),
         )}
         selection={{ role: "checkbox", isSelected }}
         onPress={onToggle}
@@ -39,9 +39,9 @@ export function RequestCard({ request, isSelected, onToggle, onOpen }: RequestCa
         subtitle={
           <>
             <Text variant="caption" numberOfLines={1}>
-              {joinDetails(request.requestor_name, request.note)}
+              {joinDetails(commuteRequest.requestor_name, commuteRequest.note)}
             </Text>
-            {request.is_returned && (
+            {commuteRequest.is_returned && (
               <Text variant="caption" color="warning">
                 Back in the queue
               </Text>
@@ -50,12 +50,12 @@ export function RequestCard({ request, isSelected, onToggle, onOpen }: RequestCa
         }
         trailing={
           <Column gap="none" align="flex-end">
-            <Text variant="strong" color={request.is_urgent ? "warning" : "primary"}>
+            <Text variant="strong" color={commuteRequest.is_urgent ? "warning" : "primary"}>
               {pickupTime}
             </Text>
             <Row gap="xs">
               <Icon name="person" size={13} />
-              <Text variant="caption">{request.passenger_count}</Text>
+              <Text variant="caption">{commuteRequest.passenger_count}</Text>
             </Row>
           </Column>
         }
@@ -64,7 +64,7 @@ export function RequestCard({ request, isSelected, onToggle, onOpen }: RequestCa
             <IconButton
               isPlain
               icon="ellipsis-vertical"
-              accessibilityLabel={`Details of ${request.requestor_name}’s request`}
+              accessibilityLabel={`Details of ${commuteRequest.requestor_name}’s request`}
               onPress={onOpen}
             />
           </View>

@@ -12,9 +12,9 @@ interface RequestSelection {
 /** A request that leaves `listedRequests` is deselected, and stays so if it returns. */
 export function useRequestSelection(listedRequests: CommuteRequest[] | undefined): RequestSelection {
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const selectedRequests = listedRequests?.filter((request) => selectedIds.includes(request.id)) ?? [];
+  const selectedRequests = listedRequests?.filter((commuteRequest) => selectedIds.includes(commuteRequest.id)) ?? [];
   if (listedRequests && selectedRequests.length < selectedIds.length) {
-    setSelectedIds(selectedRequests.map((request) => request.id));
+    setSelectedIds(selectedRequests.map((commuteRequest) => commuteRequest.id));
   }
   return { selectedRequests, toggleRequest: (requestId) => setSelectedIds((ids) => toggleId(ids, requestId)) };
 }

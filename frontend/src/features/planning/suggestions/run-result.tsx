@@ -1,22 +1,20 @@
 import { router } from "expo-router";
 import { useState, type ReactElement, type ReactNode } from "react";
 
-import { useCreateSuggestedTripsMutation, type SuggestionRun, type TripSuggestion } from "@/api/generated";
+import type { SuggestionRun, TripSuggestion } from "@/api/generated";
 import { Button } from "@/components/button";
 import { DataList } from "@/components/data-list";
 import { ErrorMessage } from "@/components/field";
 import { buildCell, buildSection, type ListCell } from "@/components/list-sections";
 import type { QueryState } from "@/components/query-state";
 import { ActionBar } from "@/components/screen";
-import { useShowToast } from "@/components/toast";
-import { useAsyncAction } from "@/hooks/use-async-action";
 import { formatCount } from "@/utils/format-text";
-import { playSuccessHaptic } from "@/utils/haptics";
 import { navigateBack } from "@/utils/navigation";
 
 import { toggleId } from "../toggle-id";
 import { buildUnplacedCells, RunTotals } from "./run-summary";
 import { SuggestionCard } from "./suggestion-card";
+import { useTripCreation } from "./use-trip-creation";
 
 const isCreated = (suggestion: TripSuggestion): boolean => suggestion.trip_reference !== null;
 const isRefused = (suggestion: TripSuggestion): boolean => suggestion.refusal_message !== null;
@@ -36,21 +34,7 @@ export function RunResult({ query, run, restartAction }: RunResultProps): ReactE
   const selectedIds = pendingIds.filter((id) => !excludedIds.includes(id));
   const refusedSuggestions = suggestions.filter(isRefused);
   const isChoosing = selectedIds.length > 0 || (pendingIds.length > 0 && suggestions.every(isPending));
-  const [createSuggestedTrips] = useCreateSuggestedTripsMutation();
-  const showToast = useShowToast();
-
-  const creation = useAsyncAction(async () => {
-    const suggestionSelectionRequest = { suggestion_ids: selectedIds };
-    const result = await createSuggestedTrips({ runId: run.id, suggestionSelectionRequest }).unwrap();
-    const createdCount = result.suggestions.filter(isCreated).filter(({ id }) => selectedIds.includes(id)).length;
-    if (createdCount < selectedIds.length) {
-      const title = `${createdCount} of ${formatCount(selectedIds.length, "trip")} created`;
-      showToast({ tone: "warning", icon: "alert-circle", title });
-      return;
-    }
-    playSuccessHaptic();
-    showToast({ title: `${formatCount(createdCount, "trip")} created`, message: "Drivers and passengers are told." });
-  });
+  const creation = useTripCreation(run.id);
 
   function renderRow(suggestion: TripSuggestion): ReactElement {
     const { id } = suggestion;
@@ -93,7 +77,7 @@ export function RunResult({ query, run, restartAction }: RunResultProps): ReactE
           }
           isDisabled={selectedIds.length === 0}
           isLoading={creation.isRunning}
-          onPress={creation.runAction}
+          onPress={() => creation.runAction(selectedIds)}
         />
       );
     }

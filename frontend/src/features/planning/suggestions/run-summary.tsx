@@ -37,14 +37,14 @@ export function RunTotals({ run }: { run: SuggestionRun }): ReactElement {
   );
 }
 
-function UnplacedRow({ request, message }: UnplacedRide): ReactElement {
+function UnplacedRow({ request: commuteRequest, message }: UnplacedRide): ReactElement {
   return (
     <ListRow
-      title={<RouteText names={[request.pickup_location.name, request.dropoff_location.name]} />}
+      title={<RouteText names={[commuteRequest.pickup_location.name, commuteRequest.dropoff_location.name]} />}
       subtitle={
         <>
           <Text variant="caption">
-            {joinDetails(request.requestor_name, formatCount(request.passenger_count, "passenger"))}
+            {joinDetails(commuteRequest.requestor_name, formatCount(commuteRequest.passenger_count, "passenger"))}
           </Text>
           <Text variant="caption" color="warning">
             {message}

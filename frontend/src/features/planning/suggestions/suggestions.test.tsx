@@ -45,6 +45,17 @@ test("a suggestion that is left out is not created", async () => {
   expect(listReceivedRequests("POST", CREATE_PATH)[0]?.body).toEqual({ suggestion_ids: [VAN_SUGGESTION.id] });
 });
 
+test("120 suggestions are created in batches of 50", async () => {
+  const suggestions = Array.from({ length: 120 }, (_, index) => buildSuggestion({ id: `suggestion-${index}` }));
+  await renderRun({ ...RUN, suggestions });
+
+  fireEvent.press(await screen.findByText("Create 120 trips"));
+  await screen.findByText("120 trips created");
+
+  const batchSizes = listReceivedRequests("POST", CREATE_PATH).map(({ body }) => body.suggestion_ids.length);
+  expect(batchSizes).toEqual([50, 50, 20]);
+});
+
 test("a stale suggestion stays on screen with its reason while the others are created", async () => {
   const suggestions = [
     { ...VAN_SUGGESTION, trip_reference: "T-2400" },

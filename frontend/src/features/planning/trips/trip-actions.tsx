@@ -32,7 +32,7 @@ export function CancelTripButton({ trip }: { trip: Trip }): ReactElement {
           tone="danger"
           title={`Cancel trip ${trip.reference}?`}
           message={`Its requests return to the queue. ${trip.driver.name} and the passengers are told.`}
-          placeholder="For example: the road is closed"
+          placeholder="For example, the road is closed"
           confirmLabel="Cancel and notify"
           cancelLabel="Keep trip"
           onConfirm={submitCancellation}
@@ -63,7 +63,7 @@ function CloseTripButton({ trip, isCompact }: TripActionsProps): ReactElement {
           tone="danger"
           title={`Close trip ${trip.reference}?`}
           message="Tracking stops and the trip is scored. Anyone not yet dropped off returns to the queue."
-          placeholder="For example: the vehicle broke down"
+          placeholder="For example, the vehicle broke down"
           confirmLabel="Close and notify"
           cancelLabel="Keep it running"
           onConfirm={submitClosure}

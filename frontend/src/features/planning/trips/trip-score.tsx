@@ -6,17 +6,8 @@ import { ListRow } from "@/components/list-row";
 import { ProgressRing } from "@/components/progress-ring";
 import { Section } from "@/components/section";
 import { Text } from "@/components/text";
-import { formatCount } from "@/utils/format-text";
-import { formatDuration } from "@/utils/format-time";
-
-function PenaltyRow({ penalty, ...texts }: { title: string; subtitle: string; penalty: number }): ReactElement {
-  const points = (
-    <Text variant="strong" color={penalty > 0 ? "warning" : "tertiary"}>
-      {penalty > 0 ? `−${Number(penalty.toFixed(1))}` : "0"}
-    </Text>
-  );
-  return <ListRow {...texts} trailing={points} />;
-}
+import { ScoreBreakdownRows } from "@/widgets/trip-score/score-breakdown";
+import { getScoreTone, MAX_SCORE } from "@/widgets/trip-score/score-text";
 
 export function TripScore({ trip }: { trip: Trip }): ReactElement | null {
   const { score, score_breakdown: breakdown, end_reason } = trip;
@@ -26,29 +17,15 @@ export function TripScore({ trip }: { trip: Trip }): ReactElement | null {
       <RowGroup>
         <ListRow
           leading={
-            <ProgressRing fraction={score / 100} size={92} tone="accent">
+            <ProgressRing fraction={score / MAX_SCORE} size={92} tone={getScoreTone(score)}>
               <Text variant="title">{score}</Text>
             </ProgressRing>
           }
           title={`Closed by ${breakdown.closed_by_name}`}
-          subtitle={end_reason && `“${end_reason}”`}
-        />
-        <PenaltyRow
-          title="Punctuality"
-          subtitle={`${formatDuration(breakdown.mean_lateness_minutes)} late on average`}
-          penalty={breakdown.lateness_penalty}
-        />
-        <PenaltyRow
-          title="Speed"
-          subtitle={`${formatCount(breakdown.overspeed_sample_count, "reading")} over the limit`}
-          penalty={breakdown.overspeed_penalty}
-        />
-        <PenaltyRow
-          title="Passengers"
-          subtitle={`${breakdown.unmarked_passenger_count} left unmarked`}
-          penalty={breakdown.unmarked_penalty}
+          subtitle={end_reason ? `“${end_reason}”` : undefined}
         />
       </RowGroup>
+      <ScoreBreakdownRows trip={trip} />
     </Section>
   );
 }

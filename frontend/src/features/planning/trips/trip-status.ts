@@ -1,8 +1,7 @@
 import type { AttentionReason, TripStatus, TripSummary } from "@/api/generated";
 import type { PillProps } from "@/components/pill";
 import { formatDuration, formatShortDateTime } from "@/utils/format-time";
-
-import { countMinutesBetween } from "../minutes";
+import { countRoundedMinutesBetween } from "@/utils/minutes";
 
 export const PILL_BY_TRIP_STATUS: Record<TripStatus, PillProps> = {
   assigned: { label: "Assigned", tone: "info" },
@@ -37,7 +36,10 @@ export function describeProgress({ position, route, attention_reasons }: TripSum
   if (!position) return "waiting for location";
   if (attention_reasons.includes("location_delayed")) return `last seen ${formatShortDateTime(position.recorded_at)}`;
   if (!route.next_stop) return "at the last stop";
-  const minuteCount = countMinutesBetween(now, route.next_stop.estimated_arrival_at ?? route.next_stop.planned_at);
+  const minuteCount = countRoundedMinutesBetween(
+    now,
+    route.next_stop.estimated_arrival_at ?? route.next_stop.planned_at,
+  );
   return minuteCount > 0 ? `next stop in ${formatDuration(minuteCount)}` : "arriving now";
 }
 

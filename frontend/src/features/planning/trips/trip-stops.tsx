@@ -20,18 +20,19 @@ function getStopState(trip: Trip, stop: TripStop): TimelineStep["state"] {
 
 function buildStopStep(trip: Trip, stop: TripStop): TimelineStep {
   const state = getStopState(trip, stop);
-  const arrivalAt = stop.arrived_at ?? stop.estimated_arrival_at;
+  const plannedTime = formatTime(stop.planned_at);
+  const arrivalTime = formatTime(stop.arrived_at ?? stop.estimated_arrival_at ?? stop.planned_at);
   const activity = state === "failed" ? "Not reached" : describeStopCounts(stop) || "No longer needed";
   return {
     state,
     title: stop.location.name,
-    trailing: formatTime(arrivalAt ?? stop.planned_at),
+    trailing: arrivalTime,
     subtitle: (
       <Row gap="xs" justify="space-between" isWrapping>
         <Text variant="caption">{activity}</Text>
-        {arrivalAt !== null && (
+        {arrivalTime !== plannedTime && (
           <Text variant="caption" color="tertiary">
-            planned {formatTime(stop.planned_at)}
+            planned {plannedTime}
           </Text>
         )}
       </Row>

@@ -5,8 +5,9 @@ import { advanceTime, renderApp } from "@/testing/render-app";
 
 import { TRUCK, VAN } from "../../../../../dev/in-memory-api/company";
 import { hubTrips } from "../../../../../dev/in-memory-api/planning";
-import { buildHubTrip, buildRunningHubTrip, buildTimestamp } from "../../../../../dev/in-memory-api/planning-samples";
+import { buildHubTrip, buildRunningHubTrip } from "../../../../../dev/in-memory-api/planning-samples";
 import { listReceivedRequests } from "../../../../../dev/in-memory-api/server";
+import { buildTimestamp } from "../../../../../dev/in-memory-api/timestamps";
 
 const RUNNING_TRIP = buildRunningHubTrip();
 const TRIP_URL = `/trip/${RUNNING_TRIP.id}`;
