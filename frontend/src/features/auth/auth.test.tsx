@@ -2,6 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { http } from "msw";
 
 import { renderApp } from "@/testing/render-app";
+import { fillField, pressButton } from "@/testing/user-actions";
 
 import accounts from "../../../../dev/accounts.json";
 import { profiles } from "../../../../dev/in-memory-api/accounts";
@@ -11,9 +12,9 @@ import { inMemoryApi, setApiFault } from "../../../../dev/in-memory-api/server";
 const [employee] = accounts;
 
 async function submitSignIn(password = employee.password) {
-  fireEvent.changeText(await screen.findByLabelText("Work email"), employee.email);
-  fireEvent.changeText(screen.getByLabelText("Password"), password);
-  fireEvent.press(screen.getByRole("button", { name: "Sign in" }));
+  await fillField("Work email", employee.email);
+  await fillField("Password", password);
+  await pressButton("Sign in");
 }
 
 function requireNoticeAcceptance() {
@@ -41,7 +42,7 @@ test("accepting the privacy notice opens the app", async () => {
   requireNoticeAcceptance();
   await renderApp("/", { login: "employee" });
 
-  fireEvent.press(await screen.findByRole("button", { name: "Accept" }));
+  await pressButton("Accept");
 
   expect(await screen.findByRole("tab", { name: "Rides" })).toBeVisible();
 });
@@ -50,7 +51,7 @@ test("declining the privacy notice signs the user out", async () => {
   requireNoticeAcceptance();
   await renderApp("/", { login: "employee" });
 
-  fireEvent.press(await screen.findByRole("button", { name: "Decline and sign out" }));
+  await pressButton("Decline and sign out");
 
   expect(await screen.findByRole("button", { name: "Sign in" })).toBeVisible();
 });
@@ -80,6 +81,14 @@ test("the role switcher changes the tabs", async () => {
 
   expect(await screen.findByRole("tab", { name: "Rides" })).toBeVisible();
   expect(screen.queryByRole("tab", { name: "Queue" })).toBeNull();
+});
+
+test("a user with one role has no role switcher", async () => {
+  await renderApp("/more", { login: "employee" });
+
+  await screen.findByText("Amara Okoye");
+
+  expect(screen.queryByRole("radio")).toBeNull();
 });
 
 test("a link to another role's screen is refused", async () => {

@@ -2,7 +2,7 @@ import { router, type Href } from "expo-router";
 import { useState, type ReactElement } from "react";
 
 import { roleSelected } from "@/api/session-slice";
-import { useProfile, useSession } from "@/api/use-session";
+import { useSession } from "@/api/use-session";
 import { Avatar, Badge } from "@/components/badge";
 import { Button } from "@/components/button";
 import { RowGroup } from "@/components/card";
@@ -96,23 +96,28 @@ function SignOutButton({ unsentCount }: { unsentCount: number }): ReactElement {
 }
 
 export function MoreScreen(): ReactElement {
-  const profile = useProfile();
+  const { profile, activeRole } = useSession();
+  const hasSeveralRoles = profile.roles.length > 1;
   const unreadCount = useUnreadCount();
   const unsentCount = useAppSelector(selectUnsentCount);
   const hasOutbox = unsentCount > 0 || profile.roles.some((role) => ["driver", "clerk", "inspector"].includes(role));
 
   return (
     <Screen>
-      <ScreenHeader isTab title="More" subtitle="Your account and roles" />
+      <ScreenHeader isTab title="More" subtitle={hasSeveralRoles ? "Your account and roles" : "Your account"} />
       <ScrollBody>
         <RowGroup>
           <ListRow
             leading={<Avatar name={profile.name} size={56} />}
             title={<Text variant="heading">{profile.name}</Text>}
-            subtitle={joinDetails(profile.employee_number, profile.hub_name)}
+            subtitle={joinDetails(
+              !hasSeveralRoles && ROLES[activeRole].label,
+              profile.employee_number,
+              profile.hub_name,
+            )}
           />
         </RowGroup>
-        <RoleSwitcher />
+        {hasSeveralRoles && <RoleSwitcher />}
         <Section title="Account">
           <RowGroup>
             <MenuRow

@@ -42,7 +42,7 @@ export function PrivacyNoticeScreen(): ReactElement {
   );
 }
 
-/** Stands before the app until the user accepts the current version. */
+/** Replaces the app's routes until the user accepts the current version. */
 export function PrivacyConsentScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const query = useGetPrivacyNoticeQuery(undefined, { refetchOnMountOrArgChange: true });

@@ -4,10 +4,10 @@ import {
   applyStatusChange,
   ASSIGNED_REQUEST,
   buildLiveState,
-  buildTimestamp,
   RIDE,
   RUNNING_REQUEST,
 } from "../../../../dev/in-memory-api/commute-requests";
+import { buildTimestamp } from "../../../../dev/in-memory-api/timestamps";
 import { buildHeadline } from "./headline";
 
 const NOW = new Date(buildTimestamp("07:42"));

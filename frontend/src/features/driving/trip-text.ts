@@ -3,13 +3,11 @@ import type { PillProps } from "@/components/pill";
 import type { Instant } from "@/utils/company-time";
 import { formatCount, joinDetails } from "@/utils/format-text";
 import { formatDuration } from "@/utils/format-time";
+import { countMinutesBetween } from "@/utils/minutes";
+import { countPassengers } from "@/utils/passenger-count";
 import { LATENESS_TOLERANCE_MINUTES } from "@/widgets/trip-score/score-text";
 
-import { countPeople, filterByOutcome, listDropoffs, listPickups } from "./state/trip-progress";
-
-export function countMinutesBetween(start: Instant, end: Instant): number {
-  return (new Date(end).getTime() - new Date(start).getTime()) / 60_000;
-}
+import { filterByOutcome, listDropoffs, listPickups } from "./state/trip-progress";
 
 /** "2 passengers · “Waiting at gate B”" */
 export function describeBooking({ passenger_count, note }: TripPassenger): string {
@@ -23,11 +21,11 @@ export function describeStopWork(trip: Trip, stop: TripStop): string {
   if (!isOpen && !stop.arrived_at) return "Not reached";
 
   const [pickups, dropoffs] = [listPickups(trip, stop), listDropoffs(trip, stop)];
-  const droppedCount = countPeople(filterByOutcome(dropoffs, "dropped"));
-  const undeliveredCount = countPeople(filterByOutcome(dropoffs, "pending", "picked_up"));
-  const pickedUpCount = countPeople(filterByOutcome(pickups, "picked_up", "dropped"));
-  const pendingCount = countPeople(filterByOutcome(pickups, "pending"));
-  const noShowCount = countPeople(filterByOutcome(pickups, "no_show"));
+  const droppedCount = countPassengers(filterByOutcome(dropoffs, "dropped"));
+  const undeliveredCount = countPassengers(filterByOutcome(dropoffs, "pending", "picked_up"));
+  const pickedUpCount = countPassengers(filterByOutcome(pickups, "picked_up", "dropped"));
+  const pendingCount = countPassengers(filterByOutcome(pickups, "pending"));
+  const noShowCount = countPassengers(filterByOutcome(pickups, "no_show"));
   return joinDetails(
     droppedCount > 0 && `${droppedCount} dropped off`,
     pickedUpCount > 0 && `${pickedUpCount} picked up`,

@@ -3,6 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { emitSocketEvent } from "@/testing/fake-socket";
 import { renderApp } from "@/testing/render-app";
 
+import { ASSIGNED_REQUEST, ownRequests } from "../../../../dev/in-memory-api/commute-requests";
 import { notifications } from "../../../../dev/in-memory-api/notifications";
 import { setApiFault } from "../../../../dev/in-memory-api/server";
 
@@ -24,6 +25,16 @@ test("Mark all read moves notifications out of the New section", async () => {
 
   expect(await screen.findByText("Earlier")).toBeVisible();
   expect(screen.queryByText("New")).toBeNull();
+});
+
+test("a notification for another of the user's roles opens its record", async () => {
+  ownRequests.saveRows(ASSIGNED_REQUEST);
+  notifications.saveRows(NOTIFICATION);
+  await renderApp("/notifications", { login: "multirole" });
+
+  fireEvent.press(await screen.findByText(NOTIFICATION.body));
+
+  expect(await screen.findByText("Trip T-2318")).toBeVisible();
 });
 
 test("Retry loads the inbox after the server refused it", async () => {

@@ -34,10 +34,10 @@ function useReachedLimit(requestId: string): number | null {
 export function RequestForm({ initialValues }: { initialValues: RequestFormValues }): ReactElement {
   const [requestId] = useState(randomUUID);
   const reachedLimit = useReachedLimit(requestId);
-  const [createRequest, { isSuccess: isSaved }] = useCreateRequestMutation();
+  const [createRequest] = useCreateRequestMutation();
   const showToast = useShowToast();
   const form = useForm({ resolver: zodResolver(requestSchema), defaultValues: initialValues, mode: "onChange" });
-  const { errors, isDirty, isSubmitted } = form.formState;
+  const { errors, isSubmitted } = form.formState;
   const [pickup, dropoff] = useWatch({ control: form.control, name: ["pickup", "dropoff"] });
 
   function changeRoute(route: RouteValue): void {
@@ -56,7 +56,7 @@ export function RequestForm({ initialValues }: { initialValues: RequestFormValue
     navigateToTab("/rides");
   }
 
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, saveRequest, {
+  const { submitForm, isSubmitting, hasUnsavedChanges, errorMessage } = useFormSubmit(form, saveRequest, {
     pickup_location_id: "pickup",
     dropoff_location_id: "dropoff",
   });
@@ -107,7 +107,7 @@ export function RequestForm({ initialValues }: { initialValues: RequestFormValue
           onPress={submitForm}
         />
       </ActionBar>
-      <DiscardGuard hasUnsavedChanges={isDirty && !isSaved} />
+      <DiscardGuard hasUnsavedChanges={hasUnsavedChanges} />
     </>
   );
 }

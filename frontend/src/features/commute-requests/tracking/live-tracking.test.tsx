@@ -7,13 +7,13 @@ import { advanceTime, renderApp } from "@/testing/render-app";
 
 import {
   buildLiveState,
-  buildTimestamp,
   liveStates,
   ownRequests,
   RIDE_TRIP_ID,
   RUNNING_REQUEST,
 } from "../../../../../dev/in-memory-api/commute-requests";
 import { listReceivedRequests, setApiFault } from "../../../../../dev/in-memory-api/server";
+import { buildTimestamp } from "../../../../../dev/in-memory-api/timestamps";
 
 // Every part of the screen contains a Text, so its calls show which parts have rendered.
 jest.mock("@/components/text", () => ({ Text: jest.fn(jest.requireActual("@/components/text").Text) }));
@@ -149,7 +149,7 @@ test("a started trip without a position is waiting for location", async () => {
   expect(await screen.findByText("Waiting for location")).toBeVisible();
 });
 
-test("a map that fails gives way to the markers and the ETA as text", async () => {
+test("a map that fails is replaced by the markers and the ETA as text", async () => {
   await renderLiveRide();
 
   fireEvent(screen.getByTestId("map"), "loadFailure");

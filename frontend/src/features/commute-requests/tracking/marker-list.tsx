@@ -2,13 +2,10 @@ import type { ReactElement } from "react";
 
 import type { CommuteRequestDetail, LiveState } from "@/api/generated";
 import { Badge } from "@/components/badge";
-import { RowGroup } from "@/components/card";
 import { ListRow } from "@/components/list-row";
-import { Section } from "@/components/section";
 import { Text } from "@/components/text";
-import { Touchable } from "@/components/touchable";
-import { spacing } from "@/theme";
 import { formatTime } from "@/utils/format-time";
+import { MapFallback } from "@/widgets/map-fallback";
 import { VEHICLE_TYPES } from "@/widgets/vehicle-types";
 
 import { listMapStops, STOP_KINDS } from "../route-stops";
@@ -30,35 +27,26 @@ function describeDistance(commuteRequest: CommuteRequestDetail, liveState: LiveS
 export function MarkerList({ commuteRequest, onRetry }: MarkerListProps): ReactElement {
   const { liveState, trackingStatus } = useTracking(commuteRequest);
   const vehicle = commuteRequest.ride?.vehicle;
-  const retryButton = (
-    <Touchable aria-label="Retry the map" hitSlop={spacing.lg} onPress={onRetry}>
-      <Text variant="control" color="accent">
-        Retry
-      </Text>
-    </Touchable>
-  );
   return (
-    <Section title="Map unavailable" trailing={retryButton}>
-      <RowGroup>
-        {vehicle && (
-          <ListRow
-            leading={
-              <Badge icon={VEHICLE_TYPES[vehicle.type].icon} tone={trackingStatus === "live" ? "accent" : "warning"} />
-            }
-            title={`Your ${vehicle.type}`}
-            subtitle={describeDistance(commuteRequest, liveState)}
-          />
-        )}
-        {listMapStops(commuteRequest, liveState).map(({ kind, location, expectedAt }) => (
-          <ListRow
-            key={kind}
-            leading={<Badge icon={STOP_KINDS[kind].icon} tone={STOP_KINDS[kind].tone} />}
-            title={location.name}
-            subtitle={`Your ${STOP_KINDS[kind].label.toLowerCase()}`}
-            trailing={expectedAt ? <Text variant="strong">{formatTime(expectedAt)}</Text> : null}
-          />
-        ))}
-      </RowGroup>
-    </Section>
+    <MapFallback onRetry={onRetry}>
+      {vehicle && (
+        <ListRow
+          leading={
+            <Badge icon={VEHICLE_TYPES[vehicle.type].icon} tone={trackingStatus === "live" ? "accent" : "warning"} />
+          }
+          title={`Your ${vehicle.type}`}
+          subtitle={describeDistance(commuteRequest, liveState)}
+        />
+      )}
+      {listMapStops(commuteRequest, liveState).map(({ kind, location, expectedAt }) => (
+        <ListRow
+          key={kind}
+          leading={<Badge icon={STOP_KINDS[kind].icon} tone={STOP_KINDS[kind].tone} />}
+          title={location.name}
+          subtitle={`Your ${STOP_KINDS[kind].label.toLowerCase()}`}
+          trailing={expectedAt ? <Text variant="strong">{formatTime(expectedAt)}</Text> : null}
+        />
+      ))}
+    </MapFallback>
   );
 }

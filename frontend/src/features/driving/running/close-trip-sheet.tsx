@@ -8,9 +8,10 @@ import { ConfirmSheet, ReasonSheet } from "@/components/confirm-sheet";
 import { ListRow } from "@/components/list-row";
 import { useAppDispatch } from "@/hooks/use-store";
 import { formatCount } from "@/utils/format-text";
+import { countPassengers } from "@/utils/passenger-count";
 
 import { buildDropoffActions, type TripAction } from "../state/trip-actions";
-import { countPeople, filterByOutcome, getStop } from "../state/trip-progress";
+import { filterByOutcome, getStop } from "../state/trip-progress";
 import { recordTripActions } from "../state/trip-thunks";
 
 /** Closes a trip with undelivered passengers: offers to drop off those on board, and asks a reason for the rest. */
@@ -51,7 +52,7 @@ export function CloseTripSheet({ trip, onClose }: { trip: Trip; onClose: () => v
     <ConfirmSheet
       icon="people"
       tone="warning"
-      title={`${formatCount(countPeople(onBoardPassengers), "passenger is", "passengers are")} still on board`}
+      title={`${formatCount(countPassengers(onBoardPassengers), "passenger is", "passengers are")} still on board`}
       message="If you took them to their stop, drop them off before the trip closes."
       confirmLabel={hasPendingPassengers ? "Drop off and continue" : "Drop off and close"}
       onConfirm={acceptDropoffs}
@@ -64,7 +65,7 @@ export function CloseTripSheet({ trip, onClose }: { trip: Trip; onClose: () => v
             key={passenger.request_id}
             leading={<Avatar name={passenger.name} />}
             title={passenger.name}
-            subtitle={`To ${getStop(trip, passenger.dropoff_stop_sequence).location.name}`}
+            subtitle={`${formatCount(passenger.passenger_count, "passenger")} to ${getStop(trip, passenger.dropoff_stop_sequence).location.name}`}
           />
         ))}
       </RowGroup>

@@ -7,9 +7,10 @@ import { Text } from "@/components/text";
 import { useNow } from "@/hooks/use-now";
 import { formatCount } from "@/utils/format-text";
 import { formatTime } from "@/utils/format-time";
+import { countPassengers } from "@/utils/passenger-count";
 
 import { buildDropoffActions } from "../state/trip-actions";
-import { countPeople, filterByOutcome, listBoardedDropoffs, listPickups } from "../state/trip-progress";
+import { filterByOutcome, listBoardedDropoffs, listPickups } from "../state/trip-progress";
 import { describePunctuality, describeTimeUntil } from "../trip-text";
 import { DropoffCard, PassengerList, PickupCard } from "./passenger-cards";
 import { RecordButton } from "./record-button";
@@ -40,7 +41,7 @@ function StopHeading({ stop }: { stop: TripStop }): ReactElement {
 
 function describeMarking(stop: TripStop, passengers: TripPassenger[], duePassengers: TripPassenger[]): string {
   const bookedPassengers = passengers.filter((passenger) => passenger.outcome !== "cancelled");
-  if (!stop.arrived_at) return formatCount(countPeople(bookedPassengers), "passenger");
+  if (!stop.arrived_at) return formatCount(countPassengers(bookedPassengers), "passenger");
   return `${bookedPassengers.length - duePassengers.length} of ${bookedPassengers.length} marked`;
 }
 
@@ -55,7 +56,7 @@ function DropoffSection({ trip, stop }: StopProps): ReactElement | null {
         <RecordButton
           trip={trip}
           actions={buildDropoffActions(trip, duePassengers)}
-          label={`All ${countPeople(duePassengers)} dropped off`}
+          label={`All ${countPassengers(duePassengers)} dropped off`}
           icon="checkmark-done"
         />
       )}

@@ -4,14 +4,9 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { advanceTime, renderApp } from "@/testing/render-app";
 
 import { HEAD_OFFICE, MAIN_STORE, NORTH_CAMP } from "../../../../../dev/in-memory-api/company";
-import {
-  buildPassenger,
-  buildRunningTrip,
-  buildStop,
-  buildTimestamp,
-  driverTrips,
-} from "../../../../../dev/in-memory-api/driving";
+import { buildPassenger, buildRunningTrip, buildStop, driverTrips } from "../../../../../dev/in-memory-api/driving";
 import { setApiFault } from "../../../../../dev/in-memory-api/server";
+import { buildTimestamp } from "../../../../../dev/in-memory-api/timestamps";
 
 const REACHED_FIRST_STOP = buildStop(1, NORTH_CAMP, "07:40", "07:40");
 const AT_FIRST_STOP = {

@@ -3,12 +3,8 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { renderApp } from "@/testing/render-app";
 import { listScoreComponents } from "@/widgets/trip-score/score-text";
 
-import {
-  buildClosedTrip,
-  buildTimestamp,
-  driverTrips,
-  PERFECT_BREAKDOWN,
-} from "../../../../../dev/in-memory-api/driving";
+import { buildClosedTrip, driverTrips, PERFECT_BREAKDOWN } from "../../../../../dev/in-memory-api/driving";
+import { buildTimestamp } from "../../../../../dev/in-memory-api/timestamps";
 
 const PENALISED_TRIP = buildClosedTrip({
   score: 84,

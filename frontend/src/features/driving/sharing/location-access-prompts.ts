@@ -19,6 +19,6 @@ export const LOCATION_ACCESS_PROMPTS = {
   servicesDisabled: {
     ...PROMPT_DEFAULTS,
     title: "Turn on location services",
-    message: "Location is off for the whole phone. Switch it on in the phone's own location settings.",
+    message: "Location is off for the whole phone. Switch it on in the phone’s own location settings.",
   },
 } satisfies Record<LocationAccessProblem, object>;

@@ -14,11 +14,11 @@ import {
   buildPassenger,
   buildRunningTrip,
   buildStop,
-  buildTimestamp,
   driverTrips,
 } from "../../../../../dev/in-memory-api/driving";
 import { buildApiUrl } from "../../../../../dev/in-memory-api/replies";
 import { inMemoryApi, listReceivedRequests, setApiFault } from "../../../../../dev/in-memory-api/server";
+import { buildTimestamp } from "../../../../../dev/in-memory-api/timestamps";
 
 const HOUR_MS = 3_600_000;
 const DELIVERED_TRIP = buildRunningTrip({
@@ -89,7 +89,8 @@ test("a phone that is 2 hours fast stamps positions with the server's time", asy
 
   await emitSample({ deviceTimeMs: Date.parse(buildTimestamp("09:45")) });
 
-  await waitFor(() => expect(listBatches()).toMatchObject([[{ recorded_at: buildTimestamp("07:45") }]]));
+  const expectedAt = new Date(buildTimestamp("07:45")).toISOString();
+  await waitFor(() => expect(listBatches()).toMatchObject([[{ recorded_at: expectedAt }]]));
 });
 
 test.each([
@@ -104,7 +105,7 @@ test.each([
   await waitFor(() => expect(listBatches()).toMatchObject([[{ latitude: 4.9 }]]));
 });
 
-test("positions from a dead zone survive a restart and go as one batch before the close", async () => {
+test("positions recorded offline survive a restart and are sent as one batch before the close", async () => {
   const { restartApp } = await openRunningTrip();
   setApiFault("offline");
   await emitSamples(3, 15_000);

@@ -5,8 +5,8 @@ import {
   buildPassenger,
   buildRunningTrip,
   buildStop,
-  buildTimestamp,
 } from "../../../../../dev/in-memory-api/driving";
+import { buildTimestamp } from "../../../../../dev/in-memory-api/timestamps";
 import { applyTripActions } from "./apply-trip-actions";
 import { buildDropoffActions } from "./trip-actions";
 import { listUnfinishedStops } from "./trip-progress";

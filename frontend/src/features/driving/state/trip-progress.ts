@@ -4,11 +4,6 @@ export function filterByOutcome(passengers: TripPassenger[], ...outcomes: Passen
   return passengers.filter((passenger) => outcomes.includes(passenger.outcome));
 }
 
-/** One TripPassenger is a request, which can be for several people. */
-export function countPeople(passengers: TripPassenger[]): number {
-  return passengers.reduce((total, passenger) => total + passenger.passenger_count, 0);
-}
-
 export function listPickups(trip: Trip, stop: TripStop): TripPassenger[] {
   return trip.passengers.filter((passenger) => passenger.pickup_stop_sequence === stop.sequence);
 }

@@ -42,13 +42,15 @@ function formatTabLabel(name: string, count: number | undefined): string {
 }
 
 export function TodayScreen({ journeyCount, journeyList }: TodayScreenProps): ReactElement {
-  const [tab, setTab] = useState<"trips" | "journeys">("trips");
+  const [selectedTab, setSelectedTab] = useState<"trips" | "journeys" | null>(null);
   const today = toCalendarDate(useNow());
   const isWide = useIsWideLayout();
   const { selectedId, openDetail } = useDetailSelection(getTripHref);
   const query = useTodayTrips();
   const { openTrips, closedTrips } = groupTrips(query.currentData ?? []);
   const [currentTrip, ...laterTrips] = openTrips;
+  const hasOnlyJourneys = query.currentData?.length === 0 && Boolean(journeyCount);
+  const tab = selectedTab ?? (hasOnlyJourneys ? "journeys" : "trips");
 
   useEffect(() => {
     if (isWide && selectedId === null && currentTrip) openDetail(currentTrip.id);
@@ -78,7 +80,7 @@ export function TodayScreen({ journeyCount, journeyList }: TodayScreenProps): Re
         <SegmentedControl
           accessibilityLabel="Kind of work"
           value={tab}
-          onChange={setTab}
+          onChange={setSelectedTab}
           options={[
             { value: "trips", label: formatTabLabel("Trips", openTrips.length) },
             { value: "journeys", label: formatTabLabel("Journeys", journeyCount) },

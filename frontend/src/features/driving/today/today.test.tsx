@@ -4,14 +4,11 @@ import { http } from "msw";
 import { emitSocketEvent } from "@/testing/fake-socket";
 import { advanceTime, renderApp } from "@/testing/render-app";
 
-import {
-  buildAssignedTrip,
-  buildRunningTrip,
-  buildTimestamp,
-  driverTrips,
-} from "../../../../../dev/in-memory-api/driving";
+import { buildAssignedTrip, buildRunningTrip, driverTrips } from "../../../../../dev/in-memory-api/driving";
+import { buildJourney, journeys } from "../../../../../dev/in-memory-api/journey-samples";
 import { buildApiUrl, replyWithRow } from "../../../../../dev/in-memory-api/replies";
 import { inMemoryApi, listReceivedRequests, setApiFault } from "../../../../../dev/in-memory-api/server";
+import { buildTimestamp } from "../../../../../dev/in-memory-api/timestamps";
 
 const START_PATH = "/trips/driver-trip/start";
 
@@ -25,6 +22,14 @@ test("a driver without trips sees the empty state", async () => {
   await renderApp("/today", { login: "driver" });
 
   expect(await screen.findByText("No trips today")).toBeVisible();
+});
+
+test("a driver who has only journeys starts on the Journeys tab", async () => {
+  journeys.saveRows(buildJourney());
+
+  await renderApp("/today", { login: "driver" });
+
+  expect(await screen.findByRole("radio", { name: "Journeys · 1", checked: true })).toBeVisible();
 });
 
 test("a trip started at 23:40 is on the home screen at 00:10 without a connection", async () => {

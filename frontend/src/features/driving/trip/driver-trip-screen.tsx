@@ -31,7 +31,7 @@ function TripHeader({ trip }: { trip: Trip | undefined }): ReactElement {
 }
 
 function RemovedTripMessage(messageProps: StateMessageProps): ReactElement {
-  const action = { label: "See today's trips", onPress: () => navigateToTab("/today") };
+  const action = { label: "See today’s trips", onPress: () => navigateToTab("/today") };
   return (
     <ScrollBody>
       <StateMessage tone="warning" action={use(IsDetailPaneContext) ? undefined : action} {...messageProps} />

@@ -11,11 +11,11 @@ import { useAsyncAction } from "@/hooks/use-async-action";
 import { useNow } from "@/hooks/use-now";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
 import { formatDuration, formatShortDateTime } from "@/utils/format-time";
+import { countMinutesBetween } from "@/utils/minutes";
 
 import { LOCATION_ACCESS_PROMPTS, type LocationAccessProblem } from "../sharing/location-access-prompts";
 import { selectRunningTrip } from "../state/today-trips";
 import { startTrip } from "../state/trip-thunks";
-import { countMinutesBetween } from "../trip-text";
 
 const EARLY_START_THRESHOLD_MINUTES = 60;
 const OFFLINE_HINT = "Starting needs a connection. After that, the trip works offline.";

@@ -10,8 +10,9 @@ import { useNow } from "@/hooks/use-now";
 import { toCalendarDate } from "@/utils/company-time";
 import { formatCount, joinDetails } from "@/utils/format-text";
 import { formatDuration, formatRelativeDate, formatTime } from "@/utils/format-time";
+import { countMinutesBetween } from "@/utils/minutes";
 
-import { countMinutesBetween, describeTimeUntil } from "../trip-text";
+import { describeTimeUntil } from "../trip-text";
 
 function getStatusPill(trip: Trip, now: Date, isNext: boolean): PillProps {
   if (trip.status === "in_progress") return { label: "In progress", tone: "accent" };
