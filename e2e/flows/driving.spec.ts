@@ -36,7 +36,10 @@ test("a punctual trip with everyone dropped off scores 100 in Trip scores", asyn
   await expect(page.getByRole("button", { name: `100 ${hub.camp.name} → ${hub.office.name}` })).toBeVisible();
 });
 
-test("a trip that is run through a dead zone with a restart reaches the server whole", async ({ hub, openPhone }) => {
+test("a trip that is run offline across a restart is completed on the server after reconnecting", async ({
+  hub,
+  openPhone,
+}) => {
   const { driver, requestor, commuteRequest } = await createAssignedTrip(hub);
   const page = await openPhone(driver);
   await startTrip(page);

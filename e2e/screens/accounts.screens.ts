@@ -10,7 +10,10 @@ describeScreen("sign-in", {
 describeScreen("more", {
   login: "multirole",
   open: (page) => page.goto("/more").then(() => page.getByText("Working as").waitFor()),
-  otherStates: { "sign-out": { act: (page) => pressButton(page, "Sign out") } },
+  otherStates: {
+    "one-role": { login: "driver", open: (page) => page.getByRole("tab", { name: "More" }).click() },
+    "sign-out": { act: (page) => pressButton(page, "Sign out") },
+  },
 });
 
 describeScreen("privacy-notice", {

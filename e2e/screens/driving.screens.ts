@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 
 import type { Trip } from "@/api/generated";
 
-import { disconnectApi } from "../support/api-conditions";
+import { disconnectApi, hideRandomSuffixes } from "../support/api-conditions";
 import { pressButtons } from "../support/buttons";
 import { describeScreen, DETAIL_STATES, LIST_STATES } from "../support/describe-screen";
 import { getVisibleText } from "../support/fixtures";
@@ -113,6 +113,7 @@ describeScreen("driver-trip-assigned", {
 
 describeScreen("driver-trip-running", {
   login: buildLogin(driveToSecondStop),
+  rewriteReplies: hideRandomSuffixes,
   async open(page) {
     await pressButtons(page, /^In progress/i, "Arrived at stop", /^Picked up, Yuki/);
     await getVisibleText(page, "Sharing").waitFor();

@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import { hideRandomSuffixes } from "../support/api-conditions";
 import { pressButton } from "../support/buttons";
 import { describeScreen, DETAIL_STATES, LIST_STATES } from "../support/describe-screen";
 import { expect, getVisibleText } from "../support/fixtures";
@@ -131,6 +132,7 @@ describeScreen("ride", {
 
 describeScreen("ride-live", {
   login: createLiveLogin,
+  rewriteReplies: hideRandomSuffixes,
   open: buildRideOpener(/^On the way/i),
   otherStates: {
     waiting: { login: buildRideLogin(...STARTED_STEPS) },

@@ -4,6 +4,7 @@ import { API_URL } from "./environment";
 
 const API_PATTERN = `${API_URL}/api/**`;
 const NAME_KEY = /(^|_)name$|^(title|cargo)$/;
+const PROFILE_LIST_KEYS = ["roles", "locations"];
 
 async function rewriteReplies(page: Page, rewriteValue: (key: string, value: unknown) => unknown) {
   async function rewriteReply(route: Route) {
@@ -21,11 +22,20 @@ export async function lengthenNames(page: Page) {
   );
 }
 
+/** Hides the random suffixes that keep a test hub's sites and plates unique, so that a screenshot reads naturally. */
+export async function hideRandomSuffixes(page: Page) {
+  await rewriteReplies(page, (key, value) => {
+    if (typeof value !== "string") return value;
+    if (key === "plate") return value.replace(/^ZZ [0-9A-F]{6}$/, "KT 640 VN");
+    return NAME_KEY.test(key) ? value.replace(/^(\w+) [0-9A-F]{6}$/, "East $1") : value;
+  });
+}
+
 export async function emptyLists(page: Page) {
   await rewriteReplies(page, (key, value) => {
     if (key === "next") return null;
     if (key.endsWith("_count")) return 0;
-    return Array.isArray(value) && key !== "roles" ? [] : value;
+    return Array.isArray(value) && !PROFILE_LIST_KEYS.includes(key) ? [] : value;
   });
 }
 

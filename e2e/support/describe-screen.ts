@@ -18,6 +18,8 @@ type DataState = keyof typeof CONDITION_BY_DATA_STATE;
 interface ScreenState extends Pick<PhoneOptions, "settings"> {
   /** A test login such as "planner", a function that creates an account, or null for a signed-out screen. */
   login: string | (() => Promise<Account>) | null;
+  /** Installs a rewrite of the API's replies, after which the app restarts. */
+  rewriteReplies?(page: Page): Promise<unknown>;
   /** Navigates from the home tab, and waits for the content. It must not change seeded records. */
   open(page: Page): Promise<unknown>;
 }
@@ -62,12 +64,11 @@ async function restartInDataState(page: Page, dataState: DataState) {
 export function describeScreen(name: string, { dataStates = [], otherStates = {}, ...screen }: ScreenDescription) {
   interface Capture extends Partial<ScreenState>, Pick<PhoneOptions, "viewport"> {
     tag?: string;
-    prepare?(page: Page): Promise<unknown>;
     act?(page: Page): Promise<unknown>;
   }
 
   function captureState(stateName: string, capture: Capture) {
-    const { login, settings, viewport, tag = "@extended", prepare, open, act } = { ...screen, ...capture };
+    const { login, settings, viewport, tag = "@extended", rewriteReplies, open, act } = { ...screen, ...capture };
     test(`${name}: ${stateName}`, { tag }, async ({ openPhone }) => {
       const account = typeof login === "string" ? getSeededAccount(login) : ((await login?.()) ?? null);
       const page = await openPhone(account, {
@@ -75,7 +76,10 @@ export function describeScreen(name: string, { dataStates = [], otherStates = {}
         deviceScaleFactor: SCREENSHOT_SCALE,
         ...(viewport && { viewport }),
       });
-      await prepare?.(page);
+      if (rewriteReplies) {
+        await rewriteReplies(page);
+        await page.reload();
+      }
       await open(page);
       await waitUntilLoaded(page);
       if (act) {
@@ -91,10 +95,7 @@ export function describeScreen(name: string, { dataStates = [], otherStates = {}
 
   captureState("filled", { tag: "@main" });
   captureState("tablet", { viewport: { width: 1180, height: 820 } });
-  captureState("small", {
-    viewport: { width: 320, height: 568 },
-    prepare: (page) => lengthenNames(page).then(() => page.reload()),
-  });
+  captureState("small", { viewport: { width: 320, height: 568 }, rewriteReplies: lengthenNames });
   dataStates.forEach((dataState) => captureState(dataState, { act: (page) => restartInDataState(page, dataState) }));
   Object.entries(otherStates).forEach(([stateName, state]) => captureState(stateName, state));
 }
