@@ -2060,6 +2060,8 @@ paths:
       - locations
       - hubs
       - users
+      - trips
+      - journeys
       requestBody:
         content:
           application/json:
@@ -2073,6 +2075,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Location'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: Error
+  /api/v1/locations/{location_id}/planned-work:
+    get:
+      operationId: get_location_planned_work
+      description: Moving or deactivating the location tells the planners of this
+        work.
+      parameters:
+      - in: path
+        name: location_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - availability
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlannedWork'
           description: ''
         default:
           content:
@@ -3913,9 +3944,21 @@ paths:
   /api/v1/vehicles/{vehicle_id}/planned-work:
     get:
       operationId: get_vehicle_planned_work
-      description: Deactivation affects all of this work, fewer seats the trips, and
-        a lower payload the journeys.
+      description: All of the vehicle's work, or only the work that would exceed the
+        given `seat_count` or `payload_kg`.
       parameters:
+      - in: query
+        name: payload_kg
+        schema:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+      - in: query
+        name: seat_count
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 0
       - in: path
         name: vehicle_id
         schema:

@@ -482,7 +482,13 @@ const injectedRtkApi = api
           method: "PATCH",
           body: queryArg.patchedLocationUpdateRequest,
         }),
-        invalidatesTags: ["locations", "hubs", "users"],
+        invalidatesTags: ["locations", "hubs", "users", "trips", "journeys"],
+      }),
+      getLocationPlannedWork: build.query<GetLocationPlannedWorkApiResponse, GetLocationPlannedWorkApiArg>({
+        query: (queryArg) => ({
+          url: `/api/v1/locations/${encodeURIComponent(String(queryArg.locationId))}/planned-work`,
+        }),
+        providesTags: ["availability"],
       }),
       getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
         query: () => ({ url: `/api/v1/me` }),
@@ -864,6 +870,10 @@ const injectedRtkApi = api
       getVehiclePlannedWork: build.query<GetVehiclePlannedWorkApiResponse, GetVehiclePlannedWorkApiArg>({
         query: (queryArg) => ({
           url: `/api/v1/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/planned-work`,
+          params: {
+            payload_kg: queryArg.payloadKg,
+            seat_count: queryArg.seatCount,
+          },
         }),
         providesTags: ["availability"],
       }),
@@ -1213,6 +1223,10 @@ export type UpdateLocationApiArg = {
   locationId: string;
   patchedLocationUpdateRequest: PatchedLocationUpdateRequest;
 };
+export type GetLocationPlannedWorkApiResponse = /** status 200  */ PlannedWork;
+export type GetLocationPlannedWorkApiArg = {
+  locationId: string;
+};
 export type GetProfileApiResponse = /** status 200  */ Profile;
 export type GetProfileApiArg = void;
 export type ChangePasswordApiResponse = /** status 200  */ TokenPair;
@@ -1485,6 +1499,8 @@ export type GetVehicleInspectionStatusApiArg = {
 };
 export type GetVehiclePlannedWorkApiResponse = /** status 200  */ PlannedWork;
 export type GetVehiclePlannedWorkApiArg = {
+  payloadKg?: number;
+  seatCount?: number;
   vehicleId: string;
 };
 export type AnalyticsFigures = {
@@ -2249,6 +2265,24 @@ export type PatchedLocationUpdateRequest = {
   hub_id?: string;
   is_active?: boolean;
 };
+export type ReservationKind = "trip" | "journey";
+export type PlannedWorkItem = {
+  id: string;
+  kind: ReservationKind;
+  reference: string;
+  starts_at: string;
+  ends_at: string;
+  is_running: boolean;
+  hub_name: string;
+  vehicle_plate: string;
+  driver_name: string;
+};
+export type PlannedWork = {
+  trip_count: number;
+  journey_count: number;
+  /** The earliest 20. */
+  items: PlannedWorkItem[];
+};
 export type Profile = {
   id: string;
   name: string;
@@ -2834,24 +2868,6 @@ export type PatchedUserUpdateRequest = {
   /** For staff with no mailbox. Replaces the invitation. */
   password?: string;
 };
-export type ReservationKind = "trip" | "journey";
-export type PlannedWorkItem = {
-  id: string;
-  kind: ReservationKind;
-  reference: string;
-  starts_at: string;
-  ends_at: string;
-  is_running: boolean;
-  hub_name: string;
-  vehicle_plate: string;
-  driver_name: string;
-};
-export type PlannedWork = {
-  trip_count: number;
-  journey_count: number;
-  /** The earliest 20. */
-  items: PlannedWorkItem[];
-};
 export type UserCounts = {
   /** Includes invited users. */
   active_count: number;
@@ -2968,6 +2984,7 @@ export const {
   useCreateLocationMutation,
   useGetLocationQuery,
   useUpdateLocationMutation,
+  useGetLocationPlannedWorkQuery,
   useGetProfileQuery,
   useChangePasswordMutation,
   useListNotificationsQuery,
