@@ -70,5 +70,6 @@ export const locationService: LocationService = {
 
   setSampleListener(listener) {
     sampleListener = listener;
+    resolveListenerRegistration();
   },
 };
