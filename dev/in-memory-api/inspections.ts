@@ -14,6 +14,7 @@ import type {
   WorklistVehicle,
 } from "@/api/generated";
 
+import { TREAD_ITEM } from "./checklists";
 import { createCollection } from "./collection";
 import { VAN } from "./company";
 import { buildApiUrl, replyWithPage, replyWithRow } from "./replies";

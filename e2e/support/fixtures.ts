@@ -12,7 +12,7 @@ export interface PhoneOptions extends BrowserContextOptions {
   settings?: Partial<PreviewSettings>;
 }
 
-export async function submitSignIn(page: Page, { email, password }: Account) {
+async function submitSignIn(page: Page, { email, password }: Account) {
   await page.getByRole("textbox", { name: "Work email" }).fill(email);
   await page.getByRole("textbox", { name: "Password" }).fill(password);
   await page.getByRole("button", { name: "Sign in" }).click();

@@ -45,7 +45,3 @@ export function shareSpreadsheet(
     await deviceServices.files.shareFile({ name: fileName, mimeType, content: new Uint8Array(buffer) });
   };
 }
-
-export function shareCsvFile(fileName: string, url: string, params?: Record<string, unknown>): AppThunk<Promise<void>> {
-  return shareSpreadsheet(fileName, "csv", url, params);
-}

@@ -64,7 +64,7 @@ export interface LocationService {
 export type PhotoSource = "camera" | "gallery";
 
 /** `path` is relative to the document directory, whose absolute path changes when the app is updated. */
-export type PhotoCapture = { status: "captured"; path: string } | { status: "cancelled" } | { status: "denied" };
+type PhotoCapture = { status: "captured"; path: string } | { status: "cancelled" } | { status: "denied" };
 
 /** What FormData accepts as a file. */
 export type UploadPart = Blob | { uri: string; name: string; type: string };

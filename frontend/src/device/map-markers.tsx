@@ -9,8 +9,8 @@ import type { MapStop, MapVehicle } from "./device-services";
 
 // Each marker has a fixed size and is centred on its coordinate. Its root is not collapsable, because Android sizes
 // the marker's bitmap by its first native child.
-export const STOP_MARKER_SIZE = { width: 190, height: 88 };
-export const VEHICLE_MARKER_SIZE = { width: 56, height: 56 };
+const STOP_MARKER_SIZE = { width: 190, height: 88 };
+const VEHICLE_MARKER_SIZE = { width: 56, height: 56 };
 
 export function StopMarkerView({ stop }: { stop: MapStop }): ReactElement {
   return (

@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { http } from "msw";
 
 import type { Segment, SegmentEventType } from "@/api/generated";
@@ -7,7 +7,7 @@ import type { Segment, SegmentEventType } from "@/api/generated";
 import { buildJourney, buildSegment, buildSegmentEvent, journeys } from "../../../dev/in-memory-api/journey-samples";
 import { buildApiUrl, replyWithError } from "../../../dev/in-memory-api/replies";
 import { inMemoryApi } from "../../../dev/in-memory-api/server";
-import { advanceTime, renderApp } from "./render-app";
+import { renderApp } from "./render-app";
 
 export function buildEvents(...types: SegmentEventType[]) {
   return types.map((type) => buildSegmentEvent({ type }));
