@@ -1489,8 +1489,8 @@ paths:
   /api/v1/inspections/{inspection_id}/photos/{photo_id}:
     get:
       operationId: get_inspection_photo
-      description: The base of a view that serves a record's photo. Declare `response=PHOTO_RESPONSE`
-        on its handler.
+      description: Serves a record's photo. Its handler declares `query=PhotoQuerySerializer`
+        and `response=PHOTO_RESPONSE`.
       parameters:
       - in: path
         name: inspection_id
@@ -1498,6 +1498,12 @@ paths:
           type: string
           format: uuid
         required: true
+      - in: query
+        name: is_thumbnail
+        schema:
+          type: boolean
+          default: false
+        description: Scales the long side down to 320 pixels.
       - in: path
         name: photo_id
         schema:
@@ -2601,8 +2607,8 @@ paths:
   /api/v1/segment-events/{event_id}/photo:
     get:
       operationId: get_segment_event_photo
-      description: The base of a view that serves a record's photo. Declare `response=PHOTO_RESPONSE`
-        on its handler.
+      description: Serves a record's photo. Its handler declares `query=PhotoQuerySerializer`
+        and `response=PHOTO_RESPONSE`.
       parameters:
       - in: path
         name: event_id
@@ -2610,6 +2616,12 @@ paths:
           type: string
           format: uuid
         required: true
+      - in: query
+        name: is_thumbnail
+        schema:
+          type: boolean
+          default: false
+        description: Scales the long side down to 320 pixels.
       tags:
       - photos
       security:

@@ -9,6 +9,7 @@ from siteway.core.errors import RuleViolationError
 ACCEPTED_FORMATS = ["JPEG", "PNG"]
 MAX_PIXEL_COUNT = 50_000_000
 MAX_STORED_SIZE_PX = (2048, 2048)
+THUMBNAIL_SIZE_PX = (320, 320)
 JPEG_QUALITY = 85
 
 
@@ -18,8 +19,19 @@ def reencode_photo(content: bytes) -> bytes:
     # Damaged EXIF data raises many exception types in Pillow, and is no reason to refuse readable pixels.
     with suppress(Exception):
         ImageOps.exif_transpose(image, in_place=True)
+    return encode_jpeg(flatten_image(image))
+
+
+def build_thumbnail(jpeg_content: bytes) -> bytes:
+    """Scale a stored photo down to fit THUMBNAIL_SIZE_PX."""
+    image = Image.open(io.BytesIO(jpeg_content))
+    image.thumbnail(THUMBNAIL_SIZE_PX)
+    return encode_jpeg(image)
+
+
+def encode_jpeg(image: Image.Image) -> bytes:
     output = io.BytesIO()
-    flatten_image(image).save(output, "JPEG", quality=JPEG_QUALITY)
+    image.save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()
 
 

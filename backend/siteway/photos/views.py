@@ -1,4 +1,4 @@
-from django.http import FileResponse
+from django.http import HttpResponse
 from drf_spectacular.types import OpenApiTypes
 from rest_framework import status
 from rest_framework.request import Request
@@ -9,8 +9,9 @@ from siteway.core.parsers import BoundedMultipartParser
 from siteway.core.roles import Role
 from siteway.core.topics import Topic
 from siteway.core.views import ApiView
+from siteway.photos.encoding import build_thumbnail
 from siteway.photos.models import Photo
-from siteway.photos.serializers import PhotoSerializer, PhotoUploadSerializer
+from siteway.photos.serializers import PhotoQuerySerializer, PhotoSerializer, PhotoUploadSerializer
 from siteway.photos.services import upload_photo
 
 PHOTO_RESPONSE = {(status.HTTP_200_OK, "image/jpeg"): OpenApiTypes.BINARY}
@@ -34,7 +35,10 @@ class PhotoUploadView(ApiView):
 
 
 class PhotoDownloadView(ApiView):
-    """The base of a view that serves a record's photo. Declare `response=PHOTO_RESPONSE` on its handler."""
+    """Serves a record's photo. Its handler declares `query=PhotoQuerySerializer` and `response=PHOTO_RESPONSE`."""
 
-    def build_photo_response(self, photo: Photo) -> FileResponse:
-        return FileResponse(photo.file.open("rb"), content_type="image/jpeg")
+    def build_photo_response(self, photo: Photo) -> HttpResponse:
+        is_thumbnail = self.parse_query(PhotoQuerySerializer)["is_thumbnail"]
+        with photo.file.open("rb") as file:
+            content = file.read()
+        return HttpResponse(build_thumbnail(content) if is_thumbnail else content, content_type="image/jpeg")

@@ -357,6 +357,9 @@ const injectedRtkApi = api
       getInspectionPhoto: build.query<GetInspectionPhotoApiResponse, GetInspectionPhotoApiArg>({
         query: (queryArg) => ({
           url: `/api/v1/inspections/${encodeURIComponent(String(queryArg.inspectionId))}/photos/${encodeURIComponent(String(queryArg.photoId))}`,
+          params: {
+            is_thumbnail: queryArg.isThumbnail,
+          },
         }),
         providesTags: ["photos"],
       }),
@@ -596,7 +599,12 @@ const injectedRtkApi = api
         providesTags: ["requests"],
       }),
       getSegmentEventPhoto: build.query<GetSegmentEventPhotoApiResponse, GetSegmentEventPhotoApiArg>({
-        query: (queryArg) => ({ url: `/api/v1/segment-events/${encodeURIComponent(String(queryArg.eventId))}/photo` }),
+        query: (queryArg) => ({
+          url: `/api/v1/segment-events/${encodeURIComponent(String(queryArg.eventId))}/photo`,
+          params: {
+            is_thumbnail: queryArg.isThumbnail,
+          },
+        }),
         providesTags: ["photos"],
       }),
       attachSegmentEventPhoto: build.mutation<AttachSegmentEventPhotoApiResponse, AttachSegmentEventPhotoApiArg>({
@@ -1129,6 +1137,8 @@ export type GetInspectionApiArg = {
 export type GetInspectionPhotoApiResponse = /** status 200  */ Blob;
 export type GetInspectionPhotoApiArg = {
   inspectionId: string;
+  /** Scales the long side down to 320 pixels. */
+  isThumbnail?: boolean;
   photoId: string;
 };
 export type ListInspectorsApiResponse = /** status 200  */ PaginatedInspectorList;
@@ -1307,6 +1317,8 @@ export type GetQueueSummaryApiArg = {
 export type GetSegmentEventPhotoApiResponse = /** status 200  */ Blob;
 export type GetSegmentEventPhotoApiArg = {
   eventId: string;
+  /** Scales the long side down to 320 pixels. */
+  isThumbnail?: boolean;
 };
 export type AttachSegmentEventPhotoApiResponse = /** status 200  */ SegmentEvent;
 export type AttachSegmentEventPhotoApiArg = {

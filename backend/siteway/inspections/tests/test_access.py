@@ -3,7 +3,7 @@ import pytest
 from siteway.fleet.tests.factories import VehicleFactory
 from siteway.inspections.tests.factories import CampaignFactory, FailedResultFactory, InspectorFactory
 from siteway.inspections.tests.helpers import list_ids
-from siteway.photos.tests.factories import PhotoFactory
+from siteway.photos.tests.factories import PhotoFactory, build_image_file, open_image
 
 CAMPAIGN_PATHS = [
     "/api/v1/campaigns/{campaign_id}",
@@ -12,8 +12,8 @@ CAMPAIGN_PATHS = [
 ]
 
 
-def get_photo(client, inspection_id, photo_id):
-    return client.get(f"/api/v1/inspections/{inspection_id}/photos/{photo_id}", headers={"Accept": "image/*"})
+def get_photo(client, inspection_id, photo_id, **query):
+    return client.get(f"/api/v1/inspections/{inspection_id}/photos/{photo_id}", query, headers={"Accept": "image/*"})
 
 
 def test_inspector_lists_only_assigned_published_campaigns(inspector_client, campaign):
@@ -56,6 +56,14 @@ def test_reader_of_inspection_gets_its_photo(request, client_name):
 
     with result.photo.file.open("rb") as file:
         assert response.getvalue() == file.read()
+
+
+def test_thumbnail_is_320_pixels_on_its_long_side(inspector_client):
+    result = FailedResultFactory(photo=PhotoFactory(file=build_image_file(size=(1600, 1200))))
+
+    response = get_photo(inspector_client, result.inspection_id, result.photo_id, is_thumbnail=True)
+
+    assert open_image(response.content).size == (320, 240)
 
 
 def test_photo_attached_to_two_results_is_served(inspector_client):

@@ -1,7 +1,7 @@
 from functools import partial
 from uuid import UUID
 
-from django.http import FileResponse
+from django.http import HttpResponse
 from rest_framework.request import Request
 from rest_framework.response import Response
 
@@ -19,6 +19,7 @@ from siteway.inspections.serializers.inspections import (
     InspectionSummarySerializer,
 )
 from siteway.inspections.services.inspections import submit_inspection
+from siteway.photos.serializers import PhotoQuerySerializer
 from siteway.photos.views import PHOTO_RESPONSE, PhotoDownloadView
 
 
@@ -65,6 +66,12 @@ class InspectionDetailView(ApiView):
 
 
 class InspectionPhotoView(PhotoDownloadView):
-    @endpoint("get_inspection_photo", roles=INSPECTION_READER_ROLES, topics=[Topic.PHOTOS], response=PHOTO_RESPONSE)
-    def get(self, request: Request, inspection_id: UUID, photo_id: UUID) -> FileResponse:
+    @endpoint(
+        "get_inspection_photo",
+        roles=INSPECTION_READER_ROLES,
+        topics=[Topic.PHOTOS],
+        query=PhotoQuerySerializer,
+        response=PHOTO_RESPONSE,
+    )
+    def get(self, request: Request, inspection_id: UUID, photo_id: UUID) -> HttpResponse:
         return self.build_photo_response(get_inspection_photo(inspection_id=inspection_id, photo_id=photo_id))

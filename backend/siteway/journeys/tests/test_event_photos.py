@@ -4,7 +4,7 @@ from siteway.accounts.tests.factories import DriverFactory, UserFactory
 from siteway.core.roles import Role
 from siteway.journeys.tests.helpers import fetch_segment, get_error, post_reassignment, record_event
 from siteway.locations.tests.factories import HubFactory
-from siteway.photos.tests.factories import PhotoFactory
+from siteway.photos.tests.factories import PhotoFactory, build_image_file, open_image
 from tests.helpers import UserClient
 
 
@@ -31,6 +31,15 @@ def test_participant_downloads_photo_from_url_in_detail(
     assert response["Content-Type"] == "image/jpeg"
     with photo.file.open("rb") as stored_file:
         assert response.getvalue() == stored_file.read()
+
+
+def test_thumbnail_is_320_pixels_on_its_long_side(driver_client, photo_path):
+    photo = PhotoFactory(uploader=driver_client.user, file=build_image_file(size=(1200, 1600)))
+    driver_client.put(photo_path, {"photo_id": photo.id})
+
+    image = open_image(driver_client.get(photo_path, {"is_thumbnail": True}).content)
+
+    assert (image.format, image.size) == ("JPEG", (240, 320))
 
 
 @pytest.mark.parametrize("role", [Role.PLANNER, Role.DRIVER, Role.CLERK])

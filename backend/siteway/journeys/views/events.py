@@ -3,7 +3,7 @@ from functools import partial
 from typing import Any
 from uuid import UUID
 
-from django.http import FileResponse
+from django.http import HttpResponse
 from rest_framework.request import Request
 from rest_framework.response import Response
 
@@ -21,6 +21,7 @@ from siteway.journeys.serializers.inputs import (
 )
 from siteway.journeys.serializers.outputs import SegmentEventSerializer
 from siteway.journeys.services.events import attach_photo, record_correction, record_event
+from siteway.photos.serializers import PhotoQuerySerializer
 from siteway.photos.views import PHOTO_RESPONSE, PhotoDownloadView
 
 
@@ -63,9 +64,10 @@ class SegmentEventPhotoView(PhotoDownloadView):
         "get_segment_event_photo",
         roles=[Role.PLANNER, Role.DRIVER, Role.CLERK],
         topics=[Topic.PHOTOS],
+        query=PhotoQuerySerializer,
         response=PHOTO_RESPONSE,
     )
-    def get(self, request: Request, event_id: UUID) -> FileResponse:
+    def get(self, request: Request, event_id: UUID) -> HttpResponse:
         return self.build_photo_response(get_visible_event_photo(event_id=event_id, user=self.user))
 
     @endpoint(

@@ -19,8 +19,12 @@ def encode_image(image, image_format="JPEG", **save_options):
     return output.getvalue()
 
 
-def build_image_file():
-    return SimpleUploadedFile("photo.jpg", encode_image(Image.new("RGB", (40, 20))))
+def open_image(content):
+    return Image.open(io.BytesIO(content))
+
+
+def build_image_file(size=(40, 20)):
+    return SimpleUploadedFile("photo.jpg", encode_image(Image.new("RGB", size)))
 
 
 def build_sideways_jpeg():

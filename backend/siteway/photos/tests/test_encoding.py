@@ -1,4 +1,3 @@
-import io
 import struct
 
 import pytest
@@ -6,14 +5,21 @@ from PIL import ExifTags, Image
 
 from siteway.core.errors import RuleViolationError
 from siteway.photos.encoding import reencode_photo
-from siteway.photos.tests.factories import BLUE, RED, build_png_with_declared_size, build_sideways_jpeg, encode_image
+from siteway.photos.tests.factories import (
+    BLUE,
+    RED,
+    build_png_with_declared_size,
+    build_sideways_jpeg,
+    encode_image,
+    open_image,
+)
 
 WHITE = (255, 255, 255)
 JPEG_TOLERANCE = 8
 
 
 def open_reencoded(content):
-    return Image.open(io.BytesIO(reencode_photo(content)))
+    return open_image(reencode_photo(content))
 
 
 def get_error_code(content):
