@@ -22,6 +22,8 @@ from siteway.notifications.audiences import resolve_audience
 logger = logging.getLogger(__name__)
 
 PUBLISH_TIMEOUT_S = 2
+# The type of the channel layer message that carries an event to EventConsumer.
+EVENT_MESSAGE_TYPE = "forward.event"
 
 # A JSON object with a "type" key.
 Event = Mapping[str, Any]
@@ -60,7 +62,7 @@ async def _send_to_groups(text_by_user_id: Mapping[UUID, str]) -> None:
     channel_layer = channel_layers[DEFAULT_CHANNEL_LAYER]
     async with asyncio.timeout(PUBLISH_TIMEOUT_S):
         for user_id, text in text_by_user_id.items():
-            await channel_layer.group_send(get_user_group_name(user_id), {"type": "forward.event", "text": text})
+            await channel_layer.group_send(get_user_group_name(user_id), {"type": EVENT_MESSAGE_TYPE, "text": text})
 
 
 def _log_failure(future: Future[None]) -> None:

@@ -1,3 +1,5 @@
+import asyncio
+import threading
 from contextlib import asynccontextmanager
 from datetime import timedelta
 from unittest.mock import AsyncMock
@@ -18,7 +20,7 @@ from siteway.core.roles import Role
 from siteway.core.topics import Topic
 from siteway.notifications import consumers
 from siteway.notifications.audiences import select_role
-from siteway.notifications.events import publish_change
+from siteway.notifications.events import publish_change, send_events
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -30,6 +32,12 @@ def token():
     return AccessToken.for_user(UserFactory(roles=[Role.PLANNER]))
 
 
+@pytest.fixture(autouse=True)
+async def close_channel_layer():
+    yield
+    await get_channel_layer().flush()
+
+
 @asynccontextmanager
 async def open_socket(first_message):
     socket = WebsocketCommunicator(application, "/api/v1/events")
@@ -37,7 +45,6 @@ async def open_socket(first_message):
     await socket.send_json_to(first_message)
     yield socket
     await socket.disconnect(timeout=RECEIVE_TIMEOUT_S)
-    await get_channel_layer().flush()
 
 
 @database_sync_to_async
@@ -95,6 +102,31 @@ async def test_socket_closes_with_try_again_later_without_postgres(token, monkey
 
     async with open_socket({"token": str(token)}) as socket:
         assert (await socket.receive_output(RECEIVE_TIMEOUT_S))["code"] == 1013
+
+
+async def test_event_is_forwarded_while_database_thread_is_blocked(token):
+    query_finished = threading.Event()
+    async with open_socket({"token": str(token)}) as socket:
+        await socket.receive_json_from(RECEIVE_TIMEOUT_S)
+        blocked_query = asyncio.create_task(database_sync_to_async(query_finished.wait)(2 * RECEIVE_TIMEOUT_S))
+
+        send_events({token["user_id"]: {"type": "changed"}})
+
+        assert await socket.receive_json_from(RECEIVE_TIMEOUT_S) == {"type": "changed"}
+        query_finished.set()
+        await blocked_query
+
+
+async def test_failed_send_ends_the_subscription(token, monkeypatch):
+    monkeypatch.setattr(consumers.EventConsumer, "send", AsyncMock(side_effect=ConnectionResetError))
+    socket = WebsocketCommunicator(application, "/api/v1/events")
+    await socket.connect(RECEIVE_TIMEOUT_S)
+
+    await socket.send_json_to({"token": str(token)})
+    with pytest.raises(ConnectionResetError):
+        await socket.wait(RECEIVE_TIMEOUT_S)
+
+    assert get_channel_layer().groups == {}
 
 
 async def test_socket_is_refused_without_subscription_after_redis_failure(monkeypatch):
