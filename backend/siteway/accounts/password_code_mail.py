@@ -5,7 +5,6 @@ import string
 import time
 from datetime import datetime, timedelta
 
-from django.core.mail import EmailMessage
 from django.db import transaction
 from django.utils import timezone
 from django.utils.crypto import get_random_string, salted_hmac
@@ -13,7 +12,7 @@ from django.utils.crypto import get_random_string, salted_hmac
 from siteway.accounts.constants import INVITATION_CODE_LIFETIME, PASSWORD_CODE_LENGTH, RESET_CODE_LIFETIME
 from siteway.accounts.models import PasswordCode, User, UserStatus
 from siteway.core.company_time import format_date_time
-from siteway.core.mail_errors import MESSAGE_REFUSAL_ERRORS, is_permanent_refusal
+from siteway.core.mail import EmailDeferredError, send_email
 
 logger = logging.getLogger(__name__)
 
@@ -32,11 +31,9 @@ def send_pending_codes() -> None:
     while time.monotonic() < deadline and (password_code := claim_pending_code()):
         try:
             send_code(password_code.email)
-        except MESSAGE_REFUSAL_ERRORS as error:
-            if not is_permanent_refusal(error):
-                logger.warning("The mail server deferred a password code; retrying after %s", SEND_RETRY_DELAY)
-                continue
-            logger.warning("The mail server permanently refused a password code; not retried")
+        except EmailDeferredError as error:
+            logger.warning("Deferred a password code for %s: %s", SEND_RETRY_DELAY, error)
+            continue
         except OSError as error:
             logger.warning("Could not send a password code; retrying after %s: %r", SEND_RETRY_DELAY, error)
             return
@@ -73,11 +70,13 @@ def send_code(email: str) -> None:
     PasswordCode.objects.filter(email=email).update(
         code_hash=hash_code(user, code), expires_at=expires_at, failed_attempt_count=0
     )
-    build_message = build_invitation_message if is_invitation else build_reset_message
-    build_message(user, code, expires_at).send()
+    if is_invitation:
+        send_invitation_email(user, code, expires_at)
+    else:
+        send_reset_email(user, code, expires_at)
 
 
-def build_invitation_message(user: User, code: str, expires_at: datetime) -> EmailMessage:
+def send_invitation_email(user: User, code: str, expires_at: datetime) -> None:
     body = (
         f"Hello {user.first_name},\n\n"
         "You now have an account on Siteway, your company's app for rides, loads and inspections.\n\n"
@@ -85,10 +84,10 @@ def build_invitation_message(user: User, code: str, expires_at: datetime) -> Ema
         f"{code}\n\n"
         f"It works once, until {format_date_time(expires_at)}. You can ask for a new one on the same screen."
     )
-    return EmailMessage("Welcome to Siteway", body, to=[user.email])
+    send_email(recipient=user.email, subject="Welcome to Siteway", body=body)
 
 
-def build_reset_message(user: User, code: str, expires_at: datetime) -> EmailMessage:
+def send_reset_email(user: User, code: str, expires_at: datetime) -> None:
     body = (
         f"Hello {user.first_name},\n\n"
         "Enter this code in the Siteway app to choose a new password:\n\n"
@@ -96,4 +95,4 @@ def build_reset_message(user: User, code: str, expires_at: datetime) -> EmailMes
         f"It works once, until {format_date_time(expires_at)}. "
         "If you did not ask for it, ignore this email: your password has not changed."
     )
-    return EmailMessage("Your Siteway password code", body, to=[user.email])
+    send_email(recipient=user.email, subject="Your Siteway password code", body=body)

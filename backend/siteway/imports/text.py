@@ -3,14 +3,8 @@ import unicodedata
 
 from siteway.core.constants import MAX_NAME_LENGTH
 
-# Copying from a web page or a chat leaves these invisible characters around a value.
-PADDING_PATTERN = re.compile("[\u200b\u200e\u200f\ufeff]")
 # Autocorrect replaces apostrophes and hyphens with these.
 PLAIN_PUNCTUATION = str.maketrans("‘’‐‑–—", "''----")
-
-
-def strip_padding(text: str) -> str:
-    return PADDING_PATTERN.sub("", text).strip()
 
 
 def normalize_text(text: str) -> str:

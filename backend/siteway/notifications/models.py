@@ -20,8 +20,13 @@ class NotificationTarget(models.TextChoices):
     OWNER_VEHICLE = "owner_vehicle"
 
 
+class DeliveryChannel(models.TextChoices):
+    PUSH = "push"
+    EMAIL = "email"
+
+
 class Notification(BaseModel):
-    """An inbox row, which is also the durable queue entry for its push message and email."""
+    """An inbox row."""
 
     user = models.ForeignKey(User, on_delete=models.PROTECT, related_name="notifications", db_index=False)
     title = models.TextField()
@@ -29,23 +34,25 @@ class Notification(BaseModel):
     target = models.CharField(max_length=30, choices=NotificationTarget.choices)
     target_id = models.UUIDField(null=True)
     is_read = models.BooleanField(default=False)
-    is_push_pending = models.BooleanField(default=True)
-    is_email_pending = models.BooleanField(default=False)
 
     class Meta:
         indexes = [
             models.Index(fields=["user", "-created_at"], name="notification_inbox"),
             models.Index(fields=["user"], condition=models.Q(is_read=False), name="notification_unread"),
-            models.Index(
-                fields=["created_at"], condition=models.Q(is_push_pending=True), name="notification_push_pending"
-            ),
-            models.Index(
-                fields=["created_at"], condition=models.Q(is_email_pending=True), name="notification_email_pending"
-            ),
         ]
 
     def __str__(self) -> str:
         return self.title
+
+
+class PendingDelivery(models.Model):
+    """A durable queue entry. It is separate from Notification, because a worker locks it while it waits for SMTP."""
+
+    notification = models.ForeignKey(Notification, on_delete=models.CASCADE, related_name="pending_deliveries")
+    channel = models.CharField(max_length=10, choices=DeliveryChannel.choices)
+
+    def __str__(self) -> str:
+        return f"{self.channel} of notification {self.notification_id}"
 
 
 class PushRegistration(models.Model):

@@ -5,7 +5,7 @@ from django.db.models import Q
 from siteway.accounts.models import User
 from siteway.core.jobs import enqueue_on_commit
 from siteway.notifications.audiences import resolve_audience
-from siteway.notifications.models import Notification, NotificationTarget
+from siteway.notifications.models import DeliveryChannel, Notification, NotificationTarget, PendingDelivery
 from siteway.notifications.tasks import deliver_pending_notifications
 
 
@@ -20,10 +20,14 @@ def notify_users(
 ) -> None:
     """Save an inbox row for each user of `audience` in the current transaction, and deliver it after the commit."""
     notifications = Notification.objects.bulk_create(
-        Notification(
-            user_id=user_id, title=title, body=body, target=target, target_id=target_id, is_email_pending=is_emailed
-        )
+        Notification(user_id=user_id, title=title, body=body, target=target, target_id=target_id)
         for user_id in resolve_audience(audience)
+    )
+    channels = [DeliveryChannel.PUSH, DeliveryChannel.EMAIL] if is_emailed else [DeliveryChannel.PUSH]
+    PendingDelivery.objects.bulk_create(
+        PendingDelivery(notification=notification, channel=channel)
+        for notification in notifications
+        for channel in channels
     )
     if notifications:
         enqueue_on_commit(deliver_pending_notifications)

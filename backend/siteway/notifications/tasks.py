@@ -1,15 +1,13 @@
 import logging
 from collections.abc import Callable
 from datetime import timedelta
-from uuid import UUID
 
 from celery import shared_task
-from django.core.mail import send_mail
 from django.db import transaction
 from django.utils import timezone
 
-from siteway.core.mail_errors import MESSAGE_REFUSAL_ERRORS, is_permanent_refusal
-from siteway.notifications.models import Notification
+from siteway.core.mail import EmailDeferredError, send_email
+from siteway.notifications.models import DeliveryChannel, Notification, PendingDelivery
 from siteway.notifications.push import get_push_gateway
 from siteway.notifications.serializers import NotificationSerializer
 
@@ -23,11 +21,11 @@ MAX_FAILURE_COUNT = 3
 # Each run drains the whole queue. The expiry keeps runs from accumulating behind an unresponsive mail server.
 @shared_task(expires=60)
 def deliver_pending_notifications() -> None:
-    drain_queue(pending_field="is_push_pending", deliver=send_push)
-    drain_queue(pending_field="is_email_pending", deliver=send_email)
+    drain_queue(DeliveryChannel.PUSH, deliver=push_notification)
+    drain_queue(DeliveryChannel.EMAIL, deliver=email_notification)
 
 
-def send_push(notification: Notification) -> None:
+def push_notification(notification: Notification) -> None:
     get_push_gateway().send(
         user_id=notification.user_id,
         title=notification.title,
@@ -36,41 +34,38 @@ def send_push(notification: Notification) -> None:
     )
 
 
-def send_email(notification: Notification) -> None:
-    # A title can contain users' text, and a header must not contain line breaks.
-    subject = " ".join(notification.title.split())
-    try:
-        send_mail(subject, notification.body, from_email=None, recipient_list=[notification.user.email])
-    except MESSAGE_REFUSAL_ERRORS as error:
-        if not is_permanent_refusal(error):
-            raise
-        logger.warning("The mail server permanently refused notification %s; not retried", notification.id)
+def email_notification(notification: Notification) -> None:
+    send_email(recipient=notification.user.email, subject=notification.title, body=notification.body)
 
 
-def drain_queue(*, pending_field: str, deliver: Callable[[Notification], None]) -> None:
-    """Deliver each notification whose `pending_field` is set. Row locks let several workers share the queue."""
+def is_deliverable(notification: Notification) -> bool:
+    return notification.user.is_active and timezone.now() - notification.created_at < DELIVERY_WINDOW
+
+
+def drain_queue(channel: DeliveryChannel, *, deliver: Callable[[Notification], None]) -> None:
+    """Deliver or discard each pending delivery of `channel`. Row locks let several workers share the queue."""
     queue = (
-        Notification.objects.filter(**{pending_field: True})
-        .filter(created_at__gt=timezone.now() - DELIVERY_WINDOW, user__is_active=True)
-        .select_related("user")
+        PendingDelivery.objects.filter(channel=channel)
+        .select_related("notification__user")
         .select_for_update(skip_locked=True, of=["self"])
-        .order_by("created_at")
+        .order_by("id")
     )
-    skipped_ids: list[UUID] = []
+    skipped_ids: list[int] = []
     failure_count = 0
     while failure_count < MAX_FAILURE_COUNT:
         with transaction.atomic():
-            notification = queue.exclude(id__in=skipped_ids).first()
-            if notification is None:
+            delivery = queue.exclude(id__in=skipped_ids).first()
+            if delivery is None:
                 return
             try:
-                deliver(notification)
-            except MESSAGE_REFUSAL_ERRORS:
-                logger.warning("The mail server deferred notification %s", notification.id)
-                skipped_ids.append(notification.id)
+                if is_deliverable(delivery.notification):
+                    deliver(delivery.notification)
+            except EmailDeferredError as error:
+                logger.warning("Deferred the %s: %s", delivery, error)
+                skipped_ids.append(delivery.id)
             except Exception as error:
-                logger.warning("%s failed for notification %s: %r", deliver.__name__, notification.id, error)
-                skipped_ids.append(notification.id)
+                logger.warning("Could not deliver the %s: %r", delivery, error)
+                skipped_ids.append(delivery.id)
                 failure_count += 1
             else:
-                Notification.objects.filter(id=notification.id).update(**{pending_field: False})
+                delivery.delete()

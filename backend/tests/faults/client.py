@@ -6,7 +6,7 @@ from urllib.parse import urlsplit
 from websockets.exceptions import WebSocketException
 from websockets.sync.client import connect
 
-from tests.faults.processes import TIMEOUT_S, wait_until
+from tests.waiting import TIMEOUT_S, wait_until
 
 PASSWORD = "copper-kettle-42"
 

@@ -6,7 +6,7 @@ import signal
 from contextlib import contextmanager
 
 from tests.faults.deployment import HTTP_WORKER_COUNT
-from tests.faults.processes import wait_until
+from tests.waiting import wait_until
 
 
 @contextmanager

@@ -2,20 +2,9 @@ import os
 import signal
 import socket
 import subprocess
-import time
 from contextlib import ExitStack, suppress
 
-TIMEOUT_S = 90
-POLL_INTERVAL_S = 0.1
-
-
-def wait_until(predicate, description):
-    """Return the first truthy result of `predicate`."""
-    deadline = time.monotonic() + TIMEOUT_S
-    while not (result := predicate()):
-        assert time.monotonic() < deadline, f"Timed out after {TIMEOUT_S} s waiting for {description}"
-        time.sleep(POLL_INTERVAL_S)
-    return result
+from tests.waiting import TIMEOUT_S, wait_until
 
 
 def find_free_ports(port_count):

@@ -3,7 +3,7 @@ from datetime import UTC, datetime
 
 from tests.faults.client import PASSWORD
 from tests.faults.outages import stop_redis
-from tests.faults.processes import wait_until
+from tests.waiting import wait_until
 
 LATITUDE = 4.887654
 LONGITUDE = 7.023456

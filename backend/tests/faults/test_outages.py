@@ -13,8 +13,8 @@ from tests.faults.outages import (
     stop_postgres,
     stop_redis,
 )
-from tests.faults.processes import TIMEOUT_S, wait_until
 from tests.faults.writer import Writer
+from tests.waiting import TIMEOUT_S, wait_until
 
 
 def assert_stored_once(writer):

@@ -2,7 +2,7 @@ import threading
 from concurrent.futures import ThreadPoolExecutor
 from http.client import HTTPException
 
-from tests.faults.processes import wait_until
+from tests.waiting import wait_until
 
 
 class Writer:

@@ -10,7 +10,7 @@ from dev.seed.journeys import seed_journeys
 from dev.seed.rides import seed_rides
 from siteway.accounts.models import User
 from siteway.core.health import is_redis_reachable
-from siteway.notifications.models import Notification
+from siteway.notifications.models import PendingDelivery
 
 
 class Command(BaseCommand):
@@ -35,4 +35,4 @@ def seed_database() -> None:
     seed_rides(company)
     seed_journeys(company)
     seed_inspections(company)
-    Notification.objects.update(is_push_pending=False, is_email_pending=False)
+    PendingDelivery.objects.all().delete()

@@ -4,6 +4,7 @@ from django.contrib.auth.password_validation import validate_password
 from rest_framework import serializers
 
 from siteway.accounts.constants import MAX_EMAIL_LENGTH, MAX_PASSWORD_LENGTH
+from siteway.core.text import strip_padding
 
 
 class LowerCaseEmailField(serializers.EmailField):
@@ -11,7 +12,7 @@ class LowerCaseEmailField(serializers.EmailField):
         super().__init__(max_length=MAX_EMAIL_LENGTH, **options)
 
     def to_internal_value(self, data: str) -> str:
-        return super().to_internal_value(data).lower()
+        return strip_padding(super().to_internal_value(data)).lower()
 
 
 class PasswordField(serializers.CharField):

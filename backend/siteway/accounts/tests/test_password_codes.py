@@ -11,7 +11,7 @@ from rest_framework.test import APIClient
 from siteway.accounts.models import PasswordCode, User
 from siteway.accounts.tasks import delete_expired_credentials, send_pending_password_codes
 from siteway.accounts.tests.factories import InvitedUserFactory, UserFactory
-from tests.helpers import run_concurrently
+from tests.concurrency import run_concurrently
 
 EMAIL = "amara@example.com"
 UNKNOWN_EMAIL = "nobody@example.com"

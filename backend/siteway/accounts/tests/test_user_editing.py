@@ -9,7 +9,8 @@ from siteway.accounts.services.sign_in import issue_tokens
 from siteway.accounts.tests.factories import PASSWORD, InvitedUserFactory, UserFactory
 from siteway.core.roles import Role
 from siteway.locations.tests.factories import HubFactory, LocationFactory
-from tests.helpers import UserClient, run_concurrently
+from tests.concurrency import run_concurrently
+from tests.helpers import UserClient
 
 
 def create_user(client, **overrides):
@@ -23,6 +24,10 @@ def update_user(client, user, **changes):
 
 def test_email_is_stored_in_lower_case(administrator_client):
     assert create_user(administrator_client, email="Ines@Example.COM").json()["email"] == "ines@example.com"
+
+
+def test_pasted_email_is_stored_without_direction_marks(administrator_client):
+    assert create_user(administrator_client, email="ines@example.com\u202c").json()["email"] == "ines@example.com"
 
 
 @pytest.mark.parametrize(("field", "value"), [("email", "TAKEN@example.com"), ("employee_number", "t-1")])

@@ -7,7 +7,8 @@ from siteway.commute_requests.models import CommuteRequest
 from siteway.commute_requests.tests.clock import format_timestamp, get_time
 from siteway.commute_requests.tests.factories import CommuteRequestFactory
 from siteway.locations.tests.factories import LocationFactory
-from tests.helpers import RACING_CLIENT_COUNT, UserClient, run_concurrently
+from tests.concurrency import RACING_CLIENT_COUNT, run_concurrently
+from tests.helpers import UserClient
 
 PATH = "/api/v1/requests"
 FOURTEEN_DAYS_IN_MINUTES = 14 * 24 * 60

@@ -5,7 +5,8 @@ import pytest
 from siteway.accounts.tests.factories import UserFactory
 from siteway.core.roles import Role
 from siteway.locations.models import Hub
-from tests.helpers import UserClient, run_concurrently
+from tests.concurrency import run_concurrently
+from tests.helpers import UserClient
 
 
 @pytest.fixture

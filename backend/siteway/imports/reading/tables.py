@@ -4,12 +4,13 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from itertools import chain, islice
 
+from siteway.core.text import strip_padding
 from siteway.imports.columns import Column, count_known_headers, find_column
 from siteway.imports.constants import HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT, MAX_ROW_COUNT, MAX_SCANNED_ROW_COUNT
 from siteway.imports.errors import UnreadableFileError
 from siteway.imports.reading.csv_files import read_csv_rows
 from siteway.imports.reading.xlsx_files import is_xlsx, read_xlsx_sheets
-from siteway.imports.text import strip_padding, truncate_text
+from siteway.imports.text import truncate_text
 
 # The key and one value. A title can equal a single header.
 MIN_HEADER_COUNT = 2

@@ -26,7 +26,8 @@ from siteway.imports.tests.helpers import (
     preview_file,
     replace_in_first_sheet,
 )
-from tests.helpers import UserClient, count_queries, run_concurrently
+from tests.concurrency import run_concurrently
+from tests.helpers import UserClient, count_queries
 
 VEHICLES_CSV = CSV_BY_KIND["vehicles"]
 REFUSED_LINE = "XX 1,Boat,8,1200,North\n"

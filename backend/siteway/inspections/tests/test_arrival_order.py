@@ -11,7 +11,8 @@ from siteway.inspections.tests.factories import HORN, ChecklistTemplateFactory, 
 from siteway.inspections.tests.helpers import InspectionForm, get_past_timestamp, get_vehicle_status, list_rows
 from siteway.inspections.tests.strategies import ITEM_CODES, RECORD_LISTS
 from siteway.photos.tests.factories import PhotoFactory
-from tests.helpers import UserClient, run_concurrently
+from tests.concurrency import run_concurrently
+from tests.helpers import UserClient
 
 
 def build_answer(record, code, photo):

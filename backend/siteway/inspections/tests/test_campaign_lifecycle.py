@@ -8,7 +8,8 @@ from siteway.inspections.tasks import end_expired_campaigns
 from siteway.inspections.tests.factories import CampaignFactory, InspectorFactory
 from siteway.inspections.tests.helpers import list_recipient_ids
 from siteway.notifications.models import Notification
-from tests.helpers import UserClient, run_concurrently
+from tests.concurrency import run_concurrently
+from tests.helpers import UserClient
 
 pytestmark = pytest.mark.django_db
 

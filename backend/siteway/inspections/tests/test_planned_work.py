@@ -1,19 +1,13 @@
 """The effect of a critical fail on the vehicle's trips and journeys."""
 
-import threading
-import time
-
 import pytest
-from django.db import connection, transaction
 
 from siteway.commute_requests.tests.clock import NOW
 from siteway.inspections.tests.helpers import get_vehicle_status
 from siteway.journeys.tests.factories import create_draft, create_sent_journey
 from siteway.journeys.tests.helpers import fetch_journey, post_action
 from siteway.trips.tests.scenario import TripScenario
-from tests.helpers import run_concurrently
-
-TIMEOUT_S = 30
+from tests.concurrency import run_concurrently, run_overlapping
 
 
 @pytest.fixture
@@ -26,19 +20,6 @@ def draft_trip(planner_client, vehicle, time_machine):
 def trip(draft_trip):
     draft_trip.create_trip()
     return draft_trip
-
-
-def wait_until(predicate):
-    deadline = time.monotonic() + TIMEOUT_S
-    while not predicate():
-        assert time.monotonic() < deadline, f"predicate was still false after {TIMEOUT_S} s"
-        time.sleep(0.01)
-
-
-def is_blocking_another_connection():
-    with connection.cursor() as cursor:
-        cursor.execute("SELECT 1 FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))")
-        return cursor.fetchone() is not None
 
 
 def test_failed_vehicle_cannot_be_assigned(routine_form, draft_trip):
@@ -107,20 +88,8 @@ def test_critical_fail_racing_start_gives_a_serial_outcome(routine_form, trip, v
 
 @pytest.mark.django_db(transaction=True)
 def test_start_waits_for_an_uncommitted_critical_fail(routine_form, trip):
-    inspection_saved, start_finished = threading.Event(), threading.Event()
-
-    @transaction.atomic
-    def submit_with_delayed_commit():
-        routine_form.submit_results({"brakes": "fail"})
-        inspection_saved.set()
-        wait_until(lambda: is_blocking_another_connection() or start_finished.is_set())
-
-    def start_trip():
-        wait_until(inspection_saved.is_set)
-        response = trip.post_as_driver("start")
-        start_finished.set()
-        return response
-
-    _, response = run_concurrently(submit_with_delayed_commit, start_trip)
+    response = run_overlapping(
+        lambda: routine_form.submit_results({"brakes": "fail"}), lambda: trip.post_as_driver("start")
+    )
 
     assert (response.status_code, response.json().get("code")) == (422, "vehicle_out_of_service")

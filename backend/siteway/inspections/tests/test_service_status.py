@@ -83,7 +83,7 @@ def test_critical_fail_notifies_planner_driver_and_owner(routine_form, vehicle, 
 
     routine_form.submit_results({"brakes": "fail"})
 
-    assert dict(Notification.objects.filter(is_email_pending=True).values_list("user_id", "target")) == {
+    assert dict(Notification.objects.filter(pending_deliveries__channel="email").values_list("user_id", "target")) == {
         planner_client.user.id: "planner_trip",
         reservation.driver_id: "driver_trip",
         campaign_owner_client.user.id: "owner_vehicle",

@@ -1,10 +1,7 @@
-import time
 import uuid
 from functools import partial
-from threading import Event
 
 import pytest
-from django.db import connection, transaction
 
 from siteway.accounts.tests.factories import DriverFactory
 from siteway.core.errors import RuleViolationError
@@ -21,39 +18,10 @@ from siteway.journeys.tests.helpers import (
     post_reassignment,
     record_events_through,
 )
-from tests.helpers import UserClient, run_concurrently
+from tests.concurrency import run_concurrently, run_overlapping
+from tests.helpers import UserClient
 
 pytestmark = pytest.mark.django_db(transaction=True)
-
-LOCK_TIMEOUT_S = 30
-
-
-def wait_until_blocking_another_connection():
-    deadline = time.monotonic() + LOCK_TIMEOUT_S
-    with connection.cursor() as cursor:
-        while time.monotonic() < deadline:
-            cursor.execute("SELECT 1 FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))")
-            if cursor.fetchone():
-                return
-            time.sleep(0.01)
-    raise TimeoutError(f"No connection waited for a lock within {LOCK_TIMEOUT_S} s")
-
-
-def run_overlapping(first_call, second_call):
-    """Commit `first_call` only once `second_call` waits for one of its locks. Return the result of `second_call`."""
-    first_call_returned = Event()
-
-    @transaction.atomic
-    def run_first_call():
-        first_call()
-        first_call_returned.set()
-        wait_until_blocking_another_connection()
-
-    def run_second_call():
-        first_call_returned.wait(LOCK_TIMEOUT_S)
-        return second_call()
-
-    return run_concurrently(run_first_call, run_second_call)[1]
 
 
 def test_simultaneous_events_of_one_type_are_flagged_as_conflict(driver_client, origin_clerk_client, journey, segment):

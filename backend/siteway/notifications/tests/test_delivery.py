@@ -1,14 +1,19 @@
+from datetime import timedelta
 from smtplib import SMTPDataError, SMTPRecipientsRefused
 from unittest.mock import patch
 
 import pytest
+from django.db import transaction
+from django.utils import timezone
 
+from siteway.accounts.models import User
 from siteway.accounts.tests.factories import UserFactory
 from siteway.core.roles import Role
 from siteway.notifications.audiences import select_users
-from siteway.notifications.models import NotificationTarget
+from siteway.notifications.models import Notification, NotificationTarget, PendingDelivery
 from siteway.notifications.services import notify_users
 from siteway.notifications.tasks import MAX_FAILURE_COUNT, deliver_pending_notifications
+from tests.concurrency import run_concurrently
 
 pytestmark = [pytest.mark.django_db, pytest.mark.usefixtures("immediate_commit_hooks")]
 
@@ -16,7 +21,7 @@ MAILBOX_FULL_ERROR = SMTPRecipientsRefused({"user@example.com": (452, b"Mailbox 
 
 
 def patch_send_mail(side_effect):
-    return patch("siteway.notifications.tasks.send_mail", side_effect=side_effect)
+    return patch("siteway.core.mail.send_mail", side_effect=side_effect)
 
 
 def notify_requestor(user, *, title="Vehicle assigned", is_emailed=False):
@@ -79,16 +84,52 @@ def test_permanently_refused_email_is_not_retried(error, mailoutbox):
     assert mailoutbox == []
 
 
-def test_deferred_emails_do_not_block_later_ones():
+@pytest.mark.parametrize("error", [MAILBOX_FULL_ERROR, UnicodeError("encoding with 'idna' codec failed")])
+def test_deferred_emails_do_not_block_later_ones(error):
     users = UserFactory.create_batch(MAX_FAILURE_COUNT + 1)
-    with patch_send_mail(MAILBOX_FULL_ERROR):
+    with patch_send_mail(error):
         for user in users:
             notify_requestor(user, is_emailed=True)
 
-    with patch_send_mail([MAILBOX_FULL_ERROR] * MAX_FAILURE_COUNT + [None]):
+    with patch_send_mail([error] * MAX_FAILURE_COUNT + [None]):
         deliver_pending_notifications()
 
-    assert not users[-1].notifications.get().is_email_pending
+    assert {delivery.notification.user for delivery in PendingDelivery.objects.all()} == set(users[:-1])
+
+
+@pytest.mark.parametrize(("outage_hours", "expected_email_count"), [(23, 1), (25, 0)])
+def test_email_is_retried_for_24_hours(time_machine, mailoutbox, outage_hours, expected_email_count):
+    with patch_send_mail(ConnectionRefusedError):
+        notify_requestor(UserFactory(), is_emailed=True)
+    time_machine.move_to(timezone.now() + timedelta(hours=outage_hours))
+
+    deliver_pending_notifications()
+
+    assert (len(mailoutbox), PendingDelivery.objects.count()) == (expected_email_count, 0)
+
+
+def test_pending_email_is_discarded_after_deactivation(mailoutbox):
+    with patch_send_mail(ConnectionRefusedError):
+        notify_requestor(UserFactory(), is_emailed=True)
+    User.objects.update(is_active=False)
+
+    deliver_pending_notifications()
+
+    assert (mailoutbox, PendingDelivery.objects.count()) == ([], 0)
+
+
+@pytest.mark.django_db(transaction=True)
+def test_inbox_row_is_not_locked_while_worker_waits_for_mail_server():
+    unlocked_counts = []
+
+    @transaction.atomic
+    def count_unlocked_notifications():
+        unlocked_counts.append(len(Notification.objects.select_for_update(no_key=True, skip_locked=True)))
+
+    with patch_send_mail(lambda *args, **kwargs: run_concurrently(count_unlocked_notifications)):
+        notify_requestor(UserFactory(), is_emailed=True)
+
+    assert unlocked_counts == [1]
 
 
 def test_line_break_in_title_stays_out_of_email_headers(mailoutbox):

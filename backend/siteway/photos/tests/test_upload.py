@@ -8,7 +8,8 @@ from PIL import Image
 from siteway.core.constants import MAX_FILE_BYTES
 from siteway.photos.models import Photo
 from siteway.photos.tests.factories import BLUE, RED, build_sideways_jpeg, encode_image
-from tests.helpers import UserClient, run_concurrently
+from tests.concurrency import run_concurrently
+from tests.helpers import UserClient
 
 PHOTO_ID = uuid.UUID(int=1)
 JPEG_CONTENT = encode_image(Image.new("RGB", (40, 20)))

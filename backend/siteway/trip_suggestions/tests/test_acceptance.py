@@ -8,7 +8,8 @@ from siteway.locations.tests.factories import HubFactory
 from siteway.trip_suggestions.models import SuggestionRun
 from siteway.trip_suggestions.tests.calls import create_suggested_trips, get_local_time, suggest_trips
 from siteway.trips.models import Trip
-from tests.helpers import UserClient, run_concurrently
+from tests.concurrency import run_concurrently
+from tests.helpers import UserClient
 
 
 @pytest.fixture

@@ -5,7 +5,8 @@ from siteway.fleet.models import Reservation
 from siteway.fleet.tests.factories import VehicleFactory
 from siteway.trips.models import Trip, TripPassenger
 from siteway.trips.services import cancellation
-from tests.helpers import RACING_CLIENT_COUNT, UserClient, run_concurrently
+from tests.concurrency import RACING_CLIENT_COUNT, run_concurrently
+from tests.helpers import UserClient
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
