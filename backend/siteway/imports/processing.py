@@ -105,17 +105,16 @@ def replace_preview_rows(
 ) -> None:
     job.rows.all().delete()
     for batch in progress.iterate_batches(rows, start_percent=PLANNED_PERCENT, end_percent=100):
-        ImportRow.objects.bulk_create(build_preview_row(job, row, importer.build_label(row)) for row in batch)
+        ImportRow.objects.bulk_create(build_preview_row(job, importer, row) for row in batch)
 
 
-def build_preview_row(job: ImportJob, row: PlannedRow[Any], label: str) -> ImportRow:
-    created_values = row.changes if row.outcome == ImportOutcome.CREATED else []
+def build_preview_row(job: ImportJob, importer: Importer[Any], row: PlannedRow[Any]) -> ImportRow:
     return ImportRow(
         job_id=job.id,
         row_number=row.source.number,
         outcome=row.outcome,
-        label=truncate_text(normalize_text(label)),
-        summary="\n".join(f"{change['column']}: {change['new_value']}" for change in created_values),
+        label=truncate_text(normalize_text(importer.build_label(row))),
+        summary=importer.build_summary(row) if row.outcome == ImportOutcome.CREATED else "",
         record_id=row.previous.id if row.previous else None,
         cell_changes=row.changes if row.outcome == ImportOutcome.UPDATED else [],
         cell_errors=row.errors,

@@ -21,6 +21,8 @@ class Importer(ABC, Generic[RecordT]):
     serializer_class: type[InputSerializer]
     columns: Sequence[Column]
     key_column: Column
+    # The columns that make up the title of a row in the preview.
+    label_columns: Sequence[Column]
     topics: Sequence[Topic]
 
     def __init__(self) -> None:
@@ -53,7 +55,17 @@ class Importer(ABC, Generic[RecordT]):
         return getattr(record, field)
 
     def build_label(self, row: PlannedRow[RecordT]) -> str:
-        return row.source.text_by_column[self.key_column]
+        """A file of updates may lack one of `label_columns`, in which case the stored value is used."""
+        texts = (
+            row.source.text_by_column.get(column) or getattr(row.record, column.field) for column in self.label_columns
+        )
+        return " · ".join(text for text in texts if text)
+
+    def build_summary(self, row: PlannedRow[RecordT]) -> str:
+        """List the new values that the label does not show."""
+        label_headers = {column.header for column in self.label_columns}
+        changes = [change for change in row.changes if change["column"] not in label_headers]
+        return "\n".join(f"{change['column']}: {change['new_value']}" for change in changes)
 
     @abstractmethod
     def validate_row(self, row: PlannedRow[RecordT]) -> None:

@@ -24,6 +24,7 @@ class LocationImporter(Importer[Location]):
         example="Pipe Yard",
         aliases=["Location name", "Location", "Site name", "Site"],
     )
+    label_columns = [key_column]
     columns = [
         key_column,
         Column(

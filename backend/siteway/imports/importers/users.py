@@ -57,6 +57,7 @@ class UserImporter(Importer[User]):
         example="00123",
         aliases=["Employee no", "Employee ID", "Staff number"],
     )
+    label_columns = [NAME_COLUMN, key_column]
     columns = [
         key_column,
         NAME_COLUMN,
@@ -109,10 +110,6 @@ class UserImporter(Importer[User]):
 
     def get_stored_value(self, record: User, field: str) -> Any:
         return self.location_ids_by_user_id[record.id] if field == "location_ids" else getattr(record, field)
-
-    def build_label(self, row: PlannedRow[User]) -> str:
-        name = row.source.text_by_column.get(NAME_COLUMN) or row.record.name
-        return " · ".join(part for part in (name, super().build_label(row)) if part)
 
     def validate_row(self, row: PlannedRow[User]) -> None:
         user = row.record

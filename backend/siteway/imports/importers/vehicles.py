@@ -28,6 +28,7 @@ class VehicleImporter(Importer[Vehicle]):
         example="KT 482 VN",
         aliases=["Plate number", "Number plate", "Licence plate", "License plate", "Registration"],
     )
+    label_columns = [key_column]
     columns = [
         key_column,
         Column(

@@ -62,7 +62,7 @@ def test_rows_can_be_filtered_by_outcome(administrator_client):
 def test_preview_summarizes_created_record(administrator_client):
     [row] = list_rows(administrator_client, preview_file(administrator_client, "vehicles", VEHICLES_CSV))
 
-    assert row["summary"] == "Plate: KT 482 VN\nType: Van\nSeats: 8\nPayload (kg): 1200\nHub: North"
+    assert row["summary"] == "Type: Van\nSeats: 8\nPayload (kg): 1200\nHub: North"
 
 
 def test_preview_names_ignored_columns(administrator_client):

@@ -63,6 +63,12 @@ def test_importing_twice_sends_one_invitation(administrator_client, mailoutbox):
     assert [message.to for message in mailoutbox] == [["zoe@example.com"]]
 
 
+def test_preview_label_has_stored_name_if_file_has_none(administrator_client, clerk):
+    job = preview_file(administrator_client, "users", "Employee number,Active\nX-1,No")
+
+    assert list_rows(administrator_client, job)[0]["label"] == "Ines Duarte · X-1"
+
+
 def test_preview_lists_only_changed_cells(administrator_client, clerk):
     content = "Employee number;Roles;Email;Commute entitled\nx-1;Employee, Clerk;INES@example.com;No"
 
