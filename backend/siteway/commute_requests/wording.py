@@ -10,10 +10,5 @@ def format_ride(commute_request: CommuteRequest) -> str:
     )
 
 
-def format_count(count: int, noun: str) -> str:
-    """Format as "1 seat" or "6 seats"."""
-    return f"{count} {noun}" if count == 1 else f"{count} {noun}s"
-
-
 def append_reason(text: str, reason: str) -> str:
     return f"{text} Reason: {reason}" if reason else text

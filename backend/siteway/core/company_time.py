@@ -20,6 +20,15 @@ def clamp_to_now(timestamp: datetime | None) -> datetime:
     return now if timestamp is None else min(timestamp, now)
 
 
+def round_down_to_minute(timestamp: datetime) -> datetime:
+    return timestamp.replace(second=0, microsecond=0)
+
+
+def round_up_to_minute(timestamp: datetime) -> datetime:
+    minute_start = round_down_to_minute(timestamp)
+    return minute_start if minute_start == timestamp else minute_start + timedelta(minutes=1)
+
+
 def format_time(timestamp: datetime) -> str:
     """Format as "07:30"."""
     return dateformat.format(timezone.localtime(timestamp), "H:i")

@@ -7,7 +7,8 @@ from django.db.models import Exists, OuterRef, Q
 
 from siteway.accounts.models import User
 from siteway.core.roles import Role
-from siteway.journeys.models import SENT, Segment
+from siteway.journeys.models import SENT, Journey, Segment
+from siteway.notifications.audiences import select_role
 
 NO_JOURNEYS = Q(pk__in=[])
 
@@ -54,3 +55,11 @@ def load_access(user: User) -> JourneyAccess:
     if not user.has_role(Role.CLERK):
         return JourneyAccess(user, frozenset())
     return JourneyAccess(user, frozenset(user.locations.values_list("id", flat=True)))
+
+
+def select_clerks(journey: Journey) -> Q:
+    """Select the users who see `journey` as clerks."""
+    clerk_sites = User.locations.through.objects.filter(
+        Q(location__in=journey.segments.values("origin")) | Q(location__in=journey.segments.values("destination"))
+    )
+    return select_role(Role.CLERK) & Q(id__in=clerk_sites.values("user"))

@@ -1,5 +1,5 @@
-from siteway.commute_requests.wording import format_count
 from siteway.core.company_time import format_time
+from siteway.core.text import format_count
 from siteway.trip_suggestions.models import UnplacedReason, UnplacedRequest
 
 

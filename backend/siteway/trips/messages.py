@@ -3,9 +3,10 @@
 from siteway.accounts.models import User
 from siteway.commute_requests.messages import notify_requestor
 from siteway.commute_requests.models import CommuteRequest
-from siteway.commute_requests.wording import append_reason, format_count, format_ride
+from siteway.commute_requests.wording import append_reason, format_ride
 from siteway.core.company_time import format_date_time, format_time
 from siteway.core.roles import Role
+from siteway.core.text import format_count
 from siteway.notifications.audiences import select_hub_planners, select_users
 from siteway.notifications.models import NotificationTarget
 from siteway.notifications.services import notify_users

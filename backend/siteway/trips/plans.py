@@ -7,8 +7,8 @@ from typing import NamedTuple, TypedDict
 from uuid import UUID
 
 from siteway.commute_requests.models import CommuteRequest
-from siteway.commute_requests.wording import format_count
 from siteway.core.errors import RuleViolationError
+from siteway.core.text import format_count
 from siteway.trips.constants import MAX_STOP_COUNT, MAX_TRIP_DURATION, PICKUP_WINDOW
 
 
@@ -107,3 +107,7 @@ def select_stop_pair(commute_request: CommuteRequest, stops: Sequence[PlannedSto
         return max(-offset, offset - PICKUP_WINDOW, timedelta(0))
 
     return min(list_stop_pairs(commute_request, stops), key=compute_window_distance)
+
+
+def list_used_indexes(commute_requests: Sequence[CommuteRequest], stops: Sequence[PlannedStop]) -> list[int]:
+    return sorted({index for item in commute_requests for index in select_stop_pair(item, stops)})

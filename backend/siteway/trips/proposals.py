@@ -2,14 +2,15 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass, field
-from datetime import datetime, timedelta
+from datetime import datetime
 from typing import NamedTuple
 
 from siteway.commute_requests.models import CommuteRequest
+from siteway.core.company_time import round_up_to_minute
 from siteway.locations.models import Location
 from siteway.tracking.travel_times import TravelSpeeds, estimate_travel_time
 from siteway.trips.constants import PICKUP_WINDOW
-from siteway.trips.plans import PlannedStop, select_stop_pair
+from siteway.trips.plans import PlannedStop, list_used_indexes
 
 
 class DraftStop(NamedTuple):
@@ -17,11 +18,6 @@ class DraftStop(NamedTuple):
 
     location: Location
     planned_at: datetime | None = None
-
-
-def round_up_to_minute(timestamp: datetime) -> datetime:
-    minute_start = timestamp.replace(second=0, microsecond=0)
-    return minute_start if minute_start == timestamp else minute_start + timedelta(minutes=1)
 
 
 @dataclass
@@ -129,7 +125,3 @@ def propose_stops(
         drafts = [drafts[index] for index in used_indexes]
         stops = schedule_stops(commute_requests, drafts, speeds=speeds, earliest_start_at=earliest_start_at)
     return stops
-
-
-def list_used_indexes(commute_requests: Sequence[CommuteRequest], stops: Sequence[PlannedStop]) -> list[int]:
-    return sorted({index for item in commute_requests for index in select_stop_pair(item, stops)})

@@ -1,3 +1,7 @@
+"""Sends each route generated input. For a longer search, set FUZZ_SEED and FUZZ_CASE_COUNT."""
+
+import os
+
 import pytest
 from hypothesis import HealthCheck, Phase, given, seed, settings
 from hypothesis import strategies as st
@@ -9,8 +13,8 @@ from tests.api.examples import build_example
 
 pytestmark = pytest.mark.django_db
 
-SEED = 1
-CASE_COUNT = 20
+SEED = int(os.environ.get("FUZZ_SEED", "1"))
+CASE_COUNT = int(os.environ.get("FUZZ_CASE_COUNT", "20"))
 VALID_FIELD_PROBABILITY = 0.6
 # test_roles checks the replies of the other routes, and the refusal of each role that a route does not allow.
 ROUTES_WITH_INPUT = [route for route in ROLES_BY_ROUTE if get_operation(route).query or get_operation(route).body]

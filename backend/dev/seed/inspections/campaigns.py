@@ -3,8 +3,8 @@ from typing import Any
 
 from dev.seed.company import Company
 from dev.seed.inspections.records import create_inspection, get_relative_date
+from siteway.inspections.messages import notify_assigned_inspectors
 from siteway.inspections.models import Campaign, CampaignStatus, CampaignTarget, ChecklistTemplate, OwnerDepartment
-from siteway.inspections.services.events import notify_assigned_inspectors
 
 # Columns: code, label, is_critical
 TYRE_ITEM_ROWS = [

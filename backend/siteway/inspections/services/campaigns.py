@@ -9,6 +9,7 @@ from django.utils import timezone
 from siteway.accounts.models import User
 from siteway.core.errors import RuleViolationError
 from siteway.core.saving import assign_fields
+from siteway.inspections import messages
 from siteway.inspections.models import Campaign, CampaignStatus, ChecklistTemplate
 from siteway.inspections.selectors.campaigns import get_chosen_vehicle_ids
 from siteway.inspections.services import events
@@ -86,7 +87,7 @@ def update_published_campaign(campaign: Campaign, changes: dict[str, Any]) -> No
     save_changes(campaign, changes)
     inspector_ids = get_inspector_ids(campaign)
     validate_has_inspector(inspector_ids)
-    events.notify_assigned_inspectors(campaign, inspector_ids - previous_inspector_ids)
+    messages.notify_assigned_inspectors(campaign, inspector_ids - previous_inspector_ids)
     events.publish_campaign_change(inspector_ids | previous_inspector_ids)
 
 
@@ -123,7 +124,7 @@ def publish_campaign(*, campaign_id: UUID) -> None:
     campaign.status = CampaignStatus.ENDED if has_window_ended(campaign) else CampaignStatus.ACTIVE
     campaign.save(update_fields=["status"])
     if campaign.status == CampaignStatus.ACTIVE:
-        events.notify_assigned_inspectors(campaign, inspector_ids)
+        messages.notify_assigned_inspectors(campaign, inspector_ids)
     events.publish_campaign_change(inspector_ids)
 
 
@@ -143,7 +144,7 @@ def end_expired_campaigns() -> None:
     for campaign in expired_campaigns.select_for_update(no_key=True).order_by("id"):
         campaign.status = CampaignStatus.ENDED
         campaign.save(update_fields=["status"])
-        events.notify_campaign_ended(campaign)
+        messages.notify_campaign_ended(campaign)
         events.publish_campaign_change(get_inspector_ids(campaign))
 
 

@@ -12,9 +12,10 @@ from siteway.core.company_time import clamp_to_now
 from siteway.core.errors import RuleViolationError
 from siteway.fleet.assignment import lock_vehicle
 from siteway.inspections.constants import MAX_CAMPAIGN_UPLOAD_DELAY_HOURS
+from siteway.inspections.messages import format_window
 from siteway.inspections.models import Campaign, ChecklistTemplate, Inspection, InspectionResult, ItemResult
 from siteway.inspections.selectors.campaigns import get_assigned_campaign
-from siteway.inspections.services.events import format_window, publish_inspection_change
+from siteway.inspections.services.events import publish_inspection_change
 from siteway.inspections.services.results import build_results
 from siteway.inspections.services.vehicle_state import update_vehicle_state
 

@@ -4,16 +4,12 @@ from uuid import UUID
 
 from django.db.models import Prefetch
 
-from siteway.core.roles import Role
 from siteway.core.saving import assign_fields
 from siteway.fleet.models import Vehicle
 from siteway.fleet.service_status import set_out_of_service
 from siteway.inspections.history import DefectRecord, InspectionRecord, replay_inspections
+from siteway.inspections.messages import notify_vehicle_out_of_service
 from siteway.inspections.models import Defect, Inspection, InspectionResult, ItemResult, VehicleEffect
-from siteway.inspections.selectors.defects import list_defects
-from siteway.notifications.audiences import select_role
-from siteway.notifications.models import NotificationTarget
-from siteway.notifications.services import notify_users
 
 
 def update_vehicle_state(vehicle: Vehicle) -> None:
@@ -24,7 +20,7 @@ def update_vehicle_state(vehicle: Vehicle) -> None:
     save_effects(inspections, history.effect_by_inspection_id)
     save_latest_readings(vehicle)
     if history.is_out_of_service and not vehicle.is_out_of_service:
-        notify_campaign_owners(vehicle)
+        notify_vehicle_out_of_service(vehicle)
     set_out_of_service(vehicle=vehicle, is_out_of_service=history.is_out_of_service)
 
 
@@ -87,15 +83,3 @@ def save_latest_readings(vehicle: Vehicle) -> None:
     vehicle.odometer_km = inspections.values_list("odometer_km", flat=True).first()
     vehicle.last_routine_inspection_at = routine_inspections.values_list("inspected_at", flat=True).first()
     vehicle.save(update_fields=["odometer_km", "last_routine_inspection_at"])
-
-
-def notify_campaign_owners(vehicle: Vehicle) -> None:
-    labels = list_defects(vehicle_id=vehicle.id, is_open=True).values_list("latest_result__label", flat=True)
-    notify_users(
-        audience=select_role(Role.CAMPAIGN_OWNER),
-        title=f"{vehicle.plate} is out of service",
-        body=f"It stays off the road until an inspection passes it. Open defects: {', '.join(labels)}.",
-        target=NotificationTarget.OWNER_VEHICLE,
-        target_id=vehicle.id,
-        is_emailed=True,
-    )

@@ -9,7 +9,7 @@ from siteway.accounts.models import User
 from siteway.core.errors import RuleViolationError
 from siteway.fleet.models import Reservation, ReservationKind
 from siteway.fleet.reservations import release_reservation, save_reservation
-from siteway.journeys import notifications
+from siteway.journeys import messages
 from siteway.journeys.choices import JourneyStatus
 from siteway.journeys.models import Journey
 from siteway.journeys.selectors import get_journey_for_update
@@ -18,6 +18,7 @@ from siteway.journeys.services.plan_validation import (
     validate_locations_are_active,
     validate_payload,
 )
+from siteway.journeys.services.socket_events import publish_journey_change, publish_reservation_change
 
 
 @transaction.atomic
@@ -37,7 +38,7 @@ def send_journey(*, journey_id: UUID, planner: User) -> None:
     journey.status = JourneyStatus.DISPATCHED
     journey.sent_at = timezone.now()
     save_assignment(journey, vehicle_id=journey.vehicle_id, driver_id=journey.driver_id)
-    notifications.notify_journey_sent(journey)
+    messages.notify_journey_sent(journey)
 
 
 @transaction.atomic
@@ -50,10 +51,10 @@ def reassign_journey(*, journey_id: UUID, planner: User, vehicle_id: UUID, drive
     previous_driver = journey.get_driver()
     save_assignment(journey, vehicle_id=vehicle_id, driver_id=driver_id)
     if previous_driver.id == driver_id:
-        notifications.notify_vehicle_changed(journey)
+        messages.notify_vehicle_changed(journey)
     else:
         journey.former_drivers.add(previous_driver)
-        notifications.notify_driver_changed(journey, former_driver=previous_driver)
+        messages.notify_driver_changed(journey, former_driver=previous_driver)
 
 
 @transaction.atomic
@@ -68,9 +69,9 @@ def cancel_journey(*, journey_id: UUID, planner: User, reason: str) -> None:
     journey.cancellation_reason = reason
     journey.save()
     release_reservation(journey.id)
-    notifications.notify_journey_cancelled(journey, planner=planner)
-    notifications.publish_journey_change(journey)
-    notifications.publish_reservation_change()
+    messages.notify_journey_cancelled(journey, planner=planner)
+    publish_journey_change(journey)
+    publish_reservation_change()
 
 
 def save_assignment(journey: Journey, *, vehicle_id: UUID, driver_id: UUID) -> None:
@@ -94,8 +95,8 @@ def save_assignment(journey: Journey, *, vehicle_id: UUID, driver_id: UUID) -> N
     journey.vehicle = reservation.vehicle
     journey.driver = reservation.driver
     journey.save()
-    notifications.publish_journey_change(journey)
-    notifications.publish_reservation_change()
+    publish_journey_change(journey)
+    publish_reservation_change()
 
 
 def validate_is_not_cancelled(journey: Journey) -> None:

@@ -15,9 +15,9 @@ from siteway.core.roles import Role
 from siteway.fleet.assignment import lock_vehicle
 from siteway.journeys.choices import JourneyStatus
 from siteway.journeys.models import Journey, Segment
-from siteway.journeys.notifications import publish_journey_change
 from siteway.journeys.selectors import get_journey_for_update
 from siteway.journeys.services.plan_validation import validate_locations_are_active, validate_payload, validate_segment
+from siteway.journeys.services.socket_events import publish_journey_change
 
 # The validated fields of SegmentPlanSerializer.
 SegmentPlan = Mapping[str, Any]

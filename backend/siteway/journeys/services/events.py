@@ -13,10 +13,10 @@ from siteway.core.roles import Role
 from siteway.journeys.access import JourneyAccess, load_access
 from siteway.journeys.choices import JourneyFlag, JourneyStatus, SegmentEventType
 from siteway.journeys.models import SENT, Journey, Segment, SegmentEvent
-from siteway.journeys.notifications import publish_journey_change
 from siteway.journeys.selectors import list_hub_journeys, list_segments
 from siteway.journeys.services.event_validation import validate_event_order, validate_quantity
 from siteway.journeys.services.progress import update_progress
+from siteway.journeys.services.socket_events import publish_journey_change
 from siteway.photos.services import get_own_photo
 
 

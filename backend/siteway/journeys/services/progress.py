@@ -9,10 +9,11 @@ from django.utils import timezone
 from siteway.accounts.models import User
 from siteway.fleet.reservations import mark_reservation_running, release_reservation
 from siteway.journeys.choices import OPEN_STATUSES, JourneyStatus, SegmentStatus
+from siteway.journeys.messages import notify_flags_raised
 from siteway.journeys.models import Journey, Segment, SegmentEvent
-from siteway.journeys.notifications import notify_flags_raised, publish_journey_change, publish_reservation_change
 from siteway.journeys.resolution import SegmentState, resolve_events, sort_flags
 from siteway.journeys.selectors import get_journey_for_update
+from siteway.journeys.services.socket_events import publish_journey_change, publish_reservation_change
 
 
 def update_progress(new_event: SegmentEvent) -> None:

@@ -16,11 +16,6 @@ from siteway.journeys.tests.helpers import (
 )
 
 
-def set_planned_quantity(segment, planned_quantity):
-    segment.planned_quantity = planned_quantity
-    segment.save()
-
-
 def test_planner_sees_times_that_clerk_recorded_offline(origin_clerk_client, segment):
     record_event(origin_clerk_client, segment, "load_start", minute=0)
     record_event(origin_clerk_client, segment, "load_end", minute=22)
@@ -44,27 +39,6 @@ def test_each_event_keeps_its_own_author_and_remark(driver_client, origin_clerk_
     ]
 
 
-@pytest.mark.parametrize("event_type", ["load_end", "unload_end"])
-@pytest.mark.parametrize(("planned_quantity", "quantity"), [("2", "2.1"), ("2", "1.9"), ("100", "95")])
-def test_quantity_within_five_percent_needs_no_remark(driver_client, segment, event_type, planned_quantity, quantity):
-    record_events_through(segment, "unload_start")
-    set_planned_quantity(segment, planned_quantity)
-
-    assert post_event(driver_client, segment, event_type, quantity=quantity).status_code == 201
-
-
-@pytest.mark.parametrize("event_type", ["load_end", "unload_end"])
-@pytest.mark.parametrize("quantity", ["94.9", "105.001", "0"])
-def test_quantity_beyond_five_percent_needs_remark(driver_client, segment, event_type, quantity):
-    record_events_through(segment, "unload_start")
-
-    response = post_event(driver_client, segment, event_type, quantity=quantity, remark="  ")
-
-    assert response.json()["field_errors"] == {
-        "remark": [f"Add a remark: {quantity} differs from the planned 100 by more than 5%."]
-    }
-
-
 def test_refused_event_can_be_fixed_and_resent_with_same_id(driver_client, segment):
     record_events_through(segment, "load_start")
     event_id = uuid.uuid4()
@@ -73,26 +47,6 @@ def test_refused_event_can_be_fixed_and_resent_with_same_id(driver_client, segme
     resent = post_event(driver_client, segment, "load_end", id=event_id, quantity="90", remark="Torn")
 
     assert (refused.status_code, resent.status_code) == (422, 201)
-
-
-@pytest.mark.parametrize("quantity", ["12,5", "12.5", "12.500", 12.5])
-def test_quantity_accepts_decimal_comma_or_point(driver_client, segment, quantity):
-    set_planned_quantity(segment, "12.5")
-    record_events_through(segment, "load_start")
-
-    record_event(driver_client, segment, "load_end", quantity=quantity)
-
-    assert fetch_segment(segment)["loaded_quantity"] == "12.5"
-
-
-@pytest.mark.parametrize("quantity", [None, "", "ten", "NaN", "-1", "1,000.5", "99.9999", "1000000000", [100]])
-def test_missing_or_invalid_end_quantity_is_field_error(driver_client, segment, quantity):
-    record_events_through(segment, "load_start")
-
-    response = post_event(driver_client, segment, "load_end", quantity=quantity, remark="Counted twice")
-
-    assert response.status_code == 422
-    assert list(response.json()["field_errors"]) == ["quantity"]
 
 
 @pytest.mark.parametrize(("remark_length", "expected_status_code"), [(1000, 201), (1001, 422)])

@@ -12,7 +12,6 @@ from siteway.core.roles import Role
 from siteway.core.topics import Topic
 from siteway.core.views import ApiView
 from siteway.journeys.models import SegmentEvent
-from siteway.journeys.notifications import RESERVATION_TOPICS
 from siteway.journeys.selectors import get_visible_event_photo, list_events
 from siteway.journeys.serializers.inputs import (
     SegmentCorrectionCreateSerializer,
@@ -21,6 +20,7 @@ from siteway.journeys.serializers.inputs import (
 )
 from siteway.journeys.serializers.outputs import SegmentEventSerializer
 from siteway.journeys.services.events import attach_photo, record_correction, record_event
+from siteway.journeys.services.socket_events import RESERVATION_TOPICS
 from siteway.photos.serializers import PhotoQuerySerializer
 from siteway.photos.views import PHOTO_RESPONSE, PhotoDownloadView
 

@@ -11,7 +11,6 @@ from siteway.core.topics import Topic
 from siteway.core.views import ApiView
 from siteway.journeys import selectors
 from siteway.journeys.models import Journey
-from siteway.journeys.notifications import RESERVATION_TOPICS
 from siteway.journeys.serializers.inputs import (
     JourneyAssignmentSerializer,
     JourneyCancellationSerializer,
@@ -21,6 +20,7 @@ from siteway.journeys.serializers.inputs import (
 )
 from siteway.journeys.serializers.outputs import JourneyCountsSerializer, JourneySerializer, JourneySummarySerializer
 from siteway.journeys.services import dispatch, drafts, progress
+from siteway.journeys.services.socket_events import RESERVATION_TOPICS
 
 
 class JourneyView(ApiView):

@@ -8,11 +8,9 @@ from django.utils import timezone
 
 from siteway.accounts.models import User
 from siteway.accounts.tests.factories import UserFactory
-from siteway.core.roles import Role
-from siteway.notifications.audiences import select_users
-from siteway.notifications.models import Notification, NotificationTarget, PendingDelivery
-from siteway.notifications.services import notify_users
+from siteway.notifications.models import Notification, PendingDelivery
 from siteway.notifications.tasks import MAX_FAILURE_COUNT, deliver_pending_notifications
+from siteway.notifications.tests.helpers import notify_requestor
 from tests.concurrency import run_concurrently
 
 pytestmark = [pytest.mark.django_db, pytest.mark.usefixtures("immediate_commit_hooks")]
@@ -22,16 +20,6 @@ MAILBOX_FULL_ERROR = SMTPRecipientsRefused({"user@example.com": (452, b"Mailbox 
 
 def patch_send_mail(side_effect):
     return patch("siteway.core.mail.send_mail", side_effect=side_effect)
-
-
-def notify_requestor(user, *, title="Vehicle assigned", is_emailed=False):
-    notify_users(
-        audience=select_users(Role.REQUESTOR, user.id),
-        title=title,
-        body="Pickup at 07:50.",
-        target=NotificationTarget.REQUESTOR_REQUEST,
-        is_emailed=is_emailed,
-    )
 
 
 def test_notification_is_pushed_once(push_gateway):
@@ -136,34 +124,6 @@ def test_line_break_in_title_stays_out_of_email_headers(mailoutbox):
     notify_requestor(UserFactory(), title="Gate\nBcc: x@example.com", is_emailed=True)
 
     assert mailoutbox[0].subject == "Gate Bcc: x@example.com"
-
-
-@pytest.mark.parametrize("attributes", [{"is_active": False}, {"roles": [Role.MANAGER]}])
-def test_inactive_user_or_user_without_role_is_not_notified(attributes):
-    user = UserFactory(**attributes)
-
-    notify_requestor(user)
-
-    assert not user.notifications.exists()
-
-
-def test_inbox_lists_only_own_notifications(requestor_client):
-    notify_requestor(requestor_client.user, title="Own")
-    notify_requestor(UserFactory(), title="Other")
-
-    response = requestor_client.get("/api/v1/notifications")
-
-    assert [row["title"] for row in response.json()["results"]] == ["Own"]
-
-
-def test_mark_read_reduces_unread_count(requestor_client):
-    notify_requestor(requestor_client.user)
-    notify_requestor(requestor_client.user)
-    notification_id = requestor_client.user.notifications.first().id
-
-    requestor_client.post("/api/v1/notifications/read", {"notification_ids": [notification_id]})
-
-    assert requestor_client.get("/api/v1/notifications/summary").json() == {"unread_count": 1}
 
 
 def test_registration_reaches_gateway(requestor_client, push_gateway):

@@ -8,6 +8,7 @@ from uuid import UUID
 
 from siteway.accounts.models import User
 from siteway.commute_requests.models import CommuteRequest
+from siteway.core.company_time import round_down_to_minute, round_up_to_minute
 from siteway.fleet.models import Vehicle
 from siteway.locations.models import Location
 from siteway.tracking.travel_times import TravelSpeeds, estimate_travel_time
@@ -113,14 +114,6 @@ class PooledTrip:
 
 def convert_to_planned_stops(stops: Sequence[PooledStop]) -> list[PlannedStop]:
     return [PlannedStop(location_id=stop.location.id, planned_at=stop.planned_at) for stop in stops]
-
-
-def round_down_to_minute(timestamp: datetime) -> datetime:
-    return timestamp.replace(second=0, microsecond=0)
-
-
-def round_up_to_minute(timestamp: datetime) -> datetime:
-    return round_down_to_minute(timestamp + MINUTE - timedelta.resolution)
 
 
 def estimate_leg_duration(origin: Location, destination: Location, speeds: TravelSpeeds) -> timedelta:

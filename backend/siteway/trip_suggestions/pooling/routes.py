@@ -16,7 +16,7 @@ from siteway.trip_suggestions.pooling.problem import (
     estimate_leg_duration,
 )
 from siteway.trips.constants import RESERVATION_MARGIN
-from siteway.trips.plans import PlannedStop, count_passengers, find_route_error, select_stop_pair
+from siteway.trips.plans import PlannedStop, count_passengers, find_route_error, list_used_indexes
 
 
 def split_where_empty(route: Sequence[RouteStep]) -> Iterator[Sequence[RouteStep]]:
@@ -32,8 +32,7 @@ def is_route_valid(commute_requests: Sequence[CommuteRequest], stops: Sequence[P
     """A trip matches requests to stops by its own rule, which can leave a second visit to a location unused."""
     if find_route_error(commute_requests, stops):
         return False
-    used_indexes = {index for item in commute_requests for index in select_stop_pair(item, stops)}
-    return len(used_indexes) == len(stops)
+    return len(list_used_indexes(commute_requests, stops)) == len(stops)
 
 
 def schedule_trip(steps: Sequence[RouteStep], slot: Slot, speeds: TravelSpeeds) -> PooledTrip | None:

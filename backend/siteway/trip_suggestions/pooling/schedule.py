@@ -6,6 +6,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from siteway.accounts.models import User
+from siteway.core.company_time import round_down_to_minute, round_up_to_minute
 from siteway.fleet.models import Vehicle
 from siteway.trip_suggestions.pooling.problem import (
     BusyPeriod,
@@ -15,8 +16,6 @@ from siteway.trip_suggestions.pooling.problem import (
     PoolingProblem,
     Slot,
     estimate_leg_duration,
-    round_down_to_minute,
-    round_up_to_minute,
 )
 from siteway.trips.constants import RESERVATION_MARGIN
 

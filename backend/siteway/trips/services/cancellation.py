@@ -10,15 +10,14 @@ from siteway.commute_requests.models import OPEN_REQUEST_STATUSES, CommuteReques
 from siteway.commute_requests.selectors import is_hub_planner, list_visible_requests
 from siteway.commute_requests.services import lock_requests, publish_request_change, set_request_status
 from siteway.core.errors import RuleViolationError
-from siteway.fleet.models import Reservation
 from siteway.fleet.reservations import release_reservation
 from siteway.trips import messages
-from siteway.trips.constants import RESERVATION_MARGIN
 from siteway.trips.models import PassengerOutcome, Trip, TripPassenger, TripStatus
 from siteway.trips.plans import count_passengers
 from siteway.trips.services.closing import release_passengers
 from siteway.trips.services.events import publish_reservation_change, select_trip_audience
 from siteway.trips.services.locking import lock_current_passengers, lock_trip, validate_trip_status
+from siteway.trips.services.planning import build_reservation
 from siteway.trips.services.punctuality import refresh_pickup_punctuality
 from siteway.trips.services.route import refresh_route
 
@@ -127,10 +126,6 @@ def delete_passenger(passenger: TripPassenger) -> None:
         stop.save(update_fields=["sequence"])
     trip.set_route_fields(stops)
     trip.save()
+    passenger_count = count_passengers(list(CommuteRequest.objects.filter(trip_passengers__trip=trip)))
     # A shorter period cannot conflict, and save_reservation would refuse a vehicle that is out of service.
-    Reservation.objects.filter(id=trip.id).update(
-        starts_at=trip.planned_start_at,
-        ends_at=trip.planned_end_at + RESERVATION_MARGIN,
-        location_ids=trip.stop_location_ids,
-        required_seat_count=count_passengers(list(CommuteRequest.objects.filter(trip_passengers__trip=trip))),
-    )
+    build_reservation(trip, passenger_count=passenger_count).save(force_update=True)

@@ -15,7 +15,6 @@ from siteway.core.errors import RuleViolationError
 from siteway.fleet.reservations import activate_trip_reservation
 from siteway.trips import messages
 from siteway.trips.models import PassengerOutcome, Trip, TripStatus
-from siteway.trips.plans import count_passengers
 from siteway.trips.services.events import publish_progress_change, publish_reservation_change, select_trip_audience
 from siteway.trips.services.locking import (
     lock_current_passengers,
@@ -40,7 +39,6 @@ def start_trip(*, trip_id: UUID, driver: User) -> None:
     passengers = lock_current_passengers(trip)
     commute_requests = [passenger.commute_request for passenger in passengers]
     activate_trip_reservation(trip.id)
-    validate_passengers_still_fit(trip, count_passengers(commute_requests))
 
     trip.status = TripStatus.IN_PROGRESS
     trip.started_at = timezone.now()
@@ -55,13 +53,6 @@ def validate_start_window(trip: Trip) -> None:
     if timezone.now() < trip.start_available_at:
         message = f"You can start this trip from {format_date_time(trip.start_available_at)}."
         raise RuleViolationError("start_too_early", message)
-
-
-def validate_passengers_still_fit(trip: Trip, passenger_count: int) -> None:
-    """An administrator may have lowered the vehicle's seat_count since the trip was planned."""
-    if passenger_count > trip.vehicle.seat_count:
-        message = f"{trip.vehicle.plate} no longer has a seat for everyone. Ask your planner for another vehicle."
-        raise RuleViolationError("seat_count_exceeded", message)
 
 
 @transaction.atomic

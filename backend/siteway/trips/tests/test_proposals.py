@@ -7,8 +7,8 @@ from siteway.commute_requests.tests.clock import NOW, format_timestamp, get_time
 from siteway.commute_requests.tests.factories import CommuteRequestFactory
 from siteway.locations.models import Location
 from siteway.tracking.travel_times import TravelSpeeds
-from siteway.trips.plans import find_route_error
-from siteway.trips.proposals import list_used_indexes, propose_stops
+from siteway.trips.plans import find_route_error, list_used_indexes
+from siteway.trips.proposals import propose_stops
 from siteway.trips.tests.scenario import get_latitude
 
 PATH = "/api/v1/trips/proposal"
@@ -102,7 +102,7 @@ def test_proposal_refuses_request_of_other_hub(planner_client):
     assert response.json()["code"] == "request_unavailable"
 
 
-@settings(deadline=None, database=None)
+@settings(derandomize=True, deadline=None)
 @given(st.lists(st.tuples(st.permutations(LOCATIONS), st.integers(-30, 120)), min_size=1, max_size=12))
 def test_any_proposal_is_valid_and_uses_every_stop(rides):
     commute_requests = [

@@ -1,41 +1,19 @@
-"""Inbox messages and socket events about journeys."""
-
-from django.db.models import Q
+"""The notifications that concern a journey."""
 
 from siteway.accounts.models import User
 from siteway.core.company_time import format_date_time
 from siteway.core.roles import Role
 from siteway.core.topics import Topic
-from siteway.journeys.choices import JourneyFlag, JourneyStatus
+from siteway.journeys.access import select_clerks
+from siteway.journeys.choices import JourneyFlag
 from siteway.journeys.descriptions import list_cargo_names, list_route_names
 from siteway.journeys.models import Journey, Segment, SegmentEvent
 from siteway.journeys.quantities import format_quantity
 from siteway.journeys.selectors import list_segments
-from siteway.notifications.audiences import select_hub_planners, select_role, select_users
+from siteway.notifications.audiences import select_hub_planners, select_users
 from siteway.notifications.events import publish_change
 from siteway.notifications.models import NotificationTarget
 from siteway.notifications.services import notify_users
-
-RESERVATION_TOPICS = [Topic.AVAILABILITY, Topic.VEHICLES]
-
-
-def select_clerks(journey: Journey) -> Q:
-    clerk_sites = User.locations.through.objects.filter(
-        Q(location__in=journey.segments.values("origin")) | Q(location__in=journey.segments.values("destination"))
-    )
-    return select_role(Role.CLERK) & Q(id__in=clerk_sites.values("user"))
-
-
-def publish_journey_change(journey: Journey) -> None:
-    audience = select_hub_planners(journey.hub_id)
-    if journey.status != JourneyStatus.DRAFT and journey.driver_id:
-        audience |= select_users(Role.DRIVER, journey.driver_id) | select_clerks(journey)
-    publish_change(topics=[Topic.JOURNEYS], audience=audience)
-
-
-def publish_reservation_change() -> None:
-    # Planners of every hub see a vehicle or driver as free or busy.
-    publish_change(topics=RESERVATION_TOPICS, audience=select_role(Role.PLANNER))
 
 
 def describe_journey(journey: Journey) -> str:
