@@ -32,6 +32,7 @@ const TIMEOUT_ERROR = buildApiError(
   "timeout",
   "The server took too long to answer. Check your connection and try again.",
 );
+const ABORTED_ERROR = buildApiError(null, "aborted", "This was interrupted. Try again.");
 const TOO_LARGE_ERROR = buildApiError(413, "body_too_large", "This is too large to send.");
 
 /** An axios interceptor. A download's error body arrives in the requested binary form, which toApiError cannot read. */
@@ -46,8 +47,14 @@ export async function rethrowWithParsedBody(error: unknown): Promise<never> {
   throw error;
 }
 
+/** RTK Query aborts the running calls when sign-out resets its cache. */
+function isAbortError(error: unknown): boolean {
+  return typeof error === "object" && error !== null && "name" in error && error.name === "AbortError";
+}
+
 export function toApiError(error: unknown): ApiError {
   if (isApiError(error)) return error;
+  if (isAbortError(error)) return ABORTED_ERROR;
   if (!isAxiosError(error)) return buildApiError(null, "unexpected_error", getUserMessage(error));
   const { response, code } = error;
   if (response && isErrorBody(response.data)) return { ...response.data, status: response.status };

@@ -26,17 +26,23 @@ interface QueryEndpoint<Argument, Data> {
   name: string;
   initiate(
     argument: Argument,
-    options: { subscribe: false; forceRefetch: true },
-  ): AppThunk<{ unwrap(): Promise<Data> }>;
+    options: { forceRefetch: true },
+  ): AppThunk<{ unwrap(): Promise<Data>; unsubscribe(): void }>;
 }
 
 /** Calls `endpoint` once, bypassing the cache. */
-export function fetchQuery<Argument, Data>(
+export async function fetchQuery<Argument, Data>(
   dispatch: AppDispatch,
   endpoint: QueryEndpoint<Argument, Data>,
   argument: NoInfer<Argument>,
 ): Promise<Data> {
-  return dispatch(endpoint.initiate(argument, { subscribe: false, forceRefetch: true })).unwrap();
+  // RTK Query aborts a running call when it removes the cache entry, and keeps only entries that have a subscriber.
+  const subscription = dispatch(endpoint.initiate(argument, { forceRefetch: true }));
+  try {
+    return await subscription.unwrap();
+  } finally {
+    subscription.unsubscribe();
+  }
 }
 
 function getNextCursor(page: Page<unknown>): string | undefined {
