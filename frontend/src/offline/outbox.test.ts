@@ -161,7 +161,7 @@ describe("stored entries", () => {
   });
 
   test("an unreadable entry does not hide the others", async () => {
-    jest.spyOn(console, "warn").mockImplementationOnce(() => undefined);
+    jest.mocked(console.warn).mockImplementationOnce(() => undefined);
     await AsyncStorage.setItem("siteway:outbox:clerk:b1", "{");
 
     expect((await openOutbox()).getStatuses()).toEqual({ a1: "pending" });
