@@ -1,4 +1,5 @@
-import { useCallback, useEffect, useState } from "react";
+import { useIsFocused } from "expo-router";
+import { useCallback, useEffect, useId, useState } from "react";
 
 import { useProfile } from "@/api/use-session";
 import {
@@ -12,10 +13,19 @@ import {
 // A form saves on every keystroke, so lists of drafts wait for a pause before they read storage.
 const RELOAD_DEBOUNCE_MS = 250;
 
-const changeListeners = new Set<() => void>();
+interface DraftChange {
+  key: string;
+  /** Identifies the useDraft call that made the change. */
+  writerId: string;
+}
 
-interface Draft<Values> {
-  /** Mount the form only after this is true, with `storedValues` as its default values. */
+const changeListeners = new Set<(change: DraftChange) => void>();
+
+export interface DraftStorage<Values> {
+  /**
+   * Mount the form only while this is true, with `storedValues` as its default values. It turns false when another
+   * screen changes the same draft, until this screen has the focus again and has reloaded it.
+   */
   isLoaded: boolean;
   storedValues: Values | undefined;
   saveDraft(values: Values): Promise<void>;
@@ -26,27 +36,43 @@ function reportStorageFailure(error: unknown): undefined {
   console.warn("Draft storage failed", error);
 }
 
-function notifyChangeListeners(): void {
-  changeListeners.forEach((listener) => listener());
+function subscribeToChanges(listener: (change: DraftChange) => void): () => void {
+  changeListeners.add(listener);
+  return () => changeListeners.delete(listener);
+}
+
+function publishAfterWrite(write: Promise<void>, change: DraftChange): Promise<void> {
+  return write.then(() => changeListeners.forEach((listener) => listener(change)), reportStorageFailure);
 }
 
 /** Keeps the signed-in user's form values under `name`, so that they survive a restart. */
-export function useDraft<Values>(name: string): Draft<Values> {
+export function useDraft<Values>(name: string): DraftStorage<Values> {
   const key = buildStorageKey("draft", useProfile().id, name);
+  const writerId = useId();
+  const isFocused = useIsFocused();
   const [loadedDraft, setLoadedDraft] = useState<{ key: string; values?: Values }>();
+  const isLoaded = loadedDraft?.key === key;
 
   useEffect(() => {
+    if (isLoaded || !isFocused) return;
     void readStoredValue<Values>(key)
       .catch(reportStorageFailure)
       .then((values) => setLoadedDraft({ key, values }));
-  }, [key]);
+  }, [key, isLoaded, isFocused]);
+
+  useEffect(
+    () =>
+      subscribeToChanges((change) => {
+        if (change.key === key && change.writerId !== writerId) setLoadedDraft(undefined);
+      }),
+    [key, writerId],
+  );
 
   const saveDraft = useCallback(
-    (values: Values) => writeStoredValue(key, values).then(notifyChangeListeners, reportStorageFailure),
-    [key],
+    (values: Values) => publishAfterWrite(writeStoredValue(key, values), { key, writerId }),
+    [key, writerId],
   );
-  const clearDraft = useCallback(() => removeStoredValue(key).then(notifyChangeListeners, reportStorageFailure), [key]);
-  const isLoaded = loadedDraft?.key === key;
+  const clearDraft = (): Promise<void> => publishAfterWrite(removeStoredValue(key), { key, writerId });
   return { isLoaded, storedValues: isLoaded ? loadedDraft.values : undefined, saveDraft, clearDraft };
 }
 
@@ -58,15 +84,14 @@ export function useDraftList<Values>(namePrefix: string): Values[] {
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
     const loadDrafts = (): void => void readStoredValues<Values>(keyPrefix).then(setDrafts, reportStorageFailure);
-    const scheduleLoad = (): void => {
+    loadDrafts();
+    const unsubscribe = subscribeToChanges(() => {
       clearTimeout(timer);
       timer = setTimeout(loadDrafts, RELOAD_DEBOUNCE_MS);
-    };
-    loadDrafts();
-    changeListeners.add(scheduleLoad);
+    });
     return () => {
       clearTimeout(timer);
-      changeListeners.delete(scheduleLoad);
+      unsubscribe();
     };
   }, [keyPrefix]);
 

@@ -23,6 +23,6 @@ export function formatLabels(items: Pick<OpenDefect, "label">[]): string {
 /** Returns undefined while `dueDate` is after `today`. */
 export function getDuePill(dueDate: CalendarDate, today: CalendarDate): PillProps | undefined {
   if (dueDate > today) return undefined;
-  if (dueDate === today) return { label: "Due today", tone: "accent" };
+  if (dueDate === today) return { label: "Due today", tone: "warning" };
   return { label: `${formatCount(countDaysBetween(dueDate, today), "day")} late`, tone: "warning" };
 }

@@ -4,7 +4,7 @@ import { http } from "msw";
 
 import { answerItem, failItem, findResultOption, listSubmittedBodies, signAndSubmit } from "@/testing/inspection-form";
 import { advanceTime, renderApp } from "@/testing/render-app";
-import { pressButton } from "@/testing/user-actions";
+import { fillField, pressButton } from "@/testing/user-actions";
 
 import { buildWorklistCampaign, inspections, worklistCampaigns } from "../../../../dev/in-memory-api/inspections";
 import { buildApiUrl, replyWithError } from "../../../../dev/in-memory-api/replies";
@@ -181,4 +181,18 @@ test("a refused inspection is corrected and resent with its id and time", async 
   expect(inspections.listRows()).toMatchObject([
     { id: store.getState().outbox.entries[0]?.id, inspected_at: expect.stringMatching(/^2027-01-08T02:12/) },
   ]);
+});
+
+test("the edits to a refused inspection survive leaving its form", async () => {
+  refuseNextSubmission(() => replyWithError(422, "invalid_input", "Check the odometer."));
+  await renderRoutineFormWithPassedBrakes();
+  await answerItem("Horn", "Pass");
+  await signAndSubmit();
+  await pressButton("Fix and resend");
+  await fillField("Odometer, km", "84350");
+
+  await pressButton("Back");
+  await pressButton("Fix and resend");
+
+  expect(await screen.findByLabelText("Odometer, km")).toHaveDisplayValue("84350");
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { Banner } from "@/components/banner";
 import { ErrorMessage } from "@/components/field";
@@ -45,7 +45,11 @@ export function PhotoInput({ caption, value, onChange, children }: PhotoInputPro
   const [isCameraDenied, setIsCameraDenied] = useState(false);
   const photo = getAttachedPhoto(value);
 
-  const { runAction: attachPhoto, errorMessage } = useAsyncAction(async (getPath: () => Promise<string | null>) => {
+  const {
+    runAction: attachPhoto,
+    isRunning,
+    errorMessage,
+  } = useAsyncAction(async (getPath: () => Promise<string | null>) => {
     let path: string | null = null;
     try {
       path = await getPath();
@@ -100,6 +104,7 @@ export function PhotoInput({ caption, value, onChange, children }: PhotoInputPro
             children
           )}
         </Column>
+        {isRunning && <ActivityIndicator aria-label="Adding the photo" color={colors.accent} />}
         {photo && (
           <IconButton icon="trash-outline" accessibilityLabel="Remove photo" onPress={() => removePhoto(photo)} />
         )}

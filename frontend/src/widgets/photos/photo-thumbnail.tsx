@@ -111,6 +111,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
     backgroundColor: colors.track,
   },
-  largeTile: { width: "100%", height: 240 },
+  largeTile: { width: "100%", height: "auto", aspectRatio: 3 / 2 },
   image: { width: "100%", height: "100%" },
 });

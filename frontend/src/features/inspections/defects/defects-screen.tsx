@@ -42,6 +42,7 @@ const DETAIL_PLACEHOLDER: StateMessageProps = {
 };
 
 function describeCounts(counts: DefectCounts): string {
+  if (counts.out_of_service_count === 0) return "Every vehicle is in service";
   return joinDetails(
     `${formatNumber(counts.open_critical_count)} critical`,
     `${formatCount(counts.out_of_service_count, "vehicle")} out of service`,

@@ -54,3 +54,11 @@ test("a resumed draft drops a pass that precedes a newly reported defect", () =>
 
   expect(getResultByCode(draft)).toEqual({ service_brakes: null, horn: "pass" });
 });
+
+test("a resumed draft drops a pass whose defect has since become critical", () => {
+  const storedDraft = answerAllItems(buildDraft([HORN_ITEM], [HORN_ITEM]), "pass");
+
+  const draft = resumeDraft(storedDraft, buildDraft([HORN_ITEM], [{ ...HORN_ITEM, is_critical: true }]));
+
+  expect(getResultByCode(draft)).toEqual({ horn: null });
+});

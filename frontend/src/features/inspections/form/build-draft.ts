@@ -1,4 +1,5 @@
 import { randomUUID } from "expo-crypto";
+import { shallowEqual } from "react-redux";
 
 import type { ChecklistItem, OpenDefect } from "@/api/generated";
 
@@ -40,9 +41,9 @@ export function buildEmptyDraft(
   };
 }
 
-/** A stored pass must not close a defect that was reported after the inspector answered. */
+/** A stored pass must not close a defect that was reported, or reported again, after the inspector answered. */
 function isOutdatedPass(storedItem: DraftItem, openDefect: OpenDefect | null): boolean {
-  return storedItem.answer.result === "pass" && openDefect !== null && openDefect.id !== storedItem.openDefect?.id;
+  return storedItem.answer.result === "pass" && openDefect !== null && !shallowEqual(openDefect, storedItem.openDefect);
 }
 
 /** Applies the stored answers to the current checklist. A fail is kept even if its item has left the checklist. */

@@ -1,5 +1,5 @@
-import { router, useIsFocused, useLocalSearchParams } from "expo-router";
-import { useState, type ReactElement } from "react";
+import { router, useLocalSearchParams } from "expo-router";
+import { useState, type ReactElement, type ReactNode } from "react";
 
 import { QueryPlaceholder } from "@/components/query-view";
 import { Screen, ScrollBody } from "@/components/screen";
@@ -9,7 +9,7 @@ import { useShowToast } from "@/components/toast";
 import { useDeviceServices } from "@/device/device-services";
 import { useAppDispatch } from "@/hooks/use-store";
 import { useOfflineResource } from "@/offline/offline-resource";
-import { useDraft } from "@/offline/use-draft";
+import { useDraft, type DraftStorage } from "@/offline/use-draft";
 import { playSuccessHaptic } from "@/utils/haptics";
 import { navigateBack } from "@/utils/navigation";
 
@@ -31,25 +31,34 @@ interface InspectionFormScreenProps extends FormParameters {
   onClose: () => void;
 }
 
-function DraftLoader({
+function PlaceholderScreen({ children }: { children?: ReactNode }): ReactElement {
+  return (
+    <Screen>
+      <ScreenHeader title="Inspection" />
+      <ScrollBody>{children}</ScrollBody>
+    </Screen>
+  );
+}
+
+/** `storage` must be loaded. */
+function DraftEditor({
   vehicleId,
   campaignId,
   refusedId,
+  storage: { storedValues, saveDraft, clearDraft },
   onSubmitted,
   onClose,
-}: InspectionFormScreenProps): ReactElement {
+}: InspectionFormScreenProps & { storage: DraftStorage<InspectionDraft> }): ReactElement {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const { photos } = useDeviceServices();
   const query = useOfflineResource(worklistResource);
   const entries = useInspectionEntries();
   const refusedEntry = entries.find(({ id, status }) => id === refusedId && status === "refused");
-  const draftName = refusedId ? `inspection-correction:${refusedId}` : getDraftName(vehicleId, campaignId);
-  const { isLoaded, storedValues, saveDraft, clearDraft } = useDraft<InspectionDraft>(draftName);
+  const emptyDraft = query.currentData && buildEmptyDraft(query.currentData.data, vehicleId, campaignId);
 
   function findInitialDraft(): InspectionDraft | undefined {
     if (refusedId) return refusedEntry && (storedValues ?? refusedEntry.payload);
-    const emptyDraft = query.currentData && buildEmptyDraft(query.currentData.data, vehicleId, campaignId);
     // A submitted draft is still stored if the app was killed before clearDraft.
     if (!storedValues || entries.some(({ id }) => id === storedValues.id)) return emptyDraft;
     return emptyDraft ? resumeDraft(storedValues, emptyDraft) : storedValues;
@@ -57,7 +66,7 @@ function DraftLoader({
 
   // Kept in state, so that the form stays open if its campaign ends or its vehicle is deactivated meanwhile.
   const [initialDraft, setInitialDraft] = useState<InspectionDraft>();
-  if (isLoaded && !initialDraft) {
+  if (!initialDraft) {
     const draft = findInitialDraft();
     if (draft) setInitialDraft(draft);
   }
@@ -80,8 +89,8 @@ function DraftLoader({
     return (
       <InspectionForm
         initialDraft={initialDraft}
+        emptyDraft={refusedId ? undefined : emptyDraft}
         isResumed={initialDraft.id === storedValues?.id}
-        syncedAt={query.currentData?.syncedAt}
         refusalMessage={refusedEntry?.error?.message}
         onChange={saveDraft}
         onSubmit={submitInspection}
@@ -90,29 +99,28 @@ function DraftLoader({
     );
   }
   return (
-    <Screen>
-      <ScreenHeader title="Inspection" />
-      <ScrollBody>
-        {isLoaded && query.currentData ? (
-          <StateMessage
-            icon="clipboard-outline"
-            tone="neutral"
-            title="Nothing to inspect here"
-            message="The campaign has ended, or the vehicle has left the fleet."
-            action={{ label: "Go back", onPress: onClose }}
-          />
-        ) : (
-          <QueryPlaceholder query={query} subject="the checklist" />
-        )}
-      </ScrollBody>
-    </Screen>
+    <PlaceholderScreen>
+      {query.currentData ? (
+        <StateMessage
+          icon="clipboard-outline"
+          tone="neutral"
+          title="Nothing to inspect here"
+          message="The campaign has ended, or the vehicle has left the fleet."
+          action={{ label: "Go back", onPress: onClose }}
+        />
+      ) : (
+        <QueryPlaceholder query={query} subject="the checklist" />
+      )}
+    </PlaceholderScreen>
   );
 }
 
+/** Give it a key that changes with the vehicle and the campaign. */
 export function InspectionFormScreen(props: InspectionFormScreenProps): ReactElement {
-  // Another screen can edit or submit the same draft, so the form reloads it when the focus returns.
-  const isFocused = useIsFocused();
-  return <DraftLoader key={`${getDraftName(props.vehicleId, props.campaignId)}:${isFocused}`} {...props} />;
+  const { vehicleId, campaignId, refusedId } = props;
+  const draftName = refusedId ? `inspection-correction:${refusedId}` : getDraftName(vehicleId, campaignId);
+  const storage = useDraft<InspectionDraft>(draftName);
+  return storage.isLoaded ? <DraftEditor {...props} storage={storage} /> : <PlaceholderScreen />;
 }
 
 function showResult(inspectionId: string): void {
@@ -123,6 +131,7 @@ export function InspectionFormRoute(): ReactElement {
   const { vehicleId, campaignId, refusedId } = useLocalSearchParams<FormParameters>();
   return (
     <InspectionFormScreen
+      key={getDraftName(vehicleId, campaignId)}
       vehicleId={vehicleId}
       campaignId={campaignId}
       refusedId={refusedId}

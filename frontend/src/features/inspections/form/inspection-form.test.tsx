@@ -1,11 +1,13 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import * as segmentedControlModule from "@/components/segmented-control";
+import { emitSocketEvent } from "@/testing/fake-socket";
 import { answerItem, failItem, findResultOption, listSubmittedBodies, signAndSubmit } from "@/testing/inspection-form";
 import { advanceTime, renderApp } from "@/testing/render-app";
 import { pressButton } from "@/testing/user-actions";
 
-import { buildRoutineTemplate, templates } from "../../../../../dev/in-memory-api/checklists";
+import { BRAKES_ITEM, buildRoutineTemplate, templates } from "../../../../../dev/in-memory-api/checklists";
+import { buildOpenDefect, buildWorklistVehicle, worklistVehicles } from "../../../../../dev/in-memory-api/inspections";
 
 const renderForm = () => renderApp("/inspect/van", { login: "inspector" });
 
@@ -57,7 +59,7 @@ test("a blocked submission marks each missing input", async () => {
 
   expect(await screen.findByText("Choose Pass, Fail or N/A.")).toBeVisible();
   expect(screen.getByText("Say what is wrong.")).toBeVisible();
-  expect(screen.getByText("Enter whole kilometres, up to 7 digits.")).toBeVisible();
+  expect(screen.getByText("Enter the reading.")).toBeVisible();
   expect(screen.getByText("Type your name to sign.")).toBeVisible();
 });
 
@@ -106,4 +108,37 @@ test("discarding a draft deletes its answers and photos", async () => {
 
   expect(await screen.findByText("0 / 2")).toBeVisible();
   expect(deviceServices.photos.deletePhoto).toHaveBeenCalledWith("photos/1.jpg");
+});
+
+test("a visit to the vehicle's history leaves the form as it was", async () => {
+  await renderForm();
+  await pressButton("Sign and submit");
+
+  await pressButton("Vehicle history");
+  await pressButton("Back");
+
+  expect(await screen.findByText("Type your name to sign.")).toBeVisible();
+});
+
+test("an answer given on a second copy of the form appears on the first", async () => {
+  await renderForm();
+  await pressButton("Vehicle history");
+  await pressButton("Inspect this vehicle");
+  await answerItem("Horn", "Pass");
+
+  await pressButton("Back");
+  await pressButton("Back");
+
+  expect(await screen.findByText("1 / 2")).toBeVisible();
+});
+
+test("a defect that is reported while the form is open clears the earlier pass of its item", async () => {
+  await renderForm();
+  await answerItem("Service brakes", "Pass");
+
+  worklistVehicles.saveRows(buildWorklistVehicle({ open_defects: [buildOpenDefect(BRAKES_ITEM)] }));
+  await emitSocketEvent({ type: "changed", topics: ["inspections"] });
+
+  expect(await screen.findByText("Open critical defect")).toBeVisible();
+  expect(await findResultOption("Service brakes", "Pass")).not.toBeChecked();
 });

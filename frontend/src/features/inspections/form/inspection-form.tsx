@@ -11,12 +11,12 @@ import { ScreenHeader } from "@/components/screen-header";
 import { Text } from "@/components/text";
 import { spacing } from "@/theme";
 import { formatNumber, joinDetails } from "@/utils/format-text";
-import { SyncBanner } from "@/widgets/sync-banner";
 
 import { DiscardButton } from "../discard-button";
 import { countAnswers, type Answer, type InspectionDraft } from "../inspection-draft";
 import type { SignedInspection } from "../inspection-outbox";
 import { listMissingItemInputs, listMissingSignOffInputs } from "./blockers";
+import { resumeDraft } from "./build-draft";
 import { ChecklistItemCard } from "./checklist-item-card";
 import { SignOffFields } from "./sign-off-fields";
 import { SubmitBar } from "./submit-bar";
@@ -26,8 +26,9 @@ const INITIAL_RENDERED_ITEM_COUNT = 20;
 interface InspectionFormProps {
   /** Read once, at mount. */
   initialDraft: InspectionDraft;
+  /** The checklist as last synced. A defect that is reported while the form is open reaches the form through it. */
+  emptyDraft: InspectionDraft | undefined;
   isResumed: boolean;
-  syncedAt: string | undefined;
   /** Set while the form corrects a refused inspection. */
   refusalMessage: string | undefined;
   onChange: (draft: InspectionDraft) => unknown;
@@ -37,32 +38,34 @@ interface InspectionFormProps {
 
 export function InspectionForm({
   initialDraft,
+  emptyDraft,
   isResumed,
-  syncedAt,
   refusalMessage,
   onChange,
   onSubmit,
   onDiscard,
 }: InspectionFormProps): ReactElement {
-  const [uneditedDraft] = useState(initialDraft);
-  const [draft, setDraft] = useState(uneditedDraft);
+  const [draft, setDraft] = useState(initialDraft);
+  const [isEdited, setIsEdited] = useState(false);
   const [isValidationShown, setIsValidationShown] = useState(false);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
   const itemViewsRef = useRef(new Map<string, View | null>());
   const odometerRef = useRef<TextInput>(null);
   const signatureRef = useRef<TextInput>(null);
-  const isEdited = draft !== uneditedDraft;
   const { vehicle, campaign, items } = draft;
   const answerCount = countAnswers(items);
   // showFirstBlocker measures any card, so all are mounted. Those outside the viewport follow in a background render.
   const renderedItemCount = useDeferredValue(items.length, INITIAL_RENDERED_ITEM_COUNT);
+
+  if (emptyDraft && emptyDraft.vehicle !== vehicle) setDraft(resumeDraft(draft, emptyDraft));
 
   useEffect(() => {
     if (isEdited) onChange(draft);
   }, [draft, isEdited, onChange]);
 
   const changeAnswer = useCallback((code: string, change: Partial<Answer>) => {
+    setIsEdited(true);
     setDraft((current) => ({
       ...current,
       items: current.items.map((item) =>
@@ -70,6 +73,11 @@ export function InspectionForm({
       ),
     }));
   }, []);
+
+  function changeSignOff(change: Partial<InspectionDraft>): void {
+    setIsEdited(true);
+    setDraft((current) => ({ ...current, ...change }));
+  }
 
   const registerItemView = useCallback((code: string, view: View | null) => {
     itemViewsRef.current.set(code, view);
@@ -104,11 +112,7 @@ export function InspectionForm({
       </ScreenHeader>
       <ScrollBody ref={scrollRef}>
         <View ref={contentRef} collapsable={false} style={styles.content}>
-          {refusalMessage ? (
-            <Banner tone="danger" title="Not accepted" message={refusalMessage} />
-          ) : (
-            <SyncBanner syncedAt={syncedAt} />
-          )}
+          {refusalMessage !== undefined && <Banner tone="danger" title="Not accepted" message={refusalMessage} />}
           {vehicle.status === "out_of_service" && (
             <Banner
               tone="danger"
@@ -132,7 +136,7 @@ export function InspectionForm({
           isValidationShown={isValidationShown}
           odometerRef={odometerRef}
           signatureRef={signatureRef}
-          onChange={(change) => setDraft((current) => ({ ...current, ...change }))}
+          onChange={changeSignOff}
         />
         <Button
           label="Vehicle history"

@@ -28,6 +28,8 @@ export function SignOffFields({
 }: SignOffFieldsProps): ReactElement {
   const invalidInputs = isValidationShown ? listMissingSignOffInputs(draft) : [];
   const lastKm = draft.vehicle.odometer_km;
+  const odometerError =
+    draft.odometerText.trim() === "" ? "Enter the reading." : "Enter whole kilometres, up to 7 digits.";
   return (
     <Card>
       <TextField
@@ -39,7 +41,7 @@ export function SignOffFields({
         inputMode="numeric"
         value={draft.odometerText}
         onChangeText={(odometerText) => onChange({ odometerText })}
-        errorMessage={invalidInputs.includes("odometer") ? "Enter whole kilometres, up to 7 digits." : undefined}
+        errorMessage={invalidInputs.includes("odometer") ? odometerError : undefined}
       />
       <TextField
         ref={signatureRef}

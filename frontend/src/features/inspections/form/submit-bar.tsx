@@ -1,9 +1,12 @@
 import { useState, type ComponentProps, type ReactElement } from "react";
 import { Keyboard } from "react-native";
 
+import { useIsOffline } from "@/api/use-session";
 import { Button } from "@/components/button";
 import { ConfirmSheet } from "@/components/confirm-sheet";
 import { ErrorMessage } from "@/components/field";
+import { Icon } from "@/components/icon";
+import { Row } from "@/components/layout";
 import { ActionBar } from "@/components/screen";
 import { Text } from "@/components/text";
 import { useAsyncAction } from "@/hooks/use-async-action";
@@ -50,6 +53,19 @@ function listConfirmations({ vehicle, items, odometerKm, inspectedAt }: SignedIn
   return confirmations;
 }
 
+/** A banner above the checklist would move the answers under the finger whenever the signal drops or returns. */
+function OfflineNotice(): ReactElement | null {
+  if (!useIsOffline()) return null;
+  return (
+    <Row gap="xs" justify="center">
+      <Icon name="cloud-offline" size={15} color="warning" />
+      <Text variant="caption" color="warning">
+        Offline · you can still submit
+      </Text>
+    </Row>
+  );
+}
+
 interface SubmitBarProps {
   draft: InspectionDraft;
   /** The button stays enabled while the form is incomplete, and then calls this. */
@@ -84,6 +100,7 @@ export function SubmitBar({ draft, onBlocked, onSubmit }: SubmitBarProps): React
     <>
       <ActionBar>
         <ErrorMessage message={errorMessage} />
+        <OfflineNotice />
         <Text variant="caption" align="center" aria-live="polite">
           {blockerText ?? joinDetails("Ready to submit", describeFailCount(draft.items.filter(isFail).length))}
         </Text>

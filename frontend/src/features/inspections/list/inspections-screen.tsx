@@ -44,6 +44,7 @@ function renderDetail({ task, inspectionId, openInspection, clearSelection }: Li
   if (!task) return null;
   return (
     <InspectionFormScreen
+      key={task.id}
       vehicleId={task.vehicle.id}
       campaignId={task.campaignId}
       onSubmitted={openInspection}

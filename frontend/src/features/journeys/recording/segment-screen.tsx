@@ -1,12 +1,12 @@
-import { useIsFocused, useLocalSearchParams } from "expo-router";
-import { useState, type ReactElement } from "react";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
 
 import { QueryView } from "@/components/query-view";
 import { RouteText } from "@/components/route-text";
 import { Screen } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
-import { useDraft } from "@/offline/use-draft";
+import { useDraft, type DraftStorage } from "@/offline/use-draft";
 import { joinDetails } from "@/utils/format-text";
 import { SyncBanner } from "@/widgets/sync-banner";
 
@@ -17,12 +17,16 @@ import { SegmentOptions } from "./segment-options";
 import { findJourneySegment, type JourneySegment } from "./segment-rules";
 import { SegmentSummary } from "./segment-summary";
 import { useAssignedJourneys } from "./use-assigned-journeys";
-import { useSegmentDraft, type DraftStorage } from "./use-segment-draft";
+import { useSegmentDraft } from "./use-segment-draft";
 
 // Each step's button replaces the previous one, so it is locked until a tap meant for that one has passed.
 const STEP_CHANGE_LOCK_MS = 1000;
 
-function SegmentBody({ journey, segment, storage }: JourneySegment & { storage: DraftStorage }): ReactElement {
+function SegmentBody({
+  journey,
+  segment,
+  storage,
+}: JourneySegment & { storage: DraftStorage<SegmentDraft> }): ReactElement {
   const { draft, hasChanges, updateDraft, closeDraft, discardDraft } = useSegmentDraft(segment, storage);
   const formKey = draft && `${draft.type}:${draft.eventId}`;
   const isLocked = useDebouncedValue(formKey, STEP_CHANGE_LOCK_MS) !== formKey;
@@ -55,19 +59,9 @@ function DraftLoader(props: JourneySegment): ReactElement | null {
   return storage.isLoaded ? <SegmentBody {...props} storage={storage} /> : null;
 }
 
-/** Counts the returns to this screen from one above it. */
-function useRefocusCount(): number {
-  const isFocused = useIsFocused();
-  const [focus, setFocus] = useState({ isFocused, count: 0 });
-  if (focus.isFocused !== isFocused) setFocus({ isFocused, count: focus.count + (isFocused ? 1 : 0) });
-  return focus.count;
-}
-
 /** Give it `segmentId` as its key. */
 export function SegmentScreen({ segmentId }: { segmentId: string }): ReactElement {
   const query = useAssignedJourneys();
-  // The same segment can be opened again above this screen, so the stored draft is reloaded on return.
-  const refocusCount = useRefocusCount();
   const match = findJourneySegment(query.currentData, segmentId);
 
   return (
@@ -87,7 +81,7 @@ export function SegmentScreen({ segmentId }: { segmentId: string }): ReactElemen
         <ScreenHeader title="Segment" />
       )}
       <QueryView query={query} subject="this segment">
-        {() => (match ? <DraftLoader key={refocusCount} {...match} /> : <MissingJourneyMessage query={query} />)}
+        {() => (match ? <DraftLoader {...match} /> : <MissingJourneyMessage query={query} />)}
       </QueryView>
     </Screen>
   );

@@ -7,14 +7,12 @@ import { useDeviceServices } from "@/device/device-services";
 import { useAppSelector } from "@/hooks/use-store";
 import { selectOutboxEntries } from "@/offline/outbox-selectors";
 import type { OutboxEntry } from "@/offline/outbox-types";
-import type { useDraft } from "@/offline/use-draft";
+import type { DraftStorage } from "@/offline/use-draft";
 import { getAttachedPhoto } from "@/widgets/photos/photo-input";
 
 import type { LocalSegment } from "./apply-outbox";
 import type { SegmentDraft } from "./segment-draft";
 import { canRecordEvent, findNextEventType, findQuantityOnBoard } from "./segment-rules";
-
-export type DraftStorage = ReturnType<typeof useDraft<SegmentDraft>>;
 
 interface SegmentDraftState {
   /** What the form shows, or undefined if the user has nothing to record. */
@@ -42,7 +40,7 @@ function isDraftEnqueued({ eventId, values }: SegmentDraft, entries: OutboxEntry
  * An untouched form follows the segment's next step. An edited or chosen one is pinned to its step, so that a record
  * from another phone cannot remove it. `storage` must be loaded.
  */
-export function useSegmentDraft(segment: LocalSegment, storage: DraftStorage): SegmentDraftState {
+export function useSegmentDraft(segment: LocalSegment, storage: DraftStorage<SegmentDraft>): SegmentDraftState {
   const { photos } = useDeviceServices();
   const entries = useAppSelector(selectOutboxEntries);
   const [pinnedDraft, setPinnedDraft] = useState(() =>
