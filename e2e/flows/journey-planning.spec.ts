@@ -1,38 +1,12 @@
 import type { Page } from "@playwright/test";
 
+import { pressButton } from "../support/buttons";
 import { expect, getVisibleText, test } from "../support/fixtures";
-import type { TestHub } from "../support/hub";
+import { createDraftJourney, createSentJourney, getTimestampFromNow } from "../support/journeys";
 import { dropNextReply } from "../support/lost-replies";
 
-function getTimestamp(minuteOffset: number) {
-  return new Date(Date.now() + minuteOffset * 60_000).toISOString();
-}
-
-async function createDraft(hub: TestHub) {
-  const [planner, driver, vehicle] = await Promise.all([
-    hub.createUser("planner"),
-    hub.createUser("driver"),
-    hub.createVehicle({ type: "truck" }),
-  ]);
-  const segment = {
-    origin_id: hub.camp.id,
-    destination_id: hub.plant.id,
-    cargo: "Cement",
-    planned_quantity: "120",
-    quantity_unit: "bags",
-    planned_start_at: getTimestamp(60),
-    planned_end_at: getTimestamp(120),
-  };
-  const payload = { vehicle_id: vehicle.id, driver_id: driver.id, segments: [segment] };
-  return { planner, driver, vehicle, journey: await planner.api.post("/journeys", payload) };
-}
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole("button", { name }).click();
-}
-
 async function pickOption(page: Page, buttonName: string, optionName: string) {
-  await pressButton(page, buttonName);
+  await pressButton(page, new RegExp(buttonName));
   await page.getByRole("textbox", { name: /^Search (locations|drivers|by plate)/ }).fill(optionName);
   await page.getByRole("radio", { name: optionName }).click();
 }
@@ -73,14 +47,14 @@ test("a planner plans two segments and sends them to a driver", async ({ hub, op
 });
 
 test("an edit after a lost create reply sends one journey with the edit", async ({ hub, openPhone }) => {
-  const { planner, journey } = await createDraft(hub);
+  const { planner, journey } = await createDraftJourney(hub);
   const page = await openPhone(planner);
   await page.goto(`/journey/copy/${journey.id}`);
   await dropNextReply(page, /\/api\/v1\/journeys$/);
   await pressButton(page, "Send to driver");
   await expect(page.getByText("Siteway cannot be reached")).toBeVisible();
 
-  await pressButton(page, "Cement · 120 bags");
+  await pressButton(page, /Drill pipe · 40 pieces/);
   await page.getByRole("textbox", { name: "Cargo" }).fill("Barite");
   await pressButton(page, "Save segment");
   await pressButton(page, "Send to driver");
@@ -91,7 +65,7 @@ test("an edit after a lost create reply sends one journey with the edit", async 
 });
 
 test("a retry after a lost Send reply sends one journey", async ({ hub, openPhone }) => {
-  const { planner, journey } = await createDraft(hub);
+  const { planner, journey } = await createDraftJourney(hub);
   const page = await openPhone(planner);
   await page.goto(`/journey/copy/${journey.id}`);
   await dropNextReply(page, /\/send$/);
@@ -105,7 +79,7 @@ test("a retry after a lost Send reply sends one journey", async ({ hub, openPhon
 });
 
 test("a refused Send succeeds with another vehicle", async ({ hub, openPhone }) => {
-  const { planner, vehicle, journey } = await createDraft(hub);
+  const { planner, vehicle, journey } = await createDraftJourney(hub);
   const otherVehicle = await hub.createVehicle();
   const page = await openPhone(planner);
   await page.goto(`/journey/draft/${journey.id}`);
@@ -122,20 +96,19 @@ test("a refused Send succeeds with another vehicle", async ({ hub, openPhone }) 
 });
 
 test("a planner corrects a recorded quantity", async ({ hub, openPhone }) => {
-  const { planner, driver, journey } = await createDraft(hub);
+  const { planner, driver, journey, fetchSegment } = await createSentJourney(hub);
   const eventsPath = `/segments/${journey.segments[0].id}/events`;
-  await planner.api.post(`/journeys/${journey.id}/send`);
-  await driver.api.post(eventsPath, { type: "load_start", occurred_at: getTimestamp(-20) });
-  await driver.api.post(eventsPath, { type: "load_end", occurred_at: getTimestamp(-5), quantity: "118" });
+  await driver.api.post(eventsPath, { type: "load_start", occurred_at: getTimestampFromNow(-20) });
+  await driver.api.post(eventsPath, { type: "load_end", occurred_at: getTimestampFromNow(-5), quantity: "38" });
   const page = await openPhone(planner);
   await page.goto(`/journey/${journey.id}`);
 
-  await pressButton(page, "Correct a record");
-  await page.getByRole("textbox", { name: "Quantity" }).fill("119");
+  await pressButton(page, "Correct a record of segment 1");
+  await page.getByRole("textbox", { name: "Quantity" }).fill("39");
   await page.getByRole("textbox", { name: "Reason" }).fill("Counted again at the gate");
   await pressButton(page, "Save correction");
 
   await expect(getVisibleText(page, `Corrected by ${planner.name}`)).toBeVisible();
   await expect(getVisibleText(page, "Replaced")).toBeVisible();
-  expect((await planner.api.get(`/journeys/${journey.id}`)).segments[0].loaded_quantity).toBe("119");
+  expect((await fetchSegment()).loaded_quantity).toBe("39");
 });

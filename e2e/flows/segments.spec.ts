@@ -4,38 +4,10 @@ import { disconnectApi, restoreApi } from "../support/api-conditions";
 import { pressButton } from "../support/buttons";
 import { COMPANY_TIME_ZONE } from "../support/environment";
 import { expect, getVisibleText, test } from "../support/fixtures";
-import type { TestHub } from "../support/hub";
+import { createSentJourney } from "../support/journeys";
 import { takePhoto } from "../support/photos";
 
-const HOUR_MS = 60 * 60 * 1000;
 const OFFLINE_BANNER = /^Offline · last synced .*\d\d:\d\d$/;
-
-/** Sends 40 pieces of drill pipe from the hub's camp, where the clerk works, to its plant. */
-async function sendJourney(hub: TestHub) {
-  const [planner, driver, clerk, truck] = await Promise.all([
-    hub.createUser("planner"),
-    hub.createUser("driver"),
-    hub.createUser("clerk", { location_ids: [hub.camp.id] }),
-    hub.createVehicle({ type: "truck" }),
-  ]);
-  const segment = {
-    origin_id: hub.camp.id,
-    destination_id: hub.plant.id,
-    cargo: "Drill pipe",
-    planned_quantity: "40",
-    quantity_unit: "pieces",
-    planned_start_at: new Date(Date.now() + HOUR_MS).toISOString(),
-    planned_end_at: new Date(Date.now() + 2 * HOUR_MS).toISOString(),
-  };
-  const draft = await planner.api.post("/journeys", {
-    vehicle_id: truck.id,
-    driver_id: driver.id,
-    segments: [segment],
-  });
-  const journey = await planner.api.post(`/journeys/${draft.id}/send`);
-  const fetchSegment = async () => (await planner.api.get(`/journeys/${journey.id}`)).segments[0];
-  return { planner, driver, clerk, journey, fetchSegment };
-}
 
 function formatTime(timestamp: string) {
   return new Date(timestamp).toLocaleTimeString("en-GB", { timeZone: COMPANY_TIME_ZONE, timeStyle: "short" });
@@ -67,7 +39,7 @@ async function reconnectPhone(phone: Page) {
 }
 
 test("an offline driver opens a journey and sees its segments and the last sync time", async ({ hub, openPhone }) => {
-  const { driver, journey } = await sendJourney(hub);
+  const { driver, journey } = await createSentJourney(hub);
   const phone = await openPhone(driver);
 
   await openJourneyOffline(phone);
@@ -81,7 +53,7 @@ test("the planner sees the times that a clerk recorded offline once the phone re
   hub,
   openPhone,
 }) => {
-  const { planner, clerk, journey, fetchSegment } = await sendJourney(hub);
+  const { planner, clerk, journey, fetchSegment } = await createSentJourney(hub);
   const [clerkPhone, plannerPhone] = await Promise.all([openPhone(clerk), openPhone(planner)]);
   await plannerPhone.goto(`/journey/${journey.id}`);
   await openLoadOffline(clerkPhone);
@@ -98,7 +70,7 @@ test("the planner sees the times that a clerk recorded offline once the phone re
 });
 
 test("records and a photo survive restarts while the API is unreachable", async ({ hub, openPhone }) => {
-  const { planner, clerk, journey, fetchSegment } = await sendJourney(hub);
+  const { planner, clerk, journey, fetchSegment } = await createSentJourney(hub);
   const phone = await openPhone(clerk);
   await getVisibleText(phone, "Drill pipe · 40 pieces").waitFor();
   await disconnectApi(phone);
@@ -126,7 +98,7 @@ test("three offline phones that reconnect in reverse order keep every record and
   hub,
   openPhone,
 }) => {
-  const { driver, clerk, fetchSegment } = await sendJourney(hub);
+  const { driver, clerk, fetchSegment } = await createSentJourney(hub);
   const plantClerk = await hub.createUser("clerk", { location_ids: [hub.plant.id] });
   const driverPhone = await openPhone(driver);
   await openJourneyOffline(driverPhone);
@@ -157,7 +129,7 @@ test("three offline phones that reconnect in reverse order keep every record and
 });
 
 test("records made offline on a journey that was cancelled meanwhile are stored", async ({ hub, openPhone }) => {
-  const { planner, clerk, journey, fetchSegment } = await sendJourney(hub);
+  const { planner, clerk, journey, fetchSegment } = await createSentJourney(hub);
   const phone = await openPhone(clerk);
   await openLoadOffline(phone);
   await planner.api.post(`/journeys/${journey.id}/cancel`, { reason: "The road is flooded" });

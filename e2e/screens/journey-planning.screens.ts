@@ -63,6 +63,7 @@ describeScreen("journey-planner", {
   dataStates: DETAIL_STATES,
   otherStates: {
     new: { open: (page) => openList(page).then(() => pressButtons(page, "New journey")) },
+    copy: { open: (page) => openFlaggedJourney(page).then(() => pressButtons(page, "Copy as new journey")) },
     invalid: { act: (page) => pressButtons(page, "Send to driver") },
     "failed-save": { act: (page) => failApi(page).then(() => pressButtons(page, "Save draft")) },
     discard: { act: (page) => pressButtons(page, "Discard draft") },

@@ -132,5 +132,6 @@ describeScreen("outbox", {
   otherStates: {
     empty: { open: (page) => page.getByRole("tab", { name: "Outbox" }).click() },
     discard: { act: (page) => pressButton(page, "Discard") },
+    "from-banner": { act: (page) => page.goto("/loads").then(() => pressButton(page, /^Offline/)) },
   },
 });

@@ -17,7 +17,7 @@ export const JOURNEY_STATUS_PILLS: Record<JourneyStatus, PillProps> = {
 };
 
 export const SEGMENT_STATUS_PILLS: Record<SegmentStatus, PillProps> = {
-  planned: { label: "Planned", tone: "neutral" },
+  planned: { label: "Not started", tone: "neutral" },
   loading: { label: "Loading", tone: "accent" },
   in_transit: { label: "In transit", tone: "info" },
   unloading: { label: "Unloading", tone: "accent" },

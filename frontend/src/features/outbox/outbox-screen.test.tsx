@@ -76,6 +76,17 @@ test("Fix and resend sends the new remark with the original time", async () => {
   await waitFor(() => expect(recordedEvents.listRows()).toMatchObject([expectedEvent]));
 });
 
+test("leaving an edited fix asks first and keeps the text", async () => {
+  await openOutboxWithRefusedEvent();
+  await pressButton("Fix and resend");
+  await fillField("Remark", "Counted twice");
+
+  await pressButton("Back");
+  await pressButton("Keep editing");
+
+  expect(screen.getByLabelText("Remark")).toHaveDisplayValue("Counted twice");
+});
+
 test("the photo of a refused event is sent after the event is fixed", async () => {
   await openOutboxWithRefusedEvent();
 

@@ -13,13 +13,13 @@ export const FLAG_LABELS: Record<JourneyFlag, string> = {
 };
 
 export const FLAG_EXPLANATIONS: Record<JourneyFlag, string> = {
-  quantity_difference: "What was unloaded is not what was loaded.",
+  quantity_difference: "Compared with the quantity loaded.",
   loaded_off_plan: "The remark on the loading end gives the reason.",
   received_after_cancellation: "A record arrived after the journey was cancelled. Check where the cargo is.",
   former_driver: "A record arrived from a driver who is no longer on this journey.",
   loading_not_recorded: "The record may still be on a phone with no signal.",
   out_of_order: "A step is timed before the one that it follows.",
-  conflict: "The record with the latest time counts.",
+  conflict: "The latest counts, unless it is corrected.",
 };
 
 /** Returns the label of `flag`, with the segment's own figure where it has one, such as "8 bags short". */

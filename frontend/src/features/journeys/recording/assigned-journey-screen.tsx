@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
+import { useGetJourneyQuery } from "@/api/generated";
 import { Avatar } from "@/components/badge";
 import { Card, RowGroup } from "@/components/card";
 import { Row } from "@/components/layout";
@@ -8,7 +9,7 @@ import { ListRow } from "@/components/list-row";
 import { Pill } from "@/components/pill";
 import { Plate } from "@/components/plate";
 import { ProgressBar } from "@/components/progress-bar";
-import { QueryView } from "@/components/query-view";
+import { QueryPlaceholder, QueryView } from "@/components/query-view";
 import { Screen, ScrollBody } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
 import { Section } from "@/components/section";
@@ -18,15 +19,15 @@ import { SyncBanner } from "@/widgets/sync-banner";
 
 import { formatPeriodAndWeight } from "../format-period";
 import { JOURNEY_STATUS_PILLS } from "../labels";
-import type { LocalJourney } from "./apply-outbox";
+import { applyOutbox, type LocalJourney } from "./apply-outbox";
 import { JourneyBanner, MissingJourneyMessage } from "./journey-notices";
 import { SegmentCard } from "./segment-card";
 import { findCurrentSegment } from "./segment-rules";
 import { useAssignedJourneys } from "./use-assigned-journeys";
 
-function JourneyDetails({ journey }: { journey: LocalJourney }): ReactElement {
+function JourneyDetails({ journey, isReadOnly }: { journey: LocalJourney; isReadOnly: boolean }): ReactElement {
   const { driver, vehicle, planner_name: plannerName } = journey;
-  const currentSegment = findCurrentSegment(journey);
+  const currentSegment = isReadOnly ? undefined : findCurrentSegment(journey);
   return (
     <>
       <JourneyBanner journey={journey} />
@@ -47,7 +48,7 @@ function JourneyDetails({ journey }: { journey: LocalJourney }): ReactElement {
             segment={segment}
             isCurrent={segment === currentSegment}
             trailing={<Text variant="caption">{formatPeriodAndWeight(segment)}</Text>}
-            onOpen={() => router.push(`/segment/${segment.id}`)}
+            onOpen={isReadOnly ? undefined : () => router.push(`/segment/${segment.id}`)}
           />
         ))}
       </Section>
@@ -64,7 +65,14 @@ function JourneyDetails({ journey }: { journey: LocalJourney }): ReactElement {
 export function AssignedJourneyScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useAssignedJourneys();
-  const journey = query.currentData?.find((candidate) => candidate.id === id);
+  const cachedJourney = query.currentData?.find((candidate) => candidate.id === id);
+  // A notification can name a journey that has left the snapshot, or has not reached it yet.
+  const serverQuery = useGetJourneyQuery(
+    { journeyId: id },
+    { skip: !query.currentData || cachedJourney !== undefined },
+  );
+  const serverJourneys = serverQuery.currentData && !serverQuery.error ? [serverQuery.currentData] : [];
+  const journey = cachedJourney ?? applyOutbox(serverJourneys, [], "")[0];
 
   return (
     <Screen>
@@ -77,12 +85,16 @@ export function AssignedJourneyScreen(): ReactElement {
       </ScreenHeader>
       <QueryView query={query} subject="this journey">
         {() =>
-          journey ? (
+          journey || serverQuery.isLoading ? (
             <ScrollBody onRefresh={query.refetch}>
-              <JourneyDetails journey={journey} />
+              {journey ? (
+                <JourneyDetails journey={journey} isReadOnly={!cachedJourney} />
+              ) : (
+                <QueryPlaceholder query={serverQuery} subject="this journey" />
+              )}
             </ScrollBody>
           ) : (
-            <MissingJourneyMessage query={query} />
+            <MissingJourneyMessage query={serverQuery} />
           )
         }
       </QueryView>

@@ -12,10 +12,10 @@ import { Text } from "@/components/text";
 import { joinDetails } from "@/utils/format-text";
 import { formatDateTime } from "@/utils/format-time";
 
+import { isJourneyOpen } from "../journey-status";
 import type { LocalJourney } from "./apply-outbox";
 import { CurrentJourneyCard } from "./current-journey-card";
 import { SendStatus } from "./segment-card";
-import { isJourneyOpen } from "./segment-rules";
 import { useAssignedJourneys } from "./use-assigned-journeys";
 
 /** The snapshot of a driver who is also a clerk holds other drivers' journeys too. */

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { http } from "msw";
 
 import { renderApp } from "@/testing/render-app";
 import { buildEvents, saveSegment } from "@/testing/segment-actions";
@@ -6,7 +7,8 @@ import { pressButton } from "@/testing/user-actions";
 
 import { profiles } from "../../../../../dev/in-memory-api/accounts";
 import { buildJourney, buildSegment, journeys } from "../../../../../dev/in-memory-api/journey-samples";
-import { setApiFault } from "../../../../../dev/in-memory-api/server";
+import { buildApiUrl, replyWithPage } from "../../../../../dev/in-memory-api/replies";
+import { inMemoryApi, setApiFault } from "../../../../../dev/in-memory-api/server";
 
 const SEGMENTS = [
   buildSegment({ id: "outgoing", cargo: "Scaffolding", is_clerk_at_origin: true }),
@@ -70,4 +72,19 @@ test("the driver's list leaves out the journeys that the user sees only as a cle
 
   expect(await screen.findByRole("button", { name: "Open journey J-1042" })).toBeVisible();
   expect(screen.queryByText(/J-2000/)).toBeNull();
+});
+
+test("a link opens a journey that ended too long ago to be cached", async () => {
+  journeys.saveRows(buildJourney({ status: "cancelled", cancellation_reason: "No crane today" }));
+  inMemoryApi.use(http.get(buildApiUrl("/journeys/assigned"), () => replyWithPage([])));
+
+  await renderApp("/assigned-journey/journey-1", { login: "driver" });
+
+  expect(await screen.findByText("No crane today")).toBeVisible();
+});
+
+test("a link to a reassigned journey explains why it is missing", async () => {
+  await renderApp("/assigned-journey/journey-1", { login: "driver" });
+
+  expect(await screen.findByText("This journey is not on your list")).toBeVisible();
 });

@@ -57,7 +57,8 @@ interface SegmentCardProps {
   isCurrent: boolean;
   /** Shown opposite the status. */
   trailing: ReactNode;
-  onOpen: () => void;
+  /** Omitted for a read-only card. */
+  onOpen?: () => void;
 }
 
 export function SegmentCard({ segment, isCurrent, trailing, onOpen }: SegmentCardProps): ReactElement {
@@ -79,7 +80,9 @@ export function SegmentCard({ segment, isCurrent, trailing, onOpen }: SegmentCar
       </Column>
       <StepBars segment={segment} />
       <SendStatus segments={[segment]} />
-      {nextType && <Button label={segment.refusedEntry ? "Open segment" : getRecordLabel(nextType)} onPress={onOpen} />}
+      {nextType && onOpen && (
+        <Button label={segment.refusedEntry ? "Open segment" : getRecordLabel(nextType)} onPress={onOpen} />
+      )}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import type { Journey, SegmentEventType } from "@/api/generated";
+import type { SegmentEventType } from "@/api/generated";
 
 import { EVENT_TYPES, isLoadingEventType } from "../event-types";
 import type { LocalEvent, LocalJourney, LocalSegment } from "./apply-outbox";
@@ -17,10 +17,6 @@ export function findJourneySegment(
   segmentId: string,
 ): JourneySegment | undefined {
   return listJourneySegments(journeys ?? []).find(({ segment }) => segment.id === segmentId);
-}
-
-export function isJourneyOpen({ status }: Journey): boolean {
-  return status === "dispatched" || status === "in_progress";
 }
 
 function findPrecedingEvent(segment: LocalSegment, type: SegmentEventType): LocalEvent | undefined {

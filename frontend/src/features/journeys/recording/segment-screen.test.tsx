@@ -175,9 +175,3 @@ test("a driver continues from a delivered segment to the next one", async () => 
 
   expect(await screen.findByText("Drill pipe · J-1042 · segment 2 of 2")).toBeVisible();
 });
-
-test("a link to a reassigned journey explains why it is missing", async () => {
-  await renderApp("/assigned-journey/journey-1", { login: "driver" });
-
-  expect(await screen.findByText("This journey is not on your list")).toBeVisible();
-});

@@ -65,7 +65,7 @@ export function CorrectionSheet({ segment, onClose }: { segment: Segment; onClos
 
   return (
     <FormSheet
-      title={keptEvent ? "Correct a record" : "Add a record"}
+      title={`${keptEvent ? "Correct" : "Add to"} segment ${segment.sequence}`}
       hasUnsavedChanges={form.formState.isDirty}
       footer={footer}
       onClose={onClose}

@@ -11,6 +11,7 @@ import { ScreenHeader } from "@/components/screen-header";
 import { usePollingOptions } from "@/hooks/use-polling-options";
 import { joinDetails } from "@/utils/format-text";
 
+import { isJourneyOpen } from "../../journey-status";
 import { JOURNEY_STATUS_PILLS } from "../../labels";
 import { CancelSheet } from "./cancel-sheet";
 import { JourneyAlerts } from "./journey-alerts";
@@ -25,7 +26,7 @@ function JourneyDetail({ journey, onRefresh }: { journey: Journey; onRefresh: ()
   const [openSheet, setOpenSheet] = useState<"reassign" | "cancel" | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const isDraft = journey.status === "draft";
-  const isOpen = journey.status === "dispatched" || journey.status === "in_progress";
+  const isOpen = isJourneyOpen(journey);
 
   return (
     <>

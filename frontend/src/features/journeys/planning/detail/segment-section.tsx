@@ -12,10 +12,10 @@ import { StatTile } from "@/components/stat-tile";
 import { Text } from "@/components/text";
 import { joinDetails } from "@/utils/format-text";
 
+import { formatPeriodAndWeight, formatRecordedPeriod } from "../../format-period";
 import { SEGMENT_STATUS_PILLS } from "../../labels";
 import { formatQuantity } from "../../quantity";
 import { describeSegmentFlag, FLAG_EXPLANATIONS } from "../flag-descriptions";
-import { formatPeriodAndWeight, formatRecordedPeriod } from "../../format-period";
 import { CorrectionSheet } from "./correction-sheet";
 import { FlagMessage } from "./flag-message";
 import { ConflictLog, EventTimeline } from "./segment-events";
@@ -47,25 +47,28 @@ function QuantityTile({ quantity, isFlagged, ...tileProps }: QuantityTileProps):
 
 function RecordedSegmentCard({ segment, onCorrect }: { segment: Segment; onCorrect: () => void }): ReactElement {
   const { flags } = segment;
+  const hasQuantity = segment.loaded_quantity !== null || segment.unloaded_quantity !== null;
   return (
     <Card>
       <Row>
         <SegmentPlanText segment={segment} />
       </Row>
-      <Row gap="sm" align="stretch">
-        <QuantityTile
-          label="Loaded"
-          quantity={segment.loaded_quantity}
-          caption={formatRecordedPeriod(segment.load_start_at, segment.load_end_at)}
-          isFlagged={flags.includes("loaded_off_plan") || flags.includes("loading_not_recorded")}
-        />
-        <QuantityTile
-          label="Unloaded"
-          quantity={segment.unloaded_quantity}
-          caption={formatRecordedPeriod(segment.unload_start_at, segment.unload_end_at)}
-          isFlagged={flags.includes("quantity_difference")}
-        />
-      </Row>
+      {hasQuantity && (
+        <Row gap="sm" align="stretch">
+          <QuantityTile
+            label="Loaded"
+            quantity={segment.loaded_quantity}
+            caption={formatRecordedPeriod(segment.load_start_at, segment.load_end_at)}
+            isFlagged={flags.includes("loaded_off_plan") || flags.includes("loading_not_recorded")}
+          />
+          <QuantityTile
+            label="Unloaded"
+            quantity={segment.unloaded_quantity}
+            caption={formatRecordedPeriod(segment.unload_start_at, segment.unload_end_at)}
+            isFlagged={flags.includes("quantity_difference")}
+          />
+        </Row>
+      )}
       {flags.map((flag) => (
         <FlagMessage
           key={flag}

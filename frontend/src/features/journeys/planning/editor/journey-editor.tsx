@@ -13,8 +13,8 @@ import { ScreenHeader } from "@/components/screen-header";
 import { useNow } from "@/hooks/use-now";
 import { joinDetails } from "@/utils/format-text";
 
-import { AssignmentFields } from "../assignment-fields";
 import { formatPlannedPeriod } from "../../format-period";
+import { AssignmentFields } from "../assignment-fields";
 import { getOverallPeriod } from "../schedule";
 import { DiscardDraftSheet } from "./discard-draft-sheet";
 import type { JourneyPlan } from "./journey-form";

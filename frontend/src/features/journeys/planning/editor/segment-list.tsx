@@ -45,7 +45,7 @@ export function SegmentList({ segments, getErrorMessage, onChange }: SegmentList
         />
       ) : (
         <>
-          <SectionHeader title="Segments" trailing={segments.length > 1 && "Times follow the order"} />
+          <SectionHeader title="Segments" trailing={segments.length > 1 && "Drag to reorder"} />
           <ReorderableList
             items={segments}
             getKey={(segment) => segment.id}

@@ -10,8 +10,8 @@ import { Text } from "@/components/text";
 import { spacing } from "@/theme";
 import { joinDetails } from "@/utils/format-text";
 
-import { formatQuantity } from "../../quantity";
 import { formatPeriodAndWeight } from "../../format-period";
+import { formatQuantity } from "../../quantity";
 import type { SegmentPlan } from "./segment-form";
 
 interface SegmentPlanCardProps {

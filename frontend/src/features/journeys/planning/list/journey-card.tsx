@@ -13,9 +13,9 @@ import { Text } from "@/components/text";
 import { spacing, type Tone } from "@/theme";
 import { joinDetails } from "@/utils/format-text";
 
+import { formatPlannedPeriod } from "../../format-period";
 import { JOURNEY_STATUS_PILLS } from "../../labels";
 import { FLAG_LABELS } from "../flag-descriptions";
-import { formatPlannedPeriod } from "../../format-period";
 
 interface JourneyAlert {
   tone: Tone;
