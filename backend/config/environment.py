@@ -5,6 +5,7 @@ which puts such a secret in the error message.
 """
 
 import os
+from urllib.parse import urlsplit
 
 from django.core.exceptions import ImproperlyConfigured
 
@@ -24,3 +25,13 @@ def get_positive_integer(name: str, *, default: int) -> int:
     if not value.isdecimal() or int(value) == 0:
         raise ImproperlyConfigured(f"{name} is {value!r}; expected a positive integer.")
     return int(value)
+
+
+def get_url(name: str) -> str:
+    url = get_variable(name)
+    try:
+        _ = urlsplit(url).port
+    except ValueError:
+        # The original error quotes the part of a password that precedes an unencoded "/", "?" or "#".
+        raise ImproperlyConfigured(f"{name} is not a valid URL; percent-encode its user name and password.") from None
+    return url

@@ -1,5 +1,6 @@
 import os
 import runpy
+import traceback
 from unittest.mock import patch
 
 import pytest
@@ -50,6 +51,16 @@ def test_process_does_not_start_without_secret_key(command):
 def test_invalid_variable_is_named(name, value):
     with pytest.raises(ImproperlyConfigured, match=name):
         load_settings(**{name: value})
+
+
+@pytest.mark.parametrize("name", ["DATABASE_URL", "REDIS_URL", "EMAIL_URL"])
+def test_url_with_unencoded_password_is_named_without_the_password(name):
+    url = "scheme://siteway:copper/kettle@127.0.0.1"
+
+    with pytest.raises(ImproperlyConfigured, match=name) as error_info:
+        load_settings(**{name: url})
+
+    assert "copper" not in "".join(traceback.format_exception(error_info.value))
 
 
 def test_secret_key_can_start_with_dollar_sign():

@@ -5,6 +5,7 @@ from django.utils import timezone
 from rest_framework.test import APIClient
 from rest_framework_simplejwt.token_blacklist.models import OutstandingToken
 
+from config import settings as production_settings
 from siteway.accounts.models import User
 from siteway.accounts.tests.factories import PASSWORD, UserFactory
 
@@ -35,6 +36,12 @@ def test_sign_in_accepts_email_in_any_case(user):
     tokens = post_sign_in(" Amara@Example.com ").json()
 
     assert get_profile(tokens).json()["id"] == str(user.id)
+
+
+def test_production_hasher_stores_argon2id_with_19_mib(db, settings):
+    settings.PASSWORD_HASHERS = production_settings.PASSWORD_HASHERS
+
+    assert UserFactory().password.startswith("argon2$argon2id$v=19$m=19456,")
 
 
 def test_refresh_token_is_not_stored(user):
