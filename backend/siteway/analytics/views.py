@@ -1,5 +1,4 @@
 from io import BytesIO
-from typing import Any
 
 from django.http import FileResponse
 from drf_spectacular.types import OpenApiTypes
@@ -32,10 +31,6 @@ class AnalyticsView(ApiView):
 
 
 class AnalyticsExportView(ApiView):
-    def perform_content_negotiation(self, request: Request, force: bool = False) -> Any:
-        # The JSON renderer alone would answer "Accept: text/csv" with 406.
-        return super().perform_content_negotiation(request, force=True)
-
     @endpoint(
         "export_analytics",
         roles=ANALYTICS_ROLES,

@@ -27,7 +27,7 @@ def count_overspeed_samples(*, trip_id: UUID, speed_limit_kmh: float) -> int:
     return VehiclePosition.objects.filter(trip_id=trip_id, speed_kmh__gt=speed_limit_kmh).count()
 
 
-def compute_tracked_share(*, trip_id: UUID, starts_at: datetime, ends_at: datetime) -> float:
+def compute_tracked_ratio(*, trip_id: UUID, starts_at: datetime, ends_at: datetime) -> float:
     """Return the share of the period, from 0 to 1, outside gaps between samples longer than MAX_POSITION_AGE."""
     positions = VehiclePosition.objects.filter(trip_id=trip_id, recorded_at__range=(starts_at, ends_at))
     sample_times = sorted(positions.values_list("recorded_at", flat=True))

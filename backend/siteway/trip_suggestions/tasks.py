@@ -20,8 +20,8 @@ def solve_suggestion_run(run_id: str) -> None:
     if not update_run(run, expected_status=SuggestionRunStatus.QUEUED, status=SuggestionRunStatus.SOLVING):
         return
 
-    def report_progress(finished_share: float) -> None:
-        update_run(run, expected_status=SuggestionRunStatus.SOLVING, progress_percent=int(100 * finished_share))
+    def report_progress(finished_ratio: float) -> None:
+        update_run(run, expected_status=SuggestionRunStatus.SOLVING, progress_percent=int(100 * finished_ratio))
 
     try:
         problem = load_problem(run)

@@ -120,3 +120,12 @@ def test_malformed_sheet_is_refused(appended_xml, expected_message):
 
     with pytest.raises(UnreadableFileError, match=expected_message):
         read_rows(content)
+
+
+def test_sheet_that_declares_an_xml_entity_is_refused():
+    """An entity can expand far beyond the archive's declared size. openpyxl refuses one only with defusedxml."""
+    declaration = b'<!DOCTYPE worksheet [<!ENTITY text "text">]>'
+    content = replace_in_first_sheet(build_xlsx({"Staff": SHEET_ROWS}), b"<worksheet", declaration + b"<worksheet")
+
+    with pytest.raises(UnreadableFileError, match="cannot be opened"):
+        read_rows(content)

@@ -6,7 +6,7 @@ import pytest
 from siteway.fleet.tests.factories import VehicleFactory
 from siteway.tracking.filters import PositionSample
 from siteway.tracking.models import VehiclePosition
-from siteway.tracking.selectors import compute_tracked_share, count_overspeed_samples
+from siteway.tracking.selectors import compute_tracked_ratio, count_overspeed_samples
 from siteway.tracking.services import store_positions
 from siteway.tracking.tasks import delete_expired_positions
 from siteway.tracking.tests.factories import VehiclePositionFactory
@@ -126,11 +126,11 @@ def test_overspeed_count_includes_plausible_samples_above_the_limit(upload_sampl
     assert count_overspeed_samples(trip_id=TRIP_ID, speed_limit_kmh=100) == expected_count
 
 
-@pytest.mark.parametrize(("offsets_s", "expected_share"), [(range(5, 600, 15), 1), (range(0, 301, 15), 0.5), ([], 0)])
-def test_tracked_share_excludes_long_gaps(upload_samples, offsets_s, expected_share):
+@pytest.mark.parametrize(("offsets_s", "expected_ratio"), [(range(5, 600, 15), 1), (range(0, 301, 15), 0.5), ([], 0)])
+def test_tracked_ratio_excludes_long_gaps(upload_samples, offsets_s, expected_ratio):
     upload_samples([build_sample(offset_s) for offset_s in offsets_s])
 
-    assert compute_tracked_share(trip_id=TRIP_ID, starts_at=STARTED_AT, ends_at=NOW) == expected_share
+    assert compute_tracked_ratio(trip_id=TRIP_ID, starts_at=STARTED_AT, ends_at=NOW) == expected_ratio
 
 
 def test_positions_are_deleted_after_the_retention_period(settings):

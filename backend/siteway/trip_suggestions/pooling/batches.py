@@ -89,7 +89,7 @@ def pool_remaining_demands(demands: Sequence[Demand], schedule: FleetSchedule) -
 
 
 def pool_requests(problem: PoolingProblem, report_progress: Callable[[float], None]) -> list[PooledTrip]:
-    """Return trips that can all be created together. `report_progress` receives the finished share, from 0 to 1."""
+    """Return trips that can all be created together. `report_progress` receives the finished ratio, from 0 to 1."""
     schedule = FleetSchedule(problem)
     pending_demands = demands = list_demands(problem)
     while pending_demands:

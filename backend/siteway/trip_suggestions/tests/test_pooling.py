@@ -146,11 +146,11 @@ def test_no_stop_is_planned_before_the_start_of_the_problem():
 
 
 def test_progress_is_reported_after_each_batch():
-    finished_shares = []
+    finished_ratios = []
 
-    pool_requests(build_problem([build_request(), build_request(minute=300)]), finished_shares.append)
+    pool_requests(build_problem([build_request(), build_request(minute=300)]), finished_ratios.append)
 
-    assert finished_shares == [0.5, 1]
+    assert finished_ratios == [0.5, 1]
 
 
 @pytest.mark.parametrize(

@@ -11,7 +11,7 @@ from siteway.accounts.models import User
 from siteway.accounts.selectors import get_planner_hub_id
 from siteway.commute_requests import selectors
 from siteway.commute_requests.models import CommuteRequest
-from siteway.core.errors import AccessDeniedError
+from siteway.core.errors import RoleRequiredError
 from siteway.core.roles import Role
 from siteway.trips.models import TripPassenger
 
@@ -39,7 +39,7 @@ def prefetch_request_details(commute_requests: QuerySet[CommuteRequest]) -> Quer
 def list_scoped_requests(*, user: User, scope: str | None = None, **queue_filters: Any) -> QuerySet[CommuteRequest]:
     scope = scope or (RequestScope.QUEUE if user.has_role(Role.PLANNER) else RequestScope.OWN)
     if not user.has_role(Role.PLANNER if scope == RequestScope.QUEUE else Role.REQUESTOR):
-        raise AccessDeniedError("role_required", "Your role does not allow this.")
+        raise RoleRequiredError
     if scope == RequestScope.QUEUE:
         return annotate_trip_id(selectors.list_queue(hub_id=get_planner_hub_id(user), **queue_filters))
     if scope == RequestScope.PAST:

@@ -11,7 +11,7 @@ from siteway.core.company_time import clamp_to_now
 from siteway.core.errors import RuleViolationError
 from siteway.fleet.reservations import release_reservation
 from siteway.tracking.models import VehiclePosition
-from siteway.tracking.selectors import compute_tracked_share, count_overspeed_samples
+from siteway.tracking.selectors import compute_tracked_ratio, count_overspeed_samples
 from siteway.trips import messages
 from siteway.trips.models import UNDELIVERED_OUTCOMES, PassengerOutcome, ScoreBreakdown, Trip, TripPassenger, TripStatus
 from siteway.trips.plans import count_passengers
@@ -39,7 +39,7 @@ def close_trip(*, trip_id: UUID, user: User, reason: str = "", occurred_at: date
     trip.closed_at = max(clamp_to_now(occurred_at), trip.started_at)
     trip.closed_by = user
     trip.end_reason = reason
-    tracked_ratio = compute_tracked_share(trip_id=trip.id, starts_at=trip.started_at, ends_at=trip.closed_at)
+    tracked_ratio = compute_tracked_ratio(trip_id=trip.id, starts_at=trip.started_at, ends_at=trip.closed_at)
     trip.score = save_score_breakdown(trip, undelivered_passengers, tracked_ratio)
     trip.position_latitude = trip.position_longitude = trip.position_speed_kmh = trip.position_recorded_at = None
     trip.save()
