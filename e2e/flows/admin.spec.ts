@@ -52,7 +52,7 @@ test("importing the same file again changes nothing", async ({ hub, openPhone })
   await uploadUsers(page, buildSpreadsheetCsv(hub));
 
   await expect(getVisibleText(page, "Nothing to change")).toBeVisible();
-  await expect(page.getByRole("radio", { name: "Unchanged 2" })).toBeVisible();
+  await expect(page.getByRole("radio", { name: "Unchanged · 2" })).toBeVisible();
 });
 
 test("the Excel template downloads", async ({ openPhone }) => {

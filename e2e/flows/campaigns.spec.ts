@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { pressButton } from "../support/buttons";
+import { fillFields } from "../support/fields";
 import { expect, getVisibleText, test as base } from "../support/fixtures";
 import type { TestHub } from "../support/hub";
 import { dropNextReply } from "../support/lost-replies";
@@ -27,18 +28,13 @@ const test = base.extend<{ scenario: Scenario; ownerPage: Page }>({
   },
 });
 
-async function fillField(page: Page, name: string, text: string) {
-  await page.getByRole("textbox", { name, exact: true }).fill(text);
-}
-
 async function selectOption(page: Page, text: string) {
   await page.getByRole("dialog").getByRole("textbox").fill(text);
   await page.getByRole("dialog").getByText(text, { exact: true }).click();
 }
 
 async function fillCampaign(page: Page, { title, inspector, vehicles }: Scenario, templateName = "Tyre check") {
-  await fillField(page, "Title", title);
-  await fillField(page, "Focus", "Cables, hooks and brakes.");
+  await fillFields(page, { Title: title, Focus: "Cables, hooks and brakes." });
   await page.getByRole("radio", { name: "HSE" }).click();
   await pressButton(page, /^Checklist:/);
   await selectOption(page, templateName);
@@ -88,9 +84,9 @@ async function submitPassingInspection(scenario: Scenario) {
 test("coverage of a campaign on a new template rises after an inspection", async ({ scenario, ownerPage, hub }) => {
   const templateName = `Winches of ${hub.name}`;
   await pressButton(ownerPage, "New checklist");
-  await fillField(ownerPage, "Name", templateName);
+  await fillFields(ownerPage, { Name: templateName });
   await pressButton(ownerPage, "Add item");
-  await fillField(ownerPage, "What to check", "Winch cable");
+  await fillFields(ownerPage, { "What to check": "Winch cable" });
   await pressButton(ownerPage, "Done");
   await pressButton(ownerPage, "Add routine items");
   await selectOption(ownerPage, "Parking brake");
@@ -129,7 +125,7 @@ test("an edit after a lost create reply publishes one campaign with the new valu
   await confirmPublish(ownerPage);
   await expect(getVisibleText(ownerPage, /cannot be reached/)).toBeVisible();
 
-  await fillField(ownerPage, "Focus", "Cables only.");
+  await fillFields(ownerPage, { Focus: "Cables only." });
   await confirmPublish(ownerPage);
 
   await expect(getVisibleText(ownerPage, "0 of 2")).toBeVisible();

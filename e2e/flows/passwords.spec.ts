@@ -2,6 +2,7 @@ import { existsSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 import { createApiClient, getSeededAccount } from "../support/api";
+import { fillFields } from "../support/fields";
 import { expect, getVisibleText, test } from "../support/fixtures";
 
 const MAIL_DIRECTORY = path.join(__dirname, "../../backend/var/e2e/mail");
@@ -18,9 +19,11 @@ test("a new user chooses a password with the code from their invitation", async 
   const email = `${hub.id}@example.com`;
   const administratorPage = await openPhone(getSeededAccount("admin"));
   await administratorPage.getByRole("button", { name: "New user" }).click();
-  await administratorPage.getByRole("textbox", { name: "Full name" }).fill("Zainab Starter");
-  await administratorPage.getByRole("textbox", { name: "Work email" }).fill(email);
-  await administratorPage.getByRole("textbox", { name: "Employee number" }).fill(hub.id);
+  await fillFields(administratorPage, {
+    "Full name": "Zainab Starter",
+    "Work email": email,
+    "Employee number": hub.id,
+  });
   await administratorPage.getByRole("button", { name: "Roles: Choose" }).click();
   await administratorPage.getByRole("checkbox", { name: "Employee" }).click();
   await administratorPage.getByRole("button", { name: "Done" }).click();
@@ -28,11 +31,10 @@ test("a new user chooses a password with the code from their invitation", async 
   await expect.poll(() => findEmailedCode(email)).not.toBe("");
 
   const page = await openPhone(null);
-  await page.getByRole("textbox", { name: "Work email" }).fill(email.toUpperCase());
+  await fillFields(page, { "Work email": email.toUpperCase() });
   await page.getByRole("button", { name: "Forgot password?" }).click();
   await page.getByRole("button", { name: "I have a code" }).click();
-  await page.getByRole("textbox", { name: "Code" }).fill(findEmailedCode(email));
-  await page.getByRole("textbox", { name: "New password" }).fill(NEW_PASSWORD);
+  await fillFields(page, { Code: findEmailedCode(email), "New password": NEW_PASSWORD });
   await page.getByRole("button", { name: "Save and sign in" }).click();
   await page.getByRole("button", { name: "Accept" }).click();
 
@@ -45,8 +47,7 @@ test("a user who changes their password is still signed in after a restart", asy
   await page.getByRole("tab", { name: "More" }).click();
   await page.getByRole("button", { name: "Change password" }).click();
 
-  await page.getByRole("textbox", { name: "Current password" }).fill(user.password);
-  await page.getByRole("textbox", { name: "New password" }).fill(NEW_PASSWORD);
+  await fillFields(page, { "Current password": user.password, "New password": NEW_PASSWORD });
   await page.getByRole("button", { name: "Save new password" }).click();
   await expect(getVisibleText(page, "Password changed")).toBeVisible();
   await page.goto("/privacy");

@@ -1,8 +1,9 @@
 import type { Page } from "@playwright/test";
 
 import type { Account } from "../support/api";
+import { pressButton, pressButtons } from "../support/buttons";
+import { fillFields } from "../support/fields";
 import { expect, getVisibleText } from "../support/fixtures";
-import { pressButton } from "../support/planning";
 import { createAdministrator, test } from "./deployment";
 
 const PASSWORD = "copper-kettle-42";
@@ -12,16 +13,6 @@ const ADMINISTRATOR = { email: "ada@example.com", password: PASSWORD };
 const EMPLOYEE = { email: "emeka@example.com", password: PASSWORD, name: "Emeka Eze", role: "Employee" };
 const PLANNER = { email: "pat@example.com", password: PASSWORD, name: "Pat Pepple", role: "Logistics planner" };
 const DRIVER = { email: "dayo@example.com", password: PASSWORD, name: "Dayo Dike", role: "Driver" };
-
-async function pressButtons(page: Page, ...names: (string | RegExp)[]) {
-  for (const name of names) await pressButton(page, name);
-}
-
-async function fillFields(page: Page, valueByLabel: Record<string, string>) {
-  for (const [label, value] of Object.entries(valueByLabel)) {
-    await page.getByRole("textbox", { name: label, exact: true }).fill(value);
-  }
-}
 
 async function selectOption(page: Page, fieldLabel: string, optionName: string) {
   await page.getByRole("button", { name: `${fieldLabel}:` }).click();

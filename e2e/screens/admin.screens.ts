@@ -1,9 +1,8 @@
 import type { Page } from "@playwright/test";
-import { randomUUID } from "node:crypto";
 
-import { pressButton } from "../support/buttons";
+import { pressButton, pressButtons } from "../support/buttons";
 import { describeScreen, DETAIL_STATES, LIST_STATES } from "../support/describe-screen";
-import { createTestHub } from "../support/hub";
+import { openPath, overrideReply } from "../support/screen-steps";
 
 const USER_HEADER = "Employee number,Name,Email,Roles,Hub";
 const VALID_USERS = `${USER_HEADER}
@@ -12,13 +11,6 @@ const VALID_USERS = `${USER_HEADER}
 const PARTLY_REFUSED_USERS = `${VALID_USERS}
 00773,Tunde Bakare,tunde.bakare,Pilot,North Hub
 00774,Mei Tanaka,mei.tanaka.import@example.com,Planner,Nort Hub`;
-
-function openPath(path: string, buttonName: string | RegExp) {
-  return async (page: Page) => {
-    await page.goto(path);
-    await page.getByRole("button", { name: buttonName }).first().waitFor();
-  };
-}
 
 function openRecord(kind: string, rowName: RegExp, searchText = "") {
   return async (page: Page) => {
@@ -32,6 +24,7 @@ function openRecord(kind: string, rowName: RegExp, searchText = "") {
 const openDriver = openRecord("user", /Samuel Adeyemi/, "driver@example.com");
 const openVehicle = openRecord("vehicle", /Van/);
 const openLocation = openRecord("location", /Head Office/, "Head Office");
+const openHub = openRecord("hub", /East Hub/);
 
 async function openEditor(page: Page) {
   await pressButton(page, /^Edit /);
@@ -47,21 +40,6 @@ function openImport(text: string, expectedText: string | RegExp) {
       await fileChooser
     ).setFiles({ name: "January starters.csv", mimeType: "text/csv", buffer: Buffer.from(text) });
     await page.getByText(expectedText).first().waitFor();
-  };
-}
-
-/** Shows a state that would otherwise pass too quickly, or that would change the seeded company. */
-function overrideReply(urlPattern: RegExp, overrides: object) {
-  return async (page: Page) => {
-    await page.route(urlPattern, (route) =>
-      route
-        .fetch()
-        .then(async (response) => route.fulfill({ response, json: { ...(await response.json()), ...overrides } }))
-        // A poll can still be in flight when the page closes.
-        .catch(() => undefined),
-    );
-    await page.reload();
-    await page.getByRole("heading").first().waitFor();
   };
 }
 
@@ -100,7 +78,12 @@ describeScreen("location", {
     deactivate: { act: (page) => pressButton(page, "Deactivate location") },
   },
 });
-describeScreen("hub", { login: "admin", open: openRecord("hub", /East Hub/), dataStates: DETAIL_STATES });
+describeScreen("hub", {
+  login: "admin",
+  open: openHub,
+  dataStates: DETAIL_STATES,
+  otherStates: { "deactivation-refused": { act: (page) => pressButtons(page, "Deactivate hub", "Deactivate") } },
+});
 
 describeScreen("user-editor", {
   login: "admin",
@@ -115,6 +98,9 @@ describeScreen("user-editor", {
 describeScreen("vehicle-editor", {
   login: "admin",
   open: (page) => openVehicle(page).then(() => openEditor(page)),
+  otherStates: {
+    invalid: { open: openPath("/vehicle/new", "Add vehicle"), act: (page) => pressButton(page, "Add vehicle") },
+  },
 });
 describeScreen("location-editor", {
   login: "admin",
@@ -129,7 +115,11 @@ describeScreen("location-editor", {
     },
   },
 });
-describeScreen("hub-editor", { login: "admin", open: openPath("/hub/new", "Add hub") });
+describeScreen("hub-editor", {
+  login: "admin",
+  open: openPath("/hub/new", "Add hub"),
+  otherStates: { edit: { open: (page) => openHub(page).then(() => openEditor(page)) } },
+});
 
 describeScreen("import-guide", {
   login: "admin",
@@ -165,37 +155,5 @@ describeScreen("privacy-editor", {
   otherStates: {
     preview: { act: previewEditedNotice },
     confirm: { act: (page) => previewEditedNotice(page).then(() => pressButton(page, /^Publish version/)) },
-  },
-});
-
-describeScreen("privacy-consent", {
-  async login() {
-    const { administrator } = await createTestHub();
-    const id = randomUUID();
-    const account = { email: `${id}@example.com`, password: randomUUID() };
-    await administrator.post("/users", {
-      ...account,
-      name: "Zara Newcomer",
-      employee_number: id,
-      roles: ["requestor"],
-    });
-    return account;
-  },
-  open: (page) => page.getByRole("button", { name: "Accept" }).waitFor(),
-  dataStates: DETAIL_STATES,
-});
-
-describeScreen("change-password", {
-  login: "employee",
-  open: openPath("/change-password", "Save new password"),
-  otherStates: { invalid: { act: (page) => pressButton(page, "Save new password") } },
-});
-
-describeScreen("reset-password", {
-  login: null,
-  open: openPath("/reset-password?email=amara.okoye@example.com", "Email me a code"),
-  otherStates: {
-    code: { act: (page) => pressButton(page, /I have a code/) },
-    invalid: { act: (page) => pressButton(page, /I have a code/).then(() => pressButton(page, "Save and sign in")) },
   },
 });
