@@ -8,9 +8,11 @@ import { useIsWideLayout } from "@/hooks/use-is-wide-layout";
 
 import { RouteGuard } from "./route-guard";
 import { Sidebar } from "./sidebar";
+import { useRoleOfOpenTab } from "./use-role-of-open-tab";
 
 export function AppLayout(): ReactElement {
   const isWide = useIsWideLayout();
+  useRoleOfOpenTab();
   useNotificationToasts();
   useInterruptedSegmentForm();
   return (

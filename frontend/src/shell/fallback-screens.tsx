@@ -4,6 +4,12 @@ import type { ReactElement } from "react";
 import { Screen } from "@/components/screen";
 import { StateMessage } from "@/components/state-message";
 
+function replaceWithHome(): void {
+  // dismissTo does nothing on a tab, which has no screen to dismiss.
+  if (router.canDismiss()) router.dismissTo("/");
+  else router.replace("/");
+}
+
 export function UnavailableScreen(): ReactElement {
   return (
     <Screen>
@@ -12,7 +18,7 @@ export function UnavailableScreen(): ReactElement {
         tone="neutral"
         title="This screen is not available"
         message="The link is out of date, or it is for a role that you do not have."
-        action={{ label: "Go to home", onPress: () => router.dismissTo("/") }}
+        action={{ label: "Go to home", onPress: replaceWithHome }}
       />
     </Screen>
   );
