@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { getTranslucentColor, radius, type Tone } from "@/theme";
+import { getOpaqueTint, radius, type Tone } from "@/theme";
 
 import { Icon, type IconName } from "./icon";
 import { ListRow } from "./list-row";
@@ -18,7 +18,7 @@ interface BannerProps {
 
 export function Banner({ tone, title, message, icon = "alert-circle", onPress, action }: BannerProps): ReactElement {
   return (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor: getTranslucentColor(tone, 0.14) }]}>
+    <View aria-live="polite" style={[styles.banner, { backgroundColor: getOpaqueTint(tone, 0.16) }]}>
       <ListRow
         leading={<Icon name={icon} size={22} color={tone} />}
         title={

@@ -48,11 +48,17 @@ export function ConfirmSheet({
         isLoading={isRunning}
         onPress={runAction}
       />
-      <Button label={cancelLabel} variant="secondary" onPress={onClose} />
+      <Button label={cancelLabel} variant="secondary" isDisabled={isRunning} onPress={onClose} />
     </>
   );
+
+  function closeUnlessRunning(): void {
+    // Closing would not cancel the call, and would hide its error.
+    if (!isRunning) onClose();
+  }
+
   return (
-    <Sheet title={title} isTitleHidden onClose={onClose} footer={footer}>
+    <Sheet title={title} isTitleHidden onClose={closeUnlessRunning} footer={footer}>
       <Column align="center">
         <Badge icon={icon} tone={tone} size={72} />
         <Text variant="heading" align="center" role="heading">

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { getToneStyle, radius, type Tone } from "@/theme";
+import { getToneStyle, MAX_CONSTRAINED_FONT_SCALE, radius, type Tone } from "@/theme";
 
 import { Text } from "./text";
 
@@ -14,7 +14,13 @@ export interface PillProps {
 export function Pill({ label, tone }: PillProps): ReactElement {
   return (
     <View style={[styles.pill, getToneStyle(tone)]}>
-      <Text variant="label" color={tone} numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.label}>
+      <Text
+        variant="label"
+        color={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

@@ -1,14 +1,20 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { colors, fonts, spacing } from "@/theme";
+import { colors, fonts, MAX_CONSTRAINED_FONT_SCALE, spacing } from "@/theme";
 
 import { Text } from "./text";
 
 export function Plate({ plate }: { plate: string }): ReactElement {
   return (
     <View style={styles.plate}>
-      <Text variant="control" color="background" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.text}>
+      <Text
+        variant="control"
+        color="background"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
+        style={styles.text}
+      >
         {plate}
       </Text>
     </View>

@@ -1,7 +1,7 @@
 import { use, type ReactElement, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { spacing } from "@/theme";
+import { spacing, typography } from "@/theme";
 import { navigateBack } from "@/utils/navigation";
 
 import { IconButton } from "./icon-button";
@@ -29,7 +29,8 @@ export function BackButton(): ReactElement | null {
 export function ScreenHeader({ title, subtitle, trailing, isTab, children }: ScreenHeaderProps): ReactElement {
   return (
     <Column style={styles.header}>
-      <Row>
+      <Row style={isTab ? styles.tabTitleRow : styles.titleRow}>
+        {" "}
         {!isTab && <BackButton />}
         <Column gap="none" isFlexible>
           <Text variant={isTab ? "title" : "heading"} role="heading" numberOfLines={2}>
@@ -48,4 +49,9 @@ export function ScreenHeader({ title, subtitle, trailing, isTab, children }: Scr
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md } });
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  // Both rows reserve the subtitle's line, so that the content does not move when a subtitle loads.
+  titleRow: { minHeight: typography.heading.lineHeight + typography.caption.lineHeight },
+  tabTitleRow: { minHeight: typography.title.lineHeight + typography.caption.lineHeight },
+});

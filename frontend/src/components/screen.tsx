@@ -13,6 +13,8 @@ import { BackdropGradient } from "./backdrop-gradient";
 import { useRefreshControl } from "./use-refresh-control";
 
 const ActionBarHeightContext = createContext<[number, (height: number) => void]>([0, () => undefined]);
+/** The width on each side of the screen's centred column. */
+const SideMarginContext = createContext(0);
 
 interface ScreenProps {
   /** Usually a header, then a ScrollBody, DataList or QueryView, then an optional ActionBar. */
@@ -26,13 +28,17 @@ interface ScreenProps {
 export function Screen({ children, isEdgeToEdge, isFullWidth }: ScreenProps): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   const actionBarHeightState = useState(0);
+  const [sideMargin, setSideMargin] = useState(0);
   return (
     <View style={[styles.screen, { paddingLeft: left, paddingRight: right }]}>
       <BackdropGradient />
       <View
+        onLayout={({ nativeEvent }) => setSideMargin(nativeEvent.layout.x)}
         style={isEdgeToEdge ? styles.screen : [styles.column, isFullWidth && styles.fullWidth, { paddingTop: top }]}
       >
-        <ActionBarHeightContext value={actionBarHeightState}>{children}</ActionBarHeightContext>
+        <ActionBarHeightContext value={actionBarHeightState}>
+          <SideMarginContext value={sideMargin}>{children}</SideMarginContext>
+        </ActionBarHeightContext>
       </View>
     </View>
   );
@@ -42,18 +48,20 @@ interface ScrollBodyProps {
   children: ReactNode;
   /** Enables pull to refresh. */
   onRefresh?: () => unknown;
+  /** The height of the content below the focused field that also stays above the keyboard. */
+  keyboardMargin?: number;
   ref?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** Scrolls its children, and keeps the focused field above the keyboard and the ActionBar. */
-export function ScrollBody({ children, onRefresh, ref }: ScrollBodyProps): ReactElement {
+export function ScrollBody({ children, onRefresh, keyboardMargin = spacing.xxl, ref }: ScrollBodyProps): ReactElement {
   const [actionBarHeight] = use(ActionBarHeightContext);
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
       ref={ref}
       tabIndex={0}
-      bottomOffset={actionBarHeight + spacing.xxl}
+      bottomOffset={actionBarHeight + keyboardMargin}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={[styles.body, { paddingBottom: bottom + spacing.xl }]}
@@ -63,15 +71,29 @@ export function ScrollBody({ children, onRefresh, ref }: ScrollBodyProps): React
   );
 }
 
+interface ActionBarProps {
+  children: ReactNode;
+  /** The bar does not rise with the keyboard, so that it covers no search results. */
+  isBehindKeyboard?: boolean;
+}
+
 /** Holds the screen's primary action above the home indicator, or above the keyboard. */
-export function ActionBar({ children }: { children: ReactNode }): ReactElement {
+export function ActionBar({ children, isBehindKeyboard }: ActionBarProps): ReactElement {
   const [, setActionBarHeight] = use(ActionBarHeightContext);
+  const sideMargin = use(SideMarginContext);
   const { bottom } = useSafeAreaInsets();
   return (
-    <KeyboardStickyView offset={{ opened: bottom }}>
+    <KeyboardStickyView enabled={!isBehindKeyboard} offset={{ opened: bottom }}>
       <View
         onLayout={({ nativeEvent }) => setActionBarHeight(nativeEvent.layout.height - bottom)}
-        style={[styles.actionBar, { paddingBottom: bottom + spacing.md }]}
+        style={[
+          styles.actionBar,
+          {
+            marginHorizontal: -sideMargin,
+            paddingHorizontal: sideMargin + spacing.lg,
+            paddingBottom: bottom + spacing.md,
+          },
+        ]}
       >
         {children}
       </View>
@@ -87,7 +109,6 @@ const styles = StyleSheet.create({
   actionBar: {
     gap: spacing.sm,
     paddingTop: spacing.md,
-    paddingHorizontal: spacing.lg,
     borderTopWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.sheet,

@@ -1,27 +1,36 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { Keyboard, ScrollView, StyleSheet, TextInput, View } from "react-native";
 
-import { spacing } from "@/theme";
+import { colors, spacing } from "@/theme";
+
+interface SheetScrollViewProps {
+  children: ReactNode;
+  /** A line then separates overflowing content from the footer. */
+  hasFooter: boolean;
+}
 
 /**
  * Scrolls the focused field into view after the keyboard has shortened the sheet, which iOS does not do itself.
  * KeyboardAwareScrollView does not fit: it would add the keyboard's height a second time.
  */
-export function SheetScrollView({ children }: { children: ReactNode }): ReactElement {
+export function SheetScrollView({ children, hasFooter }: SheetScrollViewProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const viewportRef = useRef({ offsetY: 0, height: 0 });
+  const offsetYRef = useRef(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = Math.round(contentHeight - viewportHeight) > 0;
 
   useEffect(() => {
     const subscription = Keyboard.addListener("keyboardDidShow", () => {
       if (!contentRef.current) return;
       TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_x, fieldY, _width, fieldHeight) => {
-        const minOffsetY = Math.min(fieldY, fieldY + fieldHeight + spacing.lg - viewportRef.current.height);
-        if (minOffsetY > viewportRef.current.offsetY) scrollViewRef.current?.scrollTo({ y: minOffsetY });
+        const minOffsetY = Math.min(fieldY, fieldY + fieldHeight + spacing.lg - viewportHeight);
+        if (minOffsetY > offsetYRef.current) scrollViewRef.current?.scrollTo({ y: minOffsetY });
       });
     });
     return () => subscription.remove();
-  }, []);
+  }, [viewportHeight]);
 
   return (
     <ScrollView
@@ -29,8 +38,10 @@ export function SheetScrollView({ children }: { children: ReactNode }): ReactEle
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
       scrollEventThrottle={100}
-      onLayout={({ nativeEvent }) => (viewportRef.current.height = nativeEvent.layout.height)}
-      onScroll={({ nativeEvent }) => (viewportRef.current.offsetY = nativeEvent.contentOffset.y)}
+      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+      onContentSizeChange={(_width, height) => setContentHeight(height)}
+      onScroll={({ nativeEvent }) => (offsetYRef.current = nativeEvent.contentOffset.y)}
+      style={hasFooter && isOverflowing && styles.divided}
     >
       <View ref={contentRef} style={styles.content}>
         {children}
@@ -41,4 +52,5 @@ export function SheetScrollView({ children }: { children: ReactNode }): ReactEle
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  divided: { marginBottom: spacing.sm, borderBottomWidth: 1, borderColor: colors.border },
 });

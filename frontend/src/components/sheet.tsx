@@ -83,9 +83,9 @@ export function Sheet({ title, isTitleHidden, onClose, children, footer, isTall 
                 )}
               </View>
             </GestureDetector>
-            {isTall ? children : <SheetScrollView>{children}</SheetScrollView>}
+            {isTall ? children : <SheetScrollView hasFooter={Boolean(footer)}>{children}</SheetScrollView>}
             {footer ? (
-              <Column gap="sm" style={styles.footer}>
+              <Column gap="sm" style={[styles.footer, isTall && styles.tallFooter]}>
                 {footer}
               </Column>
             ) : null}
@@ -116,4 +116,5 @@ const styles = StyleSheet.create({
   handle: { width: 36, height: 4, alignSelf: "center", borderRadius: radius.pill, backgroundColor: colors.inputBorder },
   title: { flex: 1 },
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  tallFooter: { paddingTop: spacing.md, borderTopWidth: 1, borderColor: colors.border },
 });

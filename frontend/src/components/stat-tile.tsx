@@ -1,29 +1,50 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { getTranslucentColor, radius, spacing, type Tone } from "@/theme";
+import { getOpaqueTint, getTranslucentColor, radius, spacing, type Tone } from "@/theme";
 
+import { Icon } from "./icon";
+import { Row } from "./layout";
 import { Text } from "./text";
+import { Touchable } from "./touchable";
 
 interface StatTileProps {
   tone: Tone;
   label: string;
   value: string;
-  caption?: string;
+  caption?: ReactNode;
+  onPress?: () => void;
 }
 
 const MAX_LARGE_VALUE_LENGTH = 8;
 
 /** Put two in a Row with align="stretch". */
-export function StatTile({ tone, label, value, caption }: StatTileProps): ReactElement {
-  const toneStyle = { backgroundColor: getTranslucentColor(tone, 0.08), borderColor: getTranslucentColor(tone, 0.3) };
-  return (
-    <View accessible style={[styles.tile, toneStyle]}>
+export function StatTile({ tone, label, value, caption, onPress }: StatTileProps): ReactElement {
+  const style = [
+    styles.tile,
+    { backgroundColor: getOpaqueTint(tone, 0.09), borderColor: getTranslucentColor(tone, 0.3) },
+  ];
+  const content = (
+    <>
       <Text variant="label" color={tone}>
         {label}
       </Text>
-      <Text variant={value.length > MAX_LARGE_VALUE_LENGTH ? "heading" : "title"}>{value}</Text>
-      {caption ? <Text variant="caption">{caption}</Text> : null}
+      <Row gap="xs">
+        <Text variant={value.length > MAX_LARGE_VALUE_LENGTH ? "heading" : "title"} style={styles.value}>
+          {value}
+        </Text>
+        {onPress && <Icon name="chevron-forward" size={18} color="tertiary" />}
+      </Row>
+      {typeof caption === "string" ? caption !== "" && <Text variant="caption">{caption}</Text> : caption}
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={() => onPress()} style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible style={style}>
+      {content}
     </View>
   );
 }
@@ -37,4 +58,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     borderWidth: 1,
   },
+  value: { flex: 1 },
 });

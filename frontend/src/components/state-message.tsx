@@ -27,7 +27,7 @@ export function StateMessage({ icon, title, message, tone = "accent", action }: 
         <Text variant="heading" align="center" role="heading">
           {title}
         </Text>
-        <Text color="secondary" align="center">
+        <Text color="secondary" align="center" style={styles.message}>
           {message}
         </Text>
       </Column>
@@ -45,5 +45,6 @@ export const NO_MATCH_STATE: StateMessageProps = {
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.xxl },
-  texts: { width: "100%", maxWidth: 360 },
+  texts: { width: "100%", maxWidth: 360, paddingBottom: spacing.xs },
+  message: { width: "100%", maxWidth: 290, alignSelf: "center" },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
-import { colors, typography, type ColorName } from "@/theme";
+import { colors, MAX_CONSTRAINED_FONT_SCALE, typography, type ColorName } from "@/theme";
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -19,7 +19,7 @@ export function Text({ variant = "body", color, align, style, ...props }: TextPr
   const isLarge = typography[variant].fontSize >= typography.heading.fontSize;
   return (
     <NativeText
-      maxFontSizeMultiplier={isLarge ? 1.3 : 2}
+      maxFontSizeMultiplier={isLarge ? MAX_CONSTRAINED_FONT_SCALE : 2}
       style={[typography[variant], { color: colors[colorName], textAlign: align }, style]}
       {...props}
     />

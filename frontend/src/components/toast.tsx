@@ -1,8 +1,9 @@
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import Animated, { FadeInUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { colors, getTranslucentColor, radius, spacing, type Tone } from "@/theme";
+import { ANIMATION_DURATION_MS, colors, getTranslucentColor, radius, spacing, type Tone } from "@/theme";
 
 import { Icon, type IconName } from "./icon";
 import { IconButton } from "./icon-button";
@@ -42,7 +43,11 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
 
   return (
     <View style={[styles.overlay, { top: top + spacing.sm }, !onPress && styles.passThrough]}>
-      <View role="status" style={[styles.toast, { borderColor: getTranslucentColor(tone, 0.5) }]}>
+      <Animated.View
+        role="status"
+        entering={FadeInUp.duration(ANIMATION_DURATION_MS)}
+        style={[styles.toast, { borderColor: getTranslucentColor(tone, 0.5) }]}
+      >
         <ListRow
           leading={<Icon name={icon} size={24} color={tone} />}
           title={title}
@@ -52,7 +57,7 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
             onPress && <IconButton isPlain icon="close" accessibilityLabel="Dismiss notification" onPress={onDismiss} />
           }
         />
-      </View>
+      </Animated.View>
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "@/components/icon";
 import { Text } from "@/components/text";
 import { Touchable } from "@/components/touchable";
-import { colors, getTranslucentColor, radius, spacing } from "@/theme";
+import { colors, getTranslucentColor, MAX_CONSTRAINED_FONT_SCALE, radius, spacing } from "@/theme";
 
 import { useNavigationItems } from "./use-navigation-items";
 
@@ -43,7 +43,7 @@ export function TabBar(): ReactElement {
             color={isActive ? "accent" : "tertiary"}
             numberOfLines={1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
           >
             {label}
           </Text>

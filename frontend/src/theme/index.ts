@@ -40,6 +40,18 @@ export function getTranslucentColor(tone: Tone, opacity: number): string {
   return colors[tone] + alpha.toString(16).padStart(2, "0");
 }
 
+function parseChannel(hexColor: string, index: number): number {
+  return parseInt(hexColor.slice(1 + 2 * index, 3 + 2 * index), 16);
+}
+
+/** Blends `tone` into the background. A large translucent fill would mix with the backdrop's gradients instead. */
+export function getOpaqueTint(tone: Tone, opacity: number): string {
+  const channels = [0, 1, 2].map((index) =>
+    Math.round(opacity * parseChannel(colors[tone], index) + (1 - opacity) * parseChannel(colors.background, index)),
+  );
+  return `rgb(${channels.join(", ")})`;
+}
+
 export function getToneStyle(tone: Tone): { backgroundColor: string; borderColor: string } {
   return { backgroundColor: getTranslucentColor(tone, 0.14), borderColor: getTranslucentColor(tone, 0.4) };
 }
@@ -80,5 +92,8 @@ export const typography = {
   tab: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 16 },
   label: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16, letterSpacing: 0.6, textTransform: "uppercase" },
 } satisfies Record<string, TextStyle>;
+
+/** Headings, and text in a fixed shape such as a pill, follow the system's font size up to this factor. */
+export const MAX_CONSTRAINED_FONT_SCALE = 1.3;
 
 export const ANIMATION_DURATION_MS = 220;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg from "react-native-svg";
 
-import { colors, radius, spacing, type Tone } from "@/theme";
+import { colors, radius, spacing, typography, type Tone } from "@/theme";
 
 import { Icon } from "../icon";
 import { Column, Row } from "../layout";
@@ -105,7 +105,7 @@ export function ChartFrame({
 }
 
 const styles = StyleSheet.create({
-  selectedValue: { marginLeft: "auto" },
+  selectedValue: { marginLeft: "auto", lineHeight: typography.strong.lineHeight },
   emptyPlot: { borderRadius: radius.field, backgroundColor: colors.raisedSurface },
   // Out of the layout flow, so that the measured width can shrink when the device rotates.
   drawing: { position: "absolute" },
