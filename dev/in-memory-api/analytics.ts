@@ -2,6 +2,7 @@ import { http, HttpResponse } from "msw";
 
 import type { AnalyticsFigures, AnalyticsReport } from "@/api/generated";
 
+import { buildCampaign } from "./campaigns";
 import { buildApiUrl, replyWithRow } from "./replies";
 
 const SAMPLE_TOTALS: AnalyticsFigures = {
@@ -32,7 +33,7 @@ export function buildAnalyticsReport(overrides: Partial<AnalyticsFigures> = {}):
     changes: { requests_per_day: 4.5, on_time_pickup_percent: 3, average_trip_score: 0, open_defect_count: -2 },
     bucket_size: "day",
     series: [totals],
-    campaigns: [],
+    campaigns: [{ ...buildCampaign(), is_active: true, completion_percent: 75 }],
   };
 }
 

@@ -12,6 +12,12 @@ export type Instant = Date | string;
 /** A date in the company's time zone, as "YYYY-MM-DD". */
 export type CalendarDate = string;
 
+/** `end_date` is inclusive. */
+export interface DateRange {
+  start_date: CalendarDate;
+  end_date: CalendarDate;
+}
+
 const CALENDAR_DATE_FORMAT = "YYYY-MM-DD";
 
 function createFormatter(timeZone: string): Intl.DateTimeFormat {

@@ -5,10 +5,16 @@ import {
   toCalendarDate,
   toWallClock,
   type CalendarDate,
+  type DateRange,
   type Instant,
 } from "./company-time";
 
 const DAY_NAME_BY_OFFSET: Record<number, string> = { [-1]: "Yesterday", 0: "Today", 1: "Tomorrow" };
+const MAX_DAY_OFFSET_WITHOUT_YEAR = 183;
+
+function isYearRequired(date: CalendarDate): boolean {
+  return Math.abs(countDaysBetween(getToday(), date)) > MAX_DAY_OFFSET_WITHOUT_YEAR;
+}
 
 /** "07:30" */
 export function formatTime(instant: Instant): string {
@@ -28,7 +34,16 @@ export function formatDate(date: CalendarDate, template = "ddd D MMM"): string {
 /** "Today", "Tomorrow", "Yesterday", "Sat 9 Jan", or "9 Jan 2026" when more than half a year away. */
 export function formatRelativeDate(date: CalendarDate): string {
   const dayOffset = countDaysBetween(getToday(), date);
-  return DAY_NAME_BY_OFFSET[dayOffset] ?? formatDate(date, Math.abs(dayOffset) > 183 ? "D MMM YYYY" : undefined);
+  return DAY_NAME_BY_OFFSET[dayOffset] ?? formatDate(date, isYearRequired(date) ? "D MMM YYYY" : undefined);
+}
+
+/** "26 Dec – 8 Jan" or "4–10 Jan". Years are added once a date is more than half a year away. */
+export function formatDateRange({ start_date, end_date }: DateRange): string {
+  const template = [start_date, end_date].some(isYearRequired) ? "D MMM YYYY" : "D MMM";
+  const endText = formatDate(end_date, template);
+  if (start_date === end_date) return endText;
+  const isOneMonth = formatDate(start_date, "YYYY-MM") === formatDate(end_date, "YYYY-MM");
+  return isOneMonth ? `${formatDate(start_date, "D")}–${endText}` : `${formatDate(start_date, template)} – ${endText}`;
 }
 
 /** "Today 17:30" or "Sat 9 Jan 07:30" */

@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from "react";
 
 import { Chip, ChipOptions, ChipRow } from "@/components/chip";
+import type { DateRange } from "@/utils/company-time";
+import { formatDateRange } from "@/utils/format-time";
 import { HubPicker, type HubChoice } from "@/widgets/hub-picker";
 
-import { formatDateRange, getRecentRange, type DateRange } from "./date-range";
-import { DateRangeSheet } from "./date-range-sheet";
+import { getRecentRange } from "./date-range";
 
 const ALL_HUBS_LABEL = "All hubs";
 const PRESET_OPTIONS = [
@@ -31,11 +32,11 @@ export function getFilterRange(filter: AnalyticsFilter): DateRange {
 interface AnalyticsFilterBarProps {
   filter: AnalyticsFilter;
   onChange: (filter: AnalyticsFilter) => void;
+  onEditDates: () => void;
 }
 
-export function AnalyticsFilterBar({ filter, onChange }: AnalyticsFilterBarProps): ReactElement {
-  const [openSheet, setOpenSheet] = useState<"hub" | "dates" | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+export function AnalyticsFilterBar({ filter, onChange, onEditDates }: AnalyticsFilterBarProps): ReactElement {
+  const [isPickingHub, setIsPickingHub] = useState(false);
   const { hub, presetDayCount, customRange } = filter;
   return (
     <>
@@ -44,30 +45,21 @@ export function AnalyticsFilterBar({ filter, onChange }: AnalyticsFilterBarProps
           isMenu
           label={hub?.name ?? ALL_HUBS_LABEL}
           isSelected={hub !== null}
-          onPress={() => setOpenSheet("hub")}
+          onPress={() => setIsPickingHub(true)}
         />
-        {customRange && (
-          <Chip isMenu isSelected label={formatDateRange(customRange)} onPress={() => setOpenSheet("dates")} />
-        )}
+        {customRange && <Chip isMenu isSelected label={formatDateRange(customRange)} onPress={onEditDates} />}
         <ChipOptions
           options={PRESET_OPTIONS}
           value={customRange ? null : presetDayCount}
           onChange={(dayCount) => onChange({ hub, presetDayCount: dayCount, customRange: null })}
         />
       </ChipRow>
-      {openSheet === "hub" && (
+      {isPickingHub && (
         <HubPicker
           selectedId={hub?.id ?? null}
           noHubLabel={ALL_HUBS_LABEL}
           onSelect={(selectedHub) => onChange({ ...filter, hub: selectedHub })}
-          onClose={closeSheet}
-        />
-      )}
-      {openSheet === "dates" && (
-        <DateRangeSheet
-          initialRange={getFilterRange(filter)}
-          onSelect={(range) => onChange({ ...filter, customRange: range })}
-          onClose={closeSheet}
+          onClose={() => setIsPickingHub(false)}
         />
       )}
     </>

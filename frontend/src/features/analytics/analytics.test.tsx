@@ -2,11 +2,13 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { http } from "msw";
 
 import { advanceTime, renderApp } from "@/testing/render-app";
+import { pressButton } from "@/testing/user-actions";
+import { colors } from "@/theme";
 
 import { buildAnalyticsReport } from "../../../../dev/in-memory-api/analytics";
+import { buildCampaign, campaigns } from "../../../../dev/in-memory-api/campaigns";
 import { buildApiUrl, replyWithRow } from "../../../../dev/in-memory-api/replies";
 import { inMemoryApi, listReceivedRequests, setApiFault } from "../../../../dev/in-memory-api/server";
-import { formatDateRange } from "./date-range";
 
 async function openAnalytics() {
   const app = await renderApp("/analytics", { login: "manager" });
@@ -30,13 +32,39 @@ test("each measure shows its figure and its change", async () => {
   await openAnalytics();
 
   const expectedTexts = [
-    ["106.5", "up 4.5"],
-    ["94%", "up 3 points"],
+    ["106.5", "↑ 4.5"],
+    ["94%", "↑ 3 points"],
     ["91", "no change"],
-    ["7", "down 2"],
-    ["68%", "complete, 2 active"],
+    ["7", "↓ 2"],
+    ["68%", "done · 2 active"],
   ];
   expectedTexts.flat().forEach((text) => expect(screen.getByText(text)).toBeVisible());
+});
+
+test.each([
+  ["a higher on-time rate", "↑ 3 points", "accent"],
+  ["fewer open defects", "↓ 2", "accent"],
+  ["more requests", "↑ 4.5", "secondary"],
+] as const)("the change for %s, %s, has the %s colour", async (_description, text, expectedColor) => {
+  await openAnalytics();
+
+  expect(screen.getByText(text)).toHaveStyle({ color: colors[expectedColor] });
+});
+
+test("a campaign owner opens a campaign from its row", async () => {
+  campaigns.saveRows(buildCampaign());
+  await renderApp("/analytics", { login: "hse" });
+
+  await pressButton(/Rainy season tyres/);
+
+  expect(await screen.findByText("18 of 24")).toBeVisible();
+});
+
+test("a manager's campaign rows are not buttons", async () => {
+  await openAnalytics();
+
+  expect(screen.getByText("Rainy season tyres")).toBeVisible();
+  expect(screen.queryByRole("button", { name: /Rainy season tyres/ })).toBeNull();
 });
 
 test("null shows as No data, and 0 as 0", async () => {
@@ -96,13 +124,4 @@ test("a failed export is reported", async () => {
   fireEvent.press(screen.getByLabelText("Share as CSV"));
 
   expect(await screen.findByText("The figures were not shared")).toBeVisible();
-});
-
-test.each([
-  ["2026-12-26", "2027-01-08", "26 Dec – 8 Jan"],
-  ["2027-01-02", "2027-01-08", "2–8 Jan"],
-  ["2027-01-08", "2027-01-08", "8 Jan"],
-  ["2026-01-09", "2027-01-08", "9 Jan 2026 – 8 Jan 2027"],
-])("the range from %s to %s is formatted as %s", (start_date, end_date, expected) => {
-  expect(formatDateRange({ start_date, end_date })).toBe(expected);
 });

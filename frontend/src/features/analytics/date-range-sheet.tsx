@@ -5,11 +5,11 @@ import { useForm, useWatch } from "react-hook-form";
 import { Button } from "@/components/button";
 import { Sheet } from "@/components/sheet";
 import { Text } from "@/components/text";
-import type { CalendarDate } from "@/utils/company-time";
+import type { CalendarDate, DateRange } from "@/utils/company-time";
 import { formatDate } from "@/utils/format-time";
 import { DateField } from "@/widgets/date-time-fields";
 
-import { dateRangeSchema, type DateRange } from "./date-range";
+import { dateRangeSchema } from "./date-range";
 
 interface DateRangeSheetProps {
   initialRange: DateRange;

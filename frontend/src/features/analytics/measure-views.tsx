@@ -9,20 +9,24 @@ import { LineChart } from "@/components/charts/line-chart";
 import { Column, Row } from "@/components/layout";
 import { StatTile } from "@/components/stat-tile";
 import { Text } from "@/components/text";
+import { useIsWideLayout } from "@/hooks/use-is-wide-layout";
 
 import { buildBucketLabels } from "./date-range";
-import { describeChange, REQUESTS_MEASURE, type Measure } from "./measures";
+import { MeasureChange } from "./measure-change";
+import { REQUESTS_MEASURE, type Measure } from "./measures";
+
+const WIDE_CHART_HEIGHT = 160;
 
 interface MeasureProps {
   measure: Measure;
   report: AnalyticsReport;
 }
 
-function describeTileValue({ measure, report: { totals, changes } }: MeasureProps): string {
+function renderTileCaption({ measure, report: { totals, changes } }: MeasureProps): ReactNode {
   if (totals[measure.field] === null) return "in this period";
   // Two periods hold different campaigns, so their completion has no change.
-  if (measure.field === "campaign_completion_percent") return `complete, ${totals.active_campaign_count} active`;
-  return describeChange(changes[measure.field], measure);
+  if (measure.field === "campaign_completion_percent") return `done · ${totals.active_campaign_count} active`;
+  return <MeasureChange change={changes[measure.field]} measure={measure} />;
 }
 
 export function MeasureTile({ measure, report }: MeasureProps): ReactElement {
@@ -32,7 +36,7 @@ export function MeasureTile({ measure, report }: MeasureProps): ReactElement {
       tone={value === null ? "neutral" : measure.tone}
       label={measure.shortTitle ?? measure.title}
       value={formatValue(value, measure.unit)}
-      caption={describeTileValue({ measure, report })}
+      caption={renderTileCaption({ measure, report })}
     />
   );
 }
@@ -51,7 +55,8 @@ export function MeasureCard({ measure, report, figure }: MeasureProps & { figure
       {figure}
     </Column>
   );
-  const chartProps = { title, tone, unit, points, header };
+  const height = useIsWideLayout() ? WIDE_CHART_HEIGHT : undefined;
+  const chartProps = { title, tone, unit, points, header, height };
   return (
     <Card style={styles.card}>
       {maxValue === undefined ? <BarChart {...chartProps} /> : <LineChart {...chartProps} maxValue={maxValue} />}
@@ -64,7 +69,7 @@ export function RequestsCard({ report }: { report: AnalyticsReport }): ReactElem
   const figure = (
     <Row gap="sm" align="baseline" accessible>
       <Text variant="title">{formatValue(report.totals.requests_per_day)}</Text>
-      <Text variant="caption">{describeChange(report.changes.requests_per_day, REQUESTS_MEASURE)}</Text>
+      <MeasureChange change={report.changes.requests_per_day} measure={REQUESTS_MEASURE} />
     </Row>
   );
   return <MeasureCard measure={REQUESTS_MEASURE} report={report} figure={figure} />;

@@ -11,6 +11,8 @@ export interface Measure {
   unit?: string;
   /** Set for a rate or a score, which is drawn as a line and changes by points. A count is drawn as bars. */
   maxValue?: number;
+  /** The direction of a change that is an improvement, if either is. */
+  preferredDirection?: "up" | "down";
   /** Returns the counts behind the figure. */
   describeTotals(totals: AnalyticsFigures): string;
 }
@@ -27,7 +29,8 @@ export const TILE_MEASURES: Measure[] = [
   {
     field: "on_time_pickup_percent",
     title: "On-time pickup rate, %",
-    shortTitle: "On-time pickups",
+    shortTitle: "On-time rate",
+    preferredDirection: "up",
     tone: "accent",
     unit: "%",
     maxValue: 100,
@@ -43,6 +46,7 @@ export const TILE_MEASURES: Measure[] = [
     field: "average_trip_score",
     title: "Average trip score",
     shortTitle: "Trip score",
+    preferredDirection: "up",
     tone: "info",
     maxValue: 100,
     describeTotals: ({ scored_trip_count: tripCount }) =>
@@ -51,6 +55,7 @@ export const TILE_MEASURES: Measure[] = [
   {
     field: "open_defect_count",
     title: "Open defects",
+    preferredDirection: "down",
     tone: "warning",
     describeTotals: ({ critical_defect_count: criticalCount }) =>
       criticalCount === null
@@ -70,11 +75,3 @@ export const TILE_MEASURES: Measure[] = [
         : `${formatNumber(inspectedCount)} of ${formatCount(targetCount, "inspection")} done`,
   },
 ];
-
-/** "up 3 points", "down 2" or "no change", against the previous period. */
-export function describeChange(change: number | null, measure: Measure): string {
-  if (change === null) return "nothing to compare";
-  if (change === 0) return "no change";
-  const amount = Math.abs(change);
-  return `${change > 0 ? "up" : "down"} ${measure.maxValue === undefined ? formatNumber(amount) : formatCount(amount, "point")}`;
-}

@@ -1,7 +1,9 @@
+import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import type { AnalyticsCampaign, AnalyticsReport } from "@/api/generated";
+import { useProfile } from "@/api/use-session";
 import { RowGroup } from "@/components/card";
 import { Column, Row } from "@/components/layout";
 import { ListRow } from "@/components/list-row";
@@ -11,8 +13,8 @@ import { Text } from "@/components/text";
 import { useIsWideLayout } from "@/hooks/use-is-wide-layout";
 import { spacing } from "@/theme";
 import { formatNumber, joinDetails } from "@/utils/format-text";
+import { formatDateRange } from "@/utils/format-time";
 
-import { formatDateRange } from "./date-range";
 import { MeasureCard, MeasureTile, RequestsCard } from "./measure-views";
 import { TILE_MEASURES } from "./measures";
 
@@ -26,6 +28,7 @@ function Grid({ columnCount, children }: { columnCount: number; children: ReactE
 }
 
 function CampaignRow({ campaign }: { campaign: AnalyticsCampaign }): ReactElement {
+  const canOpen = useProfile().roles.includes("campaign_owner");
   return (
     <Column gap="none" style={styles.campaign}>
       <ListRow
@@ -34,6 +37,8 @@ function CampaignRow({ campaign }: { campaign: AnalyticsCampaign }): ReactElemen
         trailing={
           <Text variant="strong">{`${formatNumber(campaign.inspected_count)} / ${formatNumber(campaign.target_count)}`}</Text>
         }
+        hasChevron={canOpen}
+        onPress={canOpen ? () => router.push(`/campaign/${campaign.id}`) : undefined}
       />
       <ProgressBar
         tone="violet"

@@ -5,10 +5,9 @@ import { IconButton } from "@/components/icon-button";
 import { useShowToast } from "@/components/toast";
 import { useAsyncAction } from "@/hooks/use-async-action";
 import { useAppDispatch } from "@/hooks/use-store";
+import type { DateRange } from "@/utils/company-time";
 import { getUserMessage } from "@/utils/user-message";
 import type { HubChoice } from "@/widgets/hub-picker";
-
-import type { DateRange } from "./date-range";
 
 interface ShareButtonProps {
   hub: HubChoice | null;

@@ -1,8 +1,7 @@
 import type { CampaignSummary } from "@/api/generated";
 import type { PillProps } from "@/components/pill";
-import { getToday, parseCalendarDate } from "@/utils/company-time";
 import { formatCount, joinDetails } from "@/utils/format-text";
-import { formatDate } from "@/utils/format-time";
+import { formatDate, formatDateRange } from "@/utils/format-time";
 import { LABEL_BY_DEPARTMENT } from "@/widgets/departments";
 
 export function getStatusPill({ status, has_started }: CampaignSummary): PillProps {
@@ -11,20 +10,9 @@ export function getStatusPill({ status, has_started }: CampaignSummary): PillPro
   return has_started ? { label: "Active", tone: "accent" } : { label: "Scheduled", tone: "violet" };
 }
 
-/** "4–15 January" or "28 Jan – 3 Feb", with the year unless both dates are in the current one. */
-export function formatWindow({ start_date, end_date }: Pick<CampaignSummary, "start_date" | "end_date">): string {
-  const start = parseCalendarDate(start_date);
-  const end = parseCalendarDate(end_date);
-  if (start.year() !== end.year()) return `${start.format("D MMM YYYY")} – ${end.format("D MMM YYYY")}`;
-  const yearSuffix = end.year() === parseCalendarDate(getToday()).year() ? "" : ` ${end.year()}`;
-  if (start.month() !== end.month()) return `${start.format("D MMM")} – ${end.format("D MMM")}${yearSuffix}`;
-  const startPrefix = start_date === end_date ? "" : `${start.date()}–`;
-  return `${startPrefix}${end.format("D MMMM")}${yearSuffix}`;
-}
-
-/** "HSE · 4–15 January" */
+/** "HSE · 4–15 Jan" */
 export function formatCampaignSubtitle(campaign: CampaignSummary): string {
-  return joinDetails(LABEL_BY_DEPARTMENT[campaign.owner_department], formatWindow(campaign));
+  return joinDetails(LABEL_BY_DEPARTMENT[campaign.owner_department], formatDateRange(campaign));
 }
 
 /** Describes today's position in a published campaign's window. The two parts also read as one phrase. */

@@ -9,7 +9,6 @@ import { Pill } from "@/components/pill";
 import type { QueryState } from "@/components/query-state";
 import { Screen } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
-import { SectionHeader } from "@/components/section";
 import { NO_MATCH_STATE } from "@/components/state-message";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { usePollingOptions } from "@/hooks/use-polling-options";
@@ -47,17 +46,16 @@ export function CampaignDetail({ campaignId, onDiscarded }: CampaignDetailProps)
   };
 
   function buildCells(loadedCampaign: Campaign): ListCell[] {
-    const targetCells = buildTargetCells(targetQuery, appliedFilter);
     if (loadedCampaign.status !== "draft") {
       return [
         buildCell("coverage", <CoverageSummary campaign={loadedCampaign} />),
         buildCell("filter", <TargetFilterControls campaign={loadedCampaign} filter={filter} onChange={setFilter} />),
-        ...targetCells,
+        ...buildTargetCells(targetQuery, appliedFilter),
       ];
     }
     const overviewCell = buildCell("overview", <CampaignOverview campaign={loadedCampaign} />);
     if (!loadedCampaign.vehicle_ids?.length) return [overviewCell];
-    return [overviewCell, buildCell("target-header", <SectionHeader title="Vehicles" />), ...targetCells];
+    return [overviewCell, ...buildTargetCells(targetQuery, appliedFilter, "Vehicles")];
   }
 
   return (

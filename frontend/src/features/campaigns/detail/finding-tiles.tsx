@@ -1,36 +1,21 @@
 import { router } from "expo-router";
-import { useState, type ComponentProps, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { useState, type ReactElement } from "react";
 
 import type { Campaign, InspectedVehicle } from "@/api/generated";
 import { RowGroup } from "@/components/card";
-import { Icon } from "@/components/icon";
 import { Row } from "@/components/layout";
 import { ListRow } from "@/components/list-row";
 import { Sheet } from "@/components/sheet";
 import { StatTile } from "@/components/stat-tile";
-import { Touchable } from "@/components/touchable";
-import { spacing } from "@/theme";
 import { formatNumber } from "@/utils/format-text";
 
 import { describeVehicle } from "../describe-rows";
-
-function LinkTile({ onPress, ...tileProps }: ComponentProps<typeof StatTile> & { onPress: () => void }): ReactElement {
-  return (
-    <Touchable onPress={() => onPress()} style={styles.link}>
-      <StatTile {...tileProps} />
-      <View style={styles.chevron}>
-        <Icon name="chevron-forward" size={18} color="tertiary" />
-      </View>
-    </Touchable>
-  );
-}
 
 function DefectsTile({ campaign: { id, findings } }: { campaign: Campaign }): ReactElement {
   const { defect_count: defectCount, open_defect_count: openCount } = findings;
   if (defectCount === 0) return <StatTile tone="neutral" label="Defects" value="0" caption="None found" />;
   return (
-    <LinkTile
+    <StatTile
       tone={openCount > 0 ? "warning" : "neutral"}
       label="Defects"
       value={formatNumber(defectCount)}
@@ -53,7 +38,7 @@ function OutOfServiceTile({ vehicles }: { vehicles: InspectedVehicle[] }): React
 
   return (
     <>
-      <LinkTile
+      <StatTile
         tone="danger"
         label="Out of service"
         value={formatNumber(vehicles.length)}
@@ -75,14 +60,9 @@ function OutOfServiceTile({ vehicles }: { vehicles: InspectedVehicle[] }): React
 
 export function FindingTiles({ campaign }: { campaign: Campaign }): ReactElement {
   return (
-    <Row gap="sm" align="stretch">
+    <Row align="stretch">
       <DefectsTile campaign={campaign} />
       <OutOfServiceTile vehicles={campaign.findings.out_of_service_vehicles} />
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  link: { flex: 1, flexDirection: "row" },
-  chevron: { position: "absolute", top: 0, right: spacing.md, bottom: 0, justifyContent: "center" },
-});

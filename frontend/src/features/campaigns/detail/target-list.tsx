@@ -30,12 +30,16 @@ interface TargetFilterControlsProps {
 }
 
 export function TargetFilterControls({ campaign, filter, onChange }: TargetFilterControlsProps): ReactElement {
+  const remainingLabel = campaign.status === "ended" ? "Missed" : "Remaining";
   return (
     <Column>
       <SegmentedControl
         accessibilityLabel="Vehicles"
         options={[
-          { value: false, label: `Remaining · ${formatNumber(campaign.target_count - campaign.inspected_count)}` },
+          {
+            value: false,
+            label: `${remainingLabel} ·  ${formatNumber(campaign.target_count - campaign.inspected_count)}`,
+          },
           { value: true, label: `Inspected · ${formatNumber(campaign.inspected_count)}` },
         ]}
         value={filter.isInspected}
@@ -93,11 +97,16 @@ function getEmptyState({ isInspected, search }: TargetFilter): StateMessageProps
   return { icon: "checkmark-done", title: "Every vehicle is inspected", message: "See the results under Inspected." };
 }
 
-export function buildTargetCells(query: QueryState<CampaignTarget[]>, filter: TargetFilter): ListCell[] {
+export function buildTargetCells(
+  query: QueryState<CampaignTarget[]>,
+  filter: TargetFilter,
+  title?: string,
+): ListCell[] {
   const targets = query.currentData;
   if (!targets) return [buildCell("placeholder", <QueryPlaceholder query={query} subject="the vehicles" />)];
   if (targets.length === 0) return [buildCell("empty", <StateMessage {...getEmptyState(filter)} />)];
   return buildSection({
+    title,
     rows: targets.map((target) => ({ id: target.vehicle.id, target })),
     renderRow: ({ target }) => <TargetRow target={target} />,
   });

@@ -14,6 +14,12 @@ async function selectOption(name, role) {
   await advanceTime(0);
 }
 
+async function pickDate(fieldName, date) {
+  await pressButton(fieldName);
+  fireEvent(screen.getByTestId("date-time-picker"), "confirm", new Date(`${date}T12:00:00+05:30`));
+  await advanceTime(0);
+}
+
 async function fillDraft() {
   await renderApp("/campaign/new", { login: "hse" });
   await fillField("Title", "Brake week");
@@ -59,13 +65,20 @@ test("Publish names every field that blocks it", async () => {
   expect(screen.queryByText("Publish this campaign?")).toBeNull();
 });
 
-test("a start date after the end date shows an error", async () => {
+test("an end date before the start date shows an error", async () => {
   await renderApp("/campaign/new", { login: "hse" });
 
-  await pressButton(/^First day/);
-  fireEvent(screen.getByTestId("date-time-picker"), "confirm", new Date("2027-02-01T12:00:00+05:30"));
+  await pickDate(/^Last day/, "2027-01-07");
 
   expect(await screen.findByText("The last day cannot be before the first day.")).toBeVisible();
+});
+
+test("a start date after the end date moves the whole window", async () => {
+  await renderApp("/campaign/new", { login: "hse" });
+
+  await pickDate(/^First day/, "2027-02-01");
+
+  expect(await screen.findByLabelText("Last day: Sun 14 Feb")).toBeVisible();
 });
 
 test("a type shortcut adds its vehicles to those already chosen", async () => {

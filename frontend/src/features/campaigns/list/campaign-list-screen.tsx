@@ -1,7 +1,13 @@
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 
-import { api, useGetCampaignCountsQuery, type CampaignStatus, type CampaignSummary } from "@/api/generated";
+import {
+  api,
+  useGetCampaignCountsQuery,
+  type CampaignCounts,
+  type CampaignStatus,
+  type CampaignSummary,
+} from "@/api/generated";
 import { usePagedQuery } from "@/api/paging";
 import { Button } from "@/components/button";
 import { ChipOptions, ChipRow } from "@/components/chip";
@@ -34,6 +40,10 @@ const EMPTY_STATE: StateMessageProps = {
   message: "Create one to have the fleet checked for one thing, such as tyres or seat belts, by a set date.",
 };
 
+function describeCounts({ active_count: activeCount, draft_count: draftCount }: CampaignCounts): string {
+  return joinDetails(activeCount > 0 && `${activeCount} active`, draftCount > 0 && formatCount(draftCount, "draft"));
+}
+
 export function CampaignListScreen(): ReactElement {
   const [status, setStatus] = useState<CampaignStatus | null>(null);
   const [searchText, setSearchText] = useState("");
@@ -47,6 +57,16 @@ export function CampaignListScreen(): ReactElement {
   );
   const counts = useGetCampaignCountsQuery(undefined, pollingOptions).data;
   const { selectedId, openDetail } = useDetailSelection((id) => `/campaign/${id}`);
+
+  function clearFilters(): void {
+    setSearchText("");
+    setStatus(null);
+  }
+
+  const noMatchState: StateMessageProps = {
+    ...NO_MATCH_STATE,
+    action: { label: "Show all campaigns", variant: "secondary", onPress: clearFilters },
+  };
 
   const renderRow = (campaign: CampaignSummary): ReactElement => (
     <CampaignCard campaign={campaign} isSelected={campaign.id === selectedId} onPress={() => openDetail(campaign.id)} />
@@ -70,11 +90,7 @@ export function CampaignListScreen(): ReactElement {
         <ScreenHeader
           isTab
           title="Campaigns"
-          subtitle={
-            counts
-              ? joinDetails(`${counts.active_count} active`, formatCount(counts.draft_count, "draft"))
-              : "Focused checks of the fleet"
-          }
+          subtitle={(counts && describeCounts(counts)) || "Focused checks of the fleet"}
           trailing={<InboxButton />}
         >
           <SearchField placeholder="Search campaigns" value={searchText} onChange={setSearchText} />
@@ -85,10 +101,10 @@ export function CampaignListScreen(): ReactElement {
         <DataList
           query={query}
           subject="the campaigns"
-          emptyState={search || status ? NO_MATCH_STATE : EMPTY_STATE}
+          emptyState={search || status ? noMatchState : EMPTY_STATE}
           buildCells={(campaigns) => buildSection({ rows: campaigns, renderRow, layout: "cards" })}
         />
-        <ActionBar>
+        <ActionBar isBehindKeyboard>
           <Row gap="sm">
             <Button label="Checklists" variant="secondary" isFlexible onPress={() => router.push("/checklist")} />
             <Button label="New campaign" icon="add" isFlexible onPress={() => router.push("/campaign/new")} />

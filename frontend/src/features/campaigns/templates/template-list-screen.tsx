@@ -49,7 +49,7 @@ export function TemplateListScreen(): ReactElement {
         emptyState={search ? NO_MATCH_STATE : EMPTY_STATE}
         buildCells={buildCells}
       />
-      <ActionBar>
+      <ActionBar isBehindKeyboard>
         <Button label="New checklist" icon="add" onPress={() => router.push("/checklist/new")} />
       </ActionBar>
     </Screen>
