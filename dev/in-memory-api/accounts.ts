@@ -2,7 +2,9 @@ import { http } from "msw";
 
 import type {
   AccessToken,
+  PasswordCodeRedemptionRequest,
   PrivacyNotice,
+  PrivacyNoticePublicationRequest,
   Profile,
   RefreshTokenRequest,
   Role,
@@ -21,10 +23,14 @@ const PRIVACY_NOTICE: PrivacyNotice = {
   published_at: "2027-01-04T09:00:00Z",
 };
 
-/** One profile for each test login. Its id, and both of its tokens, are the part of its email before the "@". */
+function toProfileId(email: string): string {
+  return email.replace(/@.*/, "");
+}
+
+/** One profile for each test login. Its id also serves as both of its tokens. */
 export const profiles = createCollection<Profile>(
   accounts.map((account, index) => ({
-    id: account.email.replace(/@.*/, ""),
+    id: toProfileId(account.email),
     name: account.name,
     email: account.email,
     employee_number: `E-${20401 + index}`,
@@ -42,14 +48,17 @@ export function findCaller(request: Request): Profile | undefined {
   return profiles.findRow(request.headers.get("Authorization")?.replace("Bearer ", ""));
 }
 
+function replyWithTokens(profileId = ""): Response {
+  return replyWithRow({ access: profileId, refresh: profileId } satisfies TokenPair);
+}
+
 export const accountHandlers = [
   http.post<never, SignInRequest>(buildApiUrl("/auth/login"), async ({ request }) => {
     const { email, password } = await request.json();
     if (!accounts.some((account) => account.email === email && account.password === password)) {
       return replyWithError(401, "invalid_credentials", "The email or password is not right.");
     }
-    const token = email.replace(/@.*/, "");
-    return replyWithRow({ access: token, refresh: token } satisfies TokenPair);
+    return replyWithTokens(toProfileId(email));
   }),
   http.post<never, RefreshTokenRequest>(buildApiUrl("/auth/refresh"), async ({ request }) =>
     replyWithRow({ access: (await request.json()).refresh } satisfies AccessToken),
@@ -65,4 +74,12 @@ export const accountHandlers = [
     if (profile) profiles.saveRows({ ...profile, has_accepted_privacy_notice: true });
     return replyWithRow(PRIVACY_NOTICE);
   }),
+  http.post<never, PrivacyNoticePublicationRequest>(buildApiUrl("/privacy/notices"), async ({ request }) =>
+    replyWithRow({ ...PRIVACY_NOTICE, ...(await request.json()) } satisfies PrivacyNotice),
+  ),
+  http.post(buildApiUrl("/auth/password-code"), replyWithNoContent),
+  http.post<never, PasswordCodeRedemptionRequest>(buildApiUrl("/auth/password"), async ({ request }) =>
+    replyWithTokens(toProfileId((await request.json()).email)),
+  ),
+  http.post(buildApiUrl("/me/password"), ({ request }) => replyWithTokens(findCaller(request)?.id)),
 ];

@@ -1,26 +1,11 @@
 import { http, type HttpHandler } from "msw";
 
-import type {
-  ImportGuide,
-  ImportJob,
-  ImportRow,
-  PasswordCodeRedemptionRequest,
-  PlannedWork,
-  PlannedWorkItem,
-  PrivacyNotice,
-  PrivacyNoticePublicationRequest,
-  SetupSummary,
-  TokenPair,
-  User,
-  UserCounts,
-} from "@/api/generated";
+import type { PlannedWork, PlannedWorkItem, SetupSummary, User, UserCounts } from "@/api/generated";
 
-import { findCaller, profiles } from "./accounts";
+import { profiles } from "./accounts";
 import { createCollection, type Collection } from "./collection";
 import { DRIVER, hubs, locations, NORTH_CAMP, NORTH_HUB, VAN, vehicles } from "./company";
 import { buildApiUrl, replyWithNoContent, replyWithPage, replyWithRow } from "./replies";
-
-const CREATED_AT = "2027-01-08T07:00:00+05:30";
 
 export function buildUser(overrides: Partial<User> = {}): User {
   return {
@@ -35,7 +20,7 @@ export function buildUser(overrides: Partial<User> = {}): User {
     locations: [],
     is_commute_entitled: false,
     last_sign_in_at: null,
-    created_at: CREATED_AT,
+    created_at: "2027-01-08T07:00:00+05:30",
     ...overrides,
   };
 }
@@ -53,40 +38,6 @@ export function buildSetupSummary(overrides: Partial<SetupSummary> = {}): SetupS
   };
 }
 
-export function buildImportJob(overrides: Partial<ImportJob> = {}): ImportJob {
-  return {
-    id: "job",
-    kind: "users",
-    file_name: "staff.csv",
-    created_at: CREATED_AT,
-    status: "ready",
-    progress_percent: 0,
-    error_message: "",
-    preview_version: 1,
-    ignored_columns: [],
-    created_count: 1,
-    updated_count: 0,
-    unchanged_count: 0,
-    refused_count: 0,
-    affected_work_count: 0,
-    ...overrides,
-  };
-}
-
-export function buildImportRow(overrides: Partial<ImportRow> = {}): ImportRow & { id: string } {
-  const row: ImportRow = {
-    row_number: 2,
-    outcome: "created",
-    label: "Ravi Menon",
-    summary: "",
-    cell_changes: [],
-    cell_errors: [],
-    affected_work_count: 0,
-    ...overrides,
-  };
-  return { ...row, id: String(row.row_number) };
-}
-
 export const PLANNED_TRIP: PlannedWorkItem = {
   id: "trip",
   kind: "trip",
@@ -99,19 +50,11 @@ export const PLANNED_TRIP: PlannedWorkItem = {
   driver_name: DRIVER.name,
 };
 
-export const IMPORT_GUIDE: ImportGuide = {
-  columns: [{ header: "Employee number", is_required: true, example: "00123", description: "Matches a user." }],
-  max_file_bytes: 10 * 1024 * 1024,
-  max_row_count: 50_000,
-};
-
 export const users = createCollection([
   buildUser({ id: "admin", name: "David Cole", email: "admin@example.com", roles: ["administrator"] }),
   buildUser(),
 ]);
 export const plannedTrips = createCollection<PlannedWorkItem>();
-export const importJobs = createCollection([buildImportJob()]);
-export const importRows = createCollection([buildImportRow()]);
 
 function updateRow<Row>(collection: Collection<Row>, id: unknown, changes: object): Row | undefined {
   const row = collection.findRow(id);
@@ -138,11 +81,7 @@ function buildWriteHandlers<Row extends object>(
   ];
 }
 
-function replyWithTokens(token = ""): Response {
-  return replyWithRow({ access: token, refresh: token } satisfies TokenPair);
-}
-
-const recordHandlers = [
+export const adminHandlers = [
   ...buildWriteHandlers("/users", users, buildUser({ status: "invited" })),
   ...buildWriteHandlers("/vehicles", vehicles, VAN),
   ...buildWriteHandlers("/locations", locations, NORTH_CAMP),
@@ -158,28 +97,4 @@ const recordHandlers = [
     const items = plannedTrips.listRows();
     return replyWithRow({ trip_count: items.length, journey_count: 0, items } satisfies PlannedWork);
   }),
-];
-
-const importHandlers = [
-  http.get(buildApiUrl("/imports"), () => replyWithPage(importJobs.listRows())),
-  http.post(buildApiUrl("/imports"), () => replyWithRow(buildImportJob())),
-  http.get(buildApiUrl("/imports/guide"), () => replyWithRow(IMPORT_GUIDE)),
-  http.get(buildApiUrl("/imports/:id"), ({ params }) => replyWithRow(importJobs.findRow(params.id))),
-  http.get(buildApiUrl("/imports/:id/rows"), () => replyWithPage(importRows.listRows())),
-  http.post(buildApiUrl("/imports/:id/confirm"), ({ params }) =>
-    replyWithRow(updateRow(importJobs, params.id, { status: "saving" })),
-  ),
-];
-
-export const adminHandlers = [
-  ...recordHandlers,
-  ...importHandlers,
-  http.post<never, PrivacyNoticePublicationRequest>(buildApiUrl("/privacy/notices"), async ({ request }) =>
-    replyWithRow({ ...(await request.json()), published_at: CREATED_AT } satisfies PrivacyNotice),
-  ),
-  http.post(buildApiUrl("/auth/password-code"), replyWithNoContent),
-  http.post<never, PasswordCodeRedemptionRequest>(buildApiUrl("/auth/password"), async ({ request }) =>
-    replyWithTokens((await request.json()).email.replace(/@.*/, "")),
-  ),
-  http.post(buildApiUrl("/me/password"), ({ request }) => replyWithTokens(findCaller(request)?.id)),
 ];

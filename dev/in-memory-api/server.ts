@@ -11,6 +11,7 @@ import { resetCollections } from "./collection";
 import { commuteRequestHandlers } from "./commute-requests";
 import { companyHandlers } from "./company";
 import { drivingHandlers } from "./driving";
+import { importHandlers } from "./imports";
 import { inspectionHandlers } from "./inspections";
 import { journeyPlanningHandlers } from "./journey-planning";
 import { notificationHandlers } from "./notifications";
@@ -64,6 +65,7 @@ export const inMemoryApi = setupServer(
   ...checklistHandlers,
   ...analyticsHandlers,
   ...adminHandlers,
+  ...importHandlers,
   ...notificationHandlers,
   ...accountHandlers,
   ...companyHandlers,

@@ -9,7 +9,6 @@ import { useGetPrivacyNoticeQuery, usePublishPrivacyNoticeMutation, type Privacy
 import { useFormSubmit } from "@/api/use-form-submit";
 import { Banner } from "@/components/banner";
 import { Button } from "@/components/button";
-import { Card } from "@/components/card";
 import { ConfirmSheet } from "@/components/confirm-sheet";
 import { DiscardGuard } from "@/components/discard-guard";
 import { ErrorMessage } from "@/components/field";
@@ -21,7 +20,7 @@ import { Text } from "@/components/text";
 import { TextField } from "@/components/text-field";
 import { useShowToast } from "@/components/toast";
 import { navigateBack } from "@/utils/navigation";
-import { PrivacyNoticeText } from "@/widgets/privacy-notice-text";
+import { PrivacyNoticeCard } from "@/widgets/privacy-notice-card";
 
 const MODE_OPTIONS = [
   { value: "write", label: "Write" },
@@ -73,9 +72,7 @@ function NoticeForm({ currentNotice }: { currentNotice: PrivacyNotice }): ReactE
           onChange={setSelectedMode}
         />
         {isPreview ? (
-          <Card>
-            <PrivacyNoticeText text={textField.value.trim()} />
-          </Card>
+          <PrivacyNoticeCard text={textField.value.trim()} />
         ) : (
           <>
             <Text variant="caption">Start a heading with # and a space. Leave an empty line between paragraphs.</Text>

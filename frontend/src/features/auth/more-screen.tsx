@@ -1,54 +1,24 @@
 import { router, type Href } from "expo-router";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 
-import { roleSelected } from "@/api/session-slice";
 import { useSession } from "@/api/use-session";
-import { Avatar, Badge } from "@/components/badge";
-import { Button } from "@/components/button";
+import { Avatar } from "@/components/badge";
 import { RowGroup } from "@/components/card";
-import { ConfirmSheet } from "@/components/confirm-sheet";
 import { Icon, type IconName } from "@/components/icon";
-import { ListRow, SelectionMark } from "@/components/list-row";
+import { ListRow } from "@/components/list-row";
 import { Pill, type PillProps } from "@/components/pill";
 import { Screen, ScrollBody } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
 import { Section } from "@/components/section";
 import { Text } from "@/components/text";
-import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
+import { useAppSelector } from "@/hooks/use-store";
 import { selectUnsentCount } from "@/offline/outbox-selectors";
-import { formatCount, joinDetails } from "@/utils/format-text";
+import { joinDetails } from "@/utils/format-text";
 import { useUnreadCount } from "@/widgets/inbox-button";
 import { ROLES } from "@/widgets/roles";
 
-import { signOut } from "./session-thunks";
-
-function RoleSwitcher(): ReactElement {
-  const dispatch = useAppDispatch();
-  const { profile, activeRole } = useSession();
-  return (
-    <Section title="Working as">
-      {profile.roles.map((role) => {
-        const { label, description, icon, tabNames } = ROLES[role];
-        const isSelected = role === activeRole;
-        return (
-          <RowGroup key={role} tone={isSelected ? "accent" : undefined}>
-            <ListRow
-              leading={<Badge icon={icon} tone={isSelected ? "accent" : "info"} />}
-              title={label}
-              subtitle={description}
-              trailing={<SelectionMark isSelected={isSelected} />}
-              selection={{ role: "radio", isSelected }}
-              onPress={() => {
-                dispatch(roleSelected(role));
-                router.navigate(`/${tabNames[0]}`);
-              }}
-            />
-          </RowGroup>
-        );
-      })}
-    </Section>
-  );
-}
+import { RoleSwitcher } from "./role-switcher";
+import { SignOutButton } from "./sign-out-button";
 
 function MenuRow({
   icon,
@@ -69,29 +39,6 @@ function MenuRow({
       hasChevron
       onPress={() => router.push(href)}
     />
-  );
-}
-
-function SignOutButton({ unsentCount }: { unsentCount: number }): ReactElement {
-  const dispatch = useAppDispatch();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const unsentMessage = `${formatCount(unsentCount, "unsent record is", "unsent records are")} kept on this phone, and sent when you sign in here again.`;
-  return (
-    <>
-      <Button label="Sign out" icon="log-out-outline" variant="secondary" onPress={() => setIsConfirming(true)} />
-      {isConfirming && (
-        <ConfirmSheet
-          icon="log-out"
-          tone={unsentCount > 0 ? "warning" : "info"}
-          title="Sign out?"
-          message={unsentCount > 0 ? unsentMessage : "You need a connection and your password to sign in again."}
-          confirmLabel="Sign out"
-          cancelLabel="Stay signed in"
-          onConfirm={() => dispatch(signOut())}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
   );
 }
 

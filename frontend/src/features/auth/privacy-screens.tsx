@@ -1,18 +1,22 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { useAcknowledgePrivacyNoticeMutation, useGetPrivacyNoticeQuery, type PrivacyNotice } from "@/api/generated";
 import { privacyAcceptanceChanged } from "@/api/session-slice";
 import { Badge } from "@/components/badge";
 import { Button } from "@/components/button";
 import { ErrorMessage } from "@/components/field";
-import { QueryView } from "@/components/query-view";
+import { Column } from "@/components/layout";
+import { QueryPlaceholder, QueryView } from "@/components/query-view";
 import { ActionBar, Screen, ScrollBody } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
+import { Text } from "@/components/text";
 import { useAsyncAction } from "@/hooks/use-async-action";
 import { useAppDispatch } from "@/hooks/use-store";
+import { spacing } from "@/theme";
 import { toCalendarDate } from "@/utils/company-time";
 import { formatDate } from "@/utils/format-time";
-import { PrivacyNoticeText } from "@/widgets/privacy-notice-text";
+import { PrivacyNoticeCard } from "@/widgets/privacy-notice-card";
 
 import { signOut } from "./session-thunks";
 
@@ -22,21 +26,17 @@ function describeVersion(notice: PrivacyNotice | undefined): string | undefined 
   );
 }
 
-function renderNotice(notice: PrivacyNotice): ReactElement {
-  return (
-    <ScrollBody>
-      <PrivacyNoticeText text={notice.text} />
-    </ScrollBody>
-  );
-}
-
 export function PrivacyNoticeScreen(): ReactElement {
   const query = useGetPrivacyNoticeQuery();
   return (
     <Screen>
       <ScreenHeader title="Privacy notice" subtitle={describeVersion(query.currentData)} />
       <QueryView query={query} subject="the notice">
-        {renderNotice}
+        {(notice) => (
+          <ScrollBody>
+            <PrivacyNoticeCard text={notice.text} />
+          </ScrollBody>
+        )}
       </QueryView>
     </Screen>
   );
@@ -59,15 +59,18 @@ export function PrivacyConsentScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader
-        isTab
-        title="Privacy notice"
-        subtitle={describeVersion(notice)}
-        trailing={<Badge icon="shield-checkmark" tone="accent" size={64} />}
-      />
-      <QueryView query={query} subject="the notice">
-        {renderNotice}
-      </QueryView>
+      <ScrollBody>
+        <Column gap="lg" style={styles.introduction}>
+          <Badge icon="shield-checkmark" tone="accent" size={64} />
+          <Column gap="none">
+            <Text variant="title" role="heading">
+              Privacy notice
+            </Text>
+            <Text variant="caption">{describeVersion(notice) ?? "Accept it to continue"}</Text>
+          </Column>
+        </Column>
+        {notice ? <PrivacyNoticeCard text={notice.text} /> : <QueryPlaceholder query={query} subject="the notice" />}
+      </ScrollBody>
       <ActionBar>
         <ErrorMessage message={errorMessage} />
         {notice && <Button label="Accept" isLoading={isRunning} onPress={() => acceptVersion(notice.version)} />}
@@ -76,3 +79,5 @@ export function PrivacyConsentScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ introduction: { paddingTop: spacing.xl, paddingBottom: spacing.xs } });

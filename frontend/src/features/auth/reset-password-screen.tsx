@@ -17,8 +17,9 @@ import { FormTextField } from "@/components/text-field";
 
 import { PasswordCodeForm, type CodeRecipient } from "./password-code-form";
 import { FormIntroduction } from "./password-form-parts";
+import { WORK_EMAIL_FIELD_PROPS, workEmailSchema } from "./work-email";
 
-const emailFormSchema = z.object({ email: z.string().trim().pipe(z.email("Enter your work email address.")) });
+const emailFormSchema = z.object({ email: workEmailSchema });
 
 interface EmailFormProps {
   initialEmail: string;
@@ -41,17 +42,7 @@ function EmailForm({ initialEmail, onContinue }: EmailFormProps): ReactElement {
         <FormIntroduction icon="key">
           Forgot your password, or new to Siteway? A code from your email lets you choose one.
         </FormIntroduction>
-        <FormTextField
-          control={form.control}
-          name="email"
-          label="Work email"
-          icon="mail-outline"
-          inputMode="email"
-          autoComplete="username"
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="done"
-        />
+        <FormTextField {...WORK_EMAIL_FIELD_PROPS} control={form.control} name="email" enterKeyHint="done" />
         <RowGroup>
           <ListRow
             leading={<Icon name="keypad-outline" size={22} color="accent" />}

@@ -15,12 +15,13 @@ import { Screen, ScrollBody } from "@/components/screen";
 import { Text } from "@/components/text";
 import { FormTextField } from "@/components/text-field";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
-import { spacing } from "@/theme";
+import { sizes, spacing } from "@/theme";
 
 import { signIn } from "./session-thunks";
+import { WORK_EMAIL_FIELD_PROPS, workEmailSchema } from "./work-email";
 
 const signInSchema = z.object({
-  email: z.string().trim().pipe(z.email("Enter your work email address.")),
+  email: workEmailSchema,
   password: z.string().min(1, "Enter your password."),
 });
 
@@ -32,7 +33,7 @@ export function SignInScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScrollBody>
+      <ScrollBody keyboardMargin={sizes.button + 2 * spacing.xl}>
         <Column gap="xl" justify="center" style={styles.content}>
           <Logo size={68} />
           <Column gap="xs">
@@ -52,14 +53,9 @@ export function SignInScreen(): ReactElement {
               />
             )}
             <FormTextField
+              {...WORK_EMAIL_FIELD_PROPS}
               control={form.control}
               name="email"
-              label="Work email"
-              icon="mail-outline"
-              inputMode="email"
-              autoComplete="username"
-              autoCapitalize="none"
-              autoCorrect={false}
               enterKeyHint="next"
               submitBehavior="submit"
               onSubmitEditing={() => form.setFocus("password")}

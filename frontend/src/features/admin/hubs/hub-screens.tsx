@@ -14,6 +14,7 @@ import { RecordList } from "../records/record-list";
 import { INACTIVE_PILL, type RecordSummary } from "../records/record-row";
 import { ACTIVITY_FILTERS, useListCriteria } from "../records/use-list-criteria";
 import { useRouteId } from "../records/use-route-id";
+import { HubLocations } from "./hub-locations";
 
 function summarizeHub(hub: Hub): RecordSummary {
   return {
@@ -62,6 +63,7 @@ function HubDetailScreen({ id: hubId }: { id: string }): ReactElement {
       {(hub) => (
         <>
           <HubCounts hub={hub} />
+          <HubLocations hub={hub} />
           <ActivationButton
             kind="hub"
             name={hub.name}

@@ -75,7 +75,7 @@ export function ImportPreview({ job }: { job: ImportJob }): ReactElement {
   const query = usePagedQuery(api.endpoints.listImportRows, { jobId: job.id, outcome }, { topics: ["imports"] });
   const outcomeOptions = OUTCOMES.filter((value) => job[`${value}_count`] > 0).map((value) => ({
     value,
-    label: `${PILL_BY_OUTCOME[value].label} ${formatNumber(job[`${value}_count`])}`,
+    label: `${PILL_BY_OUTCOME[value].label} · ${formatNumber(job[`${value}_count`])}`,
   }));
 
   function buildCells(rows: ImportRow[]): ListCell[] {

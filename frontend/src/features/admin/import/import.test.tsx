@@ -2,15 +2,14 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { advanceTime, renderApp } from "@/testing/render-app";
 
+import { buildUser, users } from "../../../../../dev/in-memory-api/admin";
 import {
   buildImportJob,
   buildImportRow,
-  buildUser,
   IMPORT_GUIDE,
   importJobs,
   importRows,
-  users,
-} from "../../../../../dev/in-memory-api/admin";
+} from "../../../../../dev/in-memory-api/imports";
 import { listReceivedRequests } from "../../../../../dev/in-memory-api/server";
 
 async function chooseFile(sizeBytes: number) {

@@ -15,7 +15,7 @@ import { FormTextField } from "@/components/text-field";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { useAppDispatch } from "@/hooks/use-store";
 
-import { countWork } from "../planned-work/affected-work";
+import { countWork } from "../planned-work/work-counts";
 import { getHubChoice, MAX_NAME_LENGTH, nameSchema, requiredHubSchema } from "../records/field-schemas";
 import { HubField } from "../records/hub-field";
 import { EditorPlaceholder, RecordEditor, type SaveWarning } from "../records/record-editor";

@@ -10,7 +10,7 @@ import { Text } from "@/components/text";
 import { formatNumber, joinDetails } from "@/utils/format-text";
 import { formatDateTime } from "@/utils/format-time";
 
-import { countWork, describeWorkCounts } from "./affected-work";
+import { countWork, describeWorkCounts } from "./work-counts";
 
 const COLLAPSED_ITEM_COUNT = 3;
 

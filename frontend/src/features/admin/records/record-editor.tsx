@@ -1,9 +1,9 @@
-import { randomUUID } from "expo-crypto";
 import { useState, type ReactElement, type ReactNode } from "react";
 import type { FieldPath, FieldValues, UseFormReturn } from "react-hook-form";
 
 import type { PlannedWork } from "@/api/generated";
 import { useFormSubmit } from "@/api/use-form-submit";
+import { useUpsert } from "@/api/use-upsert";
 import { Button } from "@/components/button";
 import { ConfirmSheet } from "@/components/confirm-sheet";
 import { DiscardGuard } from "@/components/discard-guard";
@@ -58,13 +58,15 @@ export function RecordEditor<Values extends FieldValues, Fields extends object>(
   children,
 }: RecordEditorProps<Values, Fields>): ReactElement {
   const showToast = useShowToast();
-  const [newRecordId] = useState(randomUUID);
+  const { recordId, upsertRecord } = useUpsert(record?.id);
   const [original] = useState(record);
   const [warning, setWarning] = useState<SaveWarning>();
 
   async function saveRecord(fields: Fields): Promise<void> {
-    if (original) await updateRecord(original.id, pickChanges<Fields>(original, fields));
-    else await createRecord({ ...fields, id: newRecordId });
+    await upsertRecord({
+      createRecord: () => createRecord({ ...fields, id: recordId }),
+      updateRecord: () => updateRecord(recordId, original ? pickChanges<Fields>(original, fields) : fields),
+    });
     playSuccessHaptic();
     showToast({ title: original ? "Changes saved" : `${RECORD_KINDS[kind].title} added` });
     onSaved(fields);

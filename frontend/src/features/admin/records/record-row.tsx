@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Avatar, Badge } from "@/components/badge";
 import type { IconName } from "@/components/icon";
-import { Column, Row } from "@/components/layout";
+import { Row } from "@/components/layout";
 import { ListRow } from "@/components/list-row";
 import { Pill, type PillProps } from "@/components/pill";
 import { Text } from "@/components/text";
@@ -36,26 +36,24 @@ interface RecordRowProps {
 }
 
 export function RecordRow({ summary, isSelected, onPress }: RecordRowProps): ReactElement {
-  const content = (
-    <Row gap="xs" isWrapping>
-      <Column gap="none" style={styles.texts}>
-        <Text variant="strong">{summary.name}</Text>
-        <Text variant="caption">{summary.details}</Text>
-      </Column>
+  const title = (
+    <Row gap="xs" justify="space-between" isWrapping>
+      <Text variant="strong" style={styles.name}>
+        {summary.name}
+      </Text>
       {summary.pill && <Pill {...summary.pill} />}
     </Row>
   );
   return (
     <View>
       {isSelected && <View style={styles.highlight} />}
-      <ListRow leading={<RecordBadge summary={summary} />} title={content} onPress={onPress} />
+      <ListRow leading={<RecordBadge summary={summary} />} title={title} subtitle={summary.details} onPress={onPress} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The pill moves below the texts when it would leave them less than flexBasis.
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  name: { flexShrink: 1 },
   highlight: {
     position: "absolute",
     top: spacing.xs,

@@ -9,7 +9,7 @@ import { FormTextField } from "@/components/text-field";
 import { useAppDispatch } from "@/hooks/use-store";
 import { navigateBack, navigateToTab } from "@/utils/navigation";
 
-import { countWork } from "../planned-work/affected-work";
+import { countWork } from "../planned-work/work-counts";
 import { MAX_NAME_LENGTH } from "../records/field-schemas";
 import { HubField } from "../records/hub-field";
 import { EditorPlaceholder, RecordEditor, type SaveWarning } from "../records/record-editor";

@@ -18,7 +18,7 @@ import { useAppDispatch } from "@/hooks/use-store";
 import { formatNumber } from "@/utils/format-text";
 import { VEHICLE_TYPES } from "@/widgets/vehicle-types";
 
-import { countWork } from "../planned-work/affected-work";
+import { countWork } from "../planned-work/work-counts";
 import { getHubChoice, requiredHubSchema } from "../records/field-schemas";
 import { HubField } from "../records/hub-field";
 import { EditorPlaceholder, RecordEditor, type SaveWarning } from "../records/record-editor";

@@ -1,14 +1,17 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
+import { Card } from "@/components/card";
 import { Column } from "@/components/layout";
 import { Text } from "@/components/text";
+import { spacing } from "@/theme";
 
 const HEADING_PREFIX = "# ";
 
 /** Blank lines separate paragraphs, and a line that starts with "# " is a heading. */
-export function PrivacyNoticeText({ text }: { text: string }): ReactElement {
+export function PrivacyNoticeCard({ text }: { text: string }): ReactElement {
   return (
-    <Column gap="lg">
+    <Card style={styles.card}>
       {text.split(/\n\s*\n/).map((paragraph, paragraphIndex) => (
         <Column key={paragraphIndex} gap="xs">
           {paragraph.split("\n").map((line, lineIndex) =>
@@ -23,7 +26,9 @@ export function PrivacyNoticeText({ text }: { text: string }): ReactElement {
             ),
           )}
         </Column>
-      ))}
-    </Column>
+      ))}{" "}
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: spacing.lg, paddingVertical: spacing.lg } });
