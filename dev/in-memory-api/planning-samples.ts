@@ -1,6 +1,7 @@
 import type { CommuteRequestDetail, SuggestionRun, Trip, TripStop, TripSuggestion } from "@/api/generated";
 
 import { DRIVER, HEAD_OFFICE, NORTH_CAMP, VAN } from "./company";
+import { buildAssignedTrip, buildPassenger } from "./driving";
 import { buildTimestamp } from "./timestamps";
 
 export function buildQueuedRequest(overrides: Partial<CommuteRequestDetail> = {}): CommuteRequestDetail {
@@ -53,46 +54,17 @@ const PLAN = {
 
 /** An assigned trip that carries the default queued request. */
 export function buildHubTrip(overrides: Partial<Trip> = {}): Trip {
-  const request = buildQueuedRequest();
-  return {
+  const { id, requestor_name, passenger_count, pickup_at } = buildQueuedRequest();
+  return buildAssignedTrip({
     ...PLAN,
     id: "hub-trip",
     reference: "T-2319",
-    status: "assigned",
-    started_at: null,
-    closed_at: null,
-    route: {
-      origin_name: NORTH_CAMP.name,
-      destination_name: HEAD_OFFICE.name,
-      stop_count: 2,
-      reached_stop_count: 0,
-      next_stop: null,
-      delay_minutes: 0,
-    },
-    position: null,
-    attention_reasons: [],
-    is_reassignment_required: false,
-    reassignment_reason: null,
-    score: null,
-    score_breakdown: null,
-    start_available_at: buildTimestamp("00:00"),
-    end_reason: "",
+    route: { ...buildAssignedTrip().route, destination_name: HEAD_OFFICE.name, stop_count: 2 },
     passengers: [
-      {
-        request_id: request.id,
-        name: request.requestor_name,
-        passenger_count: request.passenger_count,
-        note: request.note,
-        requested_pickup_at: request.pickup_at,
-        pickup_stop_sequence: 1,
-        dropoff_stop_sequence: 2,
-        outcome: "pending",
-        outcome_at: null,
-        picked_up_at: null,
-      },
+      { ...buildPassenger(requestor_name, 1, 2), request_id: id, passenger_count, requested_pickup_at: pickup_at },
     ],
     ...overrides,
-  };
+  });
 }
 
 /** A trip on its way to the first stop, which it is expected to reach at 07:48. */

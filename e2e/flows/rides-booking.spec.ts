@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import { pressButton, pressButtons } from "../support/buttons";
 import { expect, getVisibleText, test } from "../support/fixtures";
 import { createAssignedTrip, createStartedTrip, recordArrival, recordOutcome } from "../support/rides";
 
@@ -12,10 +13,10 @@ async function selectLocation(page: Page, fieldLabel: string, locationName: stri
 
 async function submitRequest(page: Page, pickupName: string, dropoffName: string) {
   await getVisibleText(page, "No requests yet — create one").waitFor();
-  await page.getByRole("button", { name: "New request" }).click();
+  await pressButton(page, "New request");
   await selectLocation(page, "Pickup", pickupName);
   await selectLocation(page, "Drop-off", dropoffName);
-  await page.getByRole("button", { name: "Request ride" }).click();
+  await pressButton(page, "Request ride");
 }
 
 test("a booked ride is submitted and appears in the planner's queue", async ({ hub, openPhone }) => {
@@ -45,12 +46,11 @@ test("the same pickup and drop-off is blocked with a message", async ({ hub, ope
 test("cancelling an assigned ride moves it to Past and cancels its trip", async ({ hub, openPhone }) => {
   const { requestor, planner, trip } = await createAssignedTrip(hub);
   const page = await openPhone(requestor);
-  await page.getByRole("button", { name: "Assigned" }).click();
+  await pressButton(page, /^Assigned/i);
 
-  await page.getByRole("button", { name: "Cancel ride" }).click();
-  await page.getByRole("button", { name: "Yes, cancel it" }).click();
+  await pressButtons(page, "Cancel ride", "Yes, cancel it");
   await getVisibleText(page, "This ride was cancelled").waitFor();
-  await page.getByRole("button", { name: "Back" }).click();
+  await pressButton(page, "Back");
 
   await expect(getVisibleText(page, /· Cancelled$/)).toBeVisible();
   expect((await planner.api.get(`/trips/${trip.id}`)).status).toBe("cancelled");
@@ -64,8 +64,7 @@ test("Book again repeats a completed ride in two taps", async ({ hub, openPhone 
   await recordOutcome(testTrip, "dropped");
   const page = await openPhone(testTrip.requestor);
 
-  await page.getByRole("button", { name: "Book again" }).click();
-  await page.getByRole("button", { name: "Request ride" }).click();
+  await pressButtons(page, /^Book again/, "Request ride");
 
   await expect(getVisibleText(page, "1 of 3 open requests")).toBeVisible();
   expect((await testTrip.requestor.api.get("/requests/open")).requests).toMatchObject([

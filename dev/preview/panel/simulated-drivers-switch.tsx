@@ -9,12 +9,12 @@ const STEP_INTERVAL_MS = 5000;
 
 /** Lets someone who is signed in as an employee or a planner watch live tracking without a second phone. */
 export function SimulatedDriversSwitch(): ReactElement {
-  const [isOn, setIsOn] = useState(() => sessionStorage.getItem(STORAGE_KEY) === "true");
+  const [isEnabled, setIsEnabled] = useState(() => sessionStorage.getItem(STORAGE_KEY) === "true");
   const [statusMessage, setStatusMessage] = useState("");
   const [startErrorMessage, setStartErrorMessage] = useState("");
 
   useEffect(() => {
-    if (!isOn) return;
+    if (!isEnabled) return;
     let isStopped = false;
     async function runSteps(): Promise<void> {
       while (!isStopped) {
@@ -26,11 +26,11 @@ export function SimulatedDriversSwitch(): ReactElement {
     return () => {
       isStopped = true;
     };
-  }, [isOn]);
+  }, [isEnabled]);
 
   function toggleSimulation(isChecked: boolean): void {
     sessionStorage.setItem(STORAGE_KEY, String(isChecked));
-    setIsOn(isChecked);
+    setIsEnabled(isChecked);
     setStartErrorMessage("");
     if (isChecked) startNextTrip().catch((error: unknown) => setStartErrorMessage(String(error)));
   }
@@ -38,11 +38,11 @@ export function SimulatedDriversSwitch(): ReactElement {
   return (
     <>
       <label>
-        <input type="checkbox" checked={isOn} onChange={(event) => toggleSimulation(event.target.checked)} /> Simulate
-        the drivers
+        <input type="checkbox" checked={isEnabled} onChange={(event) => toggleSimulation(event.target.checked)} />{" "}
+        Simulate the drivers
       </label>
       <small style={{ maxWidth: 260 }}>
-        {isOn ? statusMessage : "Starts the driver login's next trip, and drives every running trip to its end."}
+        {isEnabled ? statusMessage : "Starts the driver login's next trip, and drives every running trip to its end."}
         <br />
         {startErrorMessage}
       </small>

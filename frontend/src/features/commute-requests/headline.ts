@@ -4,11 +4,11 @@ import type { CommuteRequestDetail, LiveState, Ride } from "@/api/generated";
 import { toCalendarDate } from "@/utils/company-time";
 import { joinDetails } from "@/utils/format-text";
 import { formatDuration, formatRelativeDate, formatShortDateTime, formatTime } from "@/utils/format-time";
+import { countMinutesBetween, countRoundedMinutesBetween } from "@/utils/minutes";
+import { LATENESS_TOLERANCE_MINUTES } from "@/widgets/trip-score/score-text";
 
 import { getRouteStop, getTargetStopKind, type RouteStop } from "./route-stops";
 import { getTrackingStatus } from "./tracking/tracking-status";
-
-const ON_TIME_TOLERANCE_MINUTES = 5;
 
 /** The one fact that the requestor opens a ride for. */
 export interface Headline {
@@ -33,15 +33,15 @@ function buildAssignedHeadline({ pickup_at: requestedAt }: CommuteRequestDetail,
 
 function buildCompletedHeadline(ride: Ride): Headline {
   const droppedAt = ride.outcome_at ?? ride.dropoff_stop.planned_at;
-  const durationMinutes = dayjs(droppedAt).diff(ride.picked_up_at ?? droppedAt, "minute", true);
+  const durationMinutes = countMinutesBetween(ride.picked_up_at ?? droppedAt, droppedAt);
   const detail = durationMinutes >= 1 ? `The ride took ${formatDuration(durationMinutes)}` : undefined;
   return { ...buildTimeHeadline("Dropped off", droppedAt), detail };
 }
 
 function describeDeviation(stop: RouteStop, plannedAt: string): string | undefined {
-  const delayMinutes = dayjs(stop.expectedAt).diff(plannedAt, "minute");
-  if (delayMinutes > ON_TIME_TOLERANCE_MINUTES) return `${formatDuration(delayMinutes)} later than planned`;
-  const isEarlyForPickup = stop.kind === "pickup" && delayMinutes < -ON_TIME_TOLERANCE_MINUTES;
+  const delayMinutes = countRoundedMinutesBetween(plannedAt, stop.expectedAt ?? plannedAt);
+  if (delayMinutes > LATENESS_TOLERANCE_MINUTES) return `${formatDuration(delayMinutes)} later than planned`;
+  const isEarlyForPickup = stop.kind === "pickup" && delayMinutes < -LATENESS_TOLERANCE_MINUTES;
   return isEarlyForPickup ? `It is early. Your pickup stays at ${formatTime(plannedAt)}.` : undefined;
 }
 
@@ -70,7 +70,7 @@ function buildRunningHeadline(
       return { caption, value: formatTime(expectedAt), isOutdated: true };
     }
     case "live": {
-      const remainingMinutes = Math.max(1, dayjs(expectedAt).diff(now, "minute", true));
+      const remainingMinutes = Math.max(1, countMinutesBetween(now, expectedAt));
       const caption = isPickup ? `Arrives at ${name} in` : `You reach ${name} in`;
       return { caption, value: formatDuration(remainingMinutes), detail };
     }

@@ -2,8 +2,7 @@ import type { ReactElement } from "react";
 
 import type { CommuteRequestDetail } from "@/api/generated";
 import { Banner } from "@/components/banner";
-
-import { REQUEST_STATUSES } from "./request-status";
+import { REQUEST_STATUSES } from "@/widgets/request-status";
 
 /** Explains a request that did not follow the usual course. */
 export function StatusBanner({ commuteRequest }: { commuteRequest: CommuteRequestDetail }): ReactElement | null {

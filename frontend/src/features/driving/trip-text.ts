@@ -15,7 +15,7 @@ export function describeBooking({ passenger_count, note }: TripPassenger): strin
 }
 
 /** "3 picked up" or "Drop off 2 · Pick up 1" */
-export function describeStopWork(trip: Trip, stop: TripStop): string {
+export function describeStopOutcomes(trip: Trip, stop: TripStop): string {
   if (stop.is_skipped) return "Skipped · nobody needs this stop";
   const isOpen = trip.status !== "closed";
   if (!isOpen && !stop.arrived_at) return "Not reached";

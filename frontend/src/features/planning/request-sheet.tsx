@@ -20,8 +20,7 @@ import { Timeline, type TimelineStep } from "@/components/timeline";
 import { useShowToast } from "@/components/toast";
 import { formatCount } from "@/utils/format-text";
 import { formatDateTime, formatShortDateTime } from "@/utils/format-time";
-
-const OPEN_STATUSES: RequestStatus[] = ["submitted", "assigned", "in_progress"];
+import { isRequestOpen } from "@/widgets/request-status";
 
 const STEP_BY_STATUS: Record<RequestStatus, TimelineStep> = {
   submitted: { state: "done", title: "Joined the queue" },
@@ -77,7 +76,7 @@ export function RequestSheet({ requestId, onClose }: { requestId: string; onClos
     onClose();
   }
 
-  const cancelButton = commuteRequest && OPEN_STATUSES.includes(commuteRequest.status) && (
+  const cancelButton = commuteRequest && isRequestOpen(commuteRequest) && (
     <Button label="Cancel request" variant="danger" onPress={() => setIsCancelSheetOpen(true)} />
   );
 

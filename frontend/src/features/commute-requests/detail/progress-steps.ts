@@ -1,8 +1,8 @@
 import type { CommuteRequestDetail, RequestStatus, RequestStatusChange } from "@/api/generated";
 import type { TimelineStep } from "@/components/timeline";
 import { formatShortDateTime } from "@/utils/format-time";
+import { isRequestOpen } from "@/widgets/request-status";
 
-import { isRequestOpen } from "../request-status";
 import { STOP_KINDS, type StopKind } from "../route-stops";
 
 export interface ProgressStep extends TimelineStep {

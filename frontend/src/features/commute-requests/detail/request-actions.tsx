@@ -9,9 +9,9 @@ import { ActionBar } from "@/components/screen";
 import { useShowToast } from "@/components/toast";
 import { formatDateTime } from "@/utils/format-time";
 import { playSuccessHaptic } from "@/utils/haptics";
+import { isRequestOpen } from "@/widgets/request-status";
 
 import { openPrefilledRequest } from "../booking/navigation";
-import { isRequestOpen } from "../request-status";
 
 interface CancelSheetProps {
   commuteRequest: CommuteRequestDetail;

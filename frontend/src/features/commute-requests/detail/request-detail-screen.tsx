@@ -17,9 +17,9 @@ import { colors, radius } from "@/theme";
 import { toCalendarDate } from "@/utils/company-time";
 import { formatCount, joinDetails } from "@/utils/format-text";
 import { formatRelativeDate } from "@/utils/format-time";
+import { REQUEST_STATUSES } from "@/widgets/request-status";
 
 import { DriverRow } from "../driver-row";
-import { REQUEST_STATUSES } from "../request-status";
 import { RideHeadline } from "../ride-headline";
 import { StatusBanner } from "../status-banner";
 import { MarkerList } from "../tracking/marker-list";

@@ -1,4 +1,3 @@
-import dayjs from "dayjs";
 import type { ReactElement } from "react";
 
 import type { CommuteRequestDetail } from "@/api/generated";
@@ -10,9 +9,10 @@ import { Timeline, type TimelineStep } from "@/components/timeline";
 import { useNow } from "@/hooks/use-now";
 import { formatCount } from "@/utils/format-text";
 import { formatDuration, formatTime } from "@/utils/format-time";
+import { countMinutesBetween } from "@/utils/minutes";
+import { REQUEST_STATUSES } from "@/widgets/request-status";
 
 import { DriverRow } from "../driver-row";
-import { REQUEST_STATUSES } from "../request-status";
 import { RideHeadline } from "../ride-headline";
 import { getTargetStopKind, type StopKind } from "../route-stops";
 import { StatusBanner } from "../status-banner";
@@ -25,7 +25,7 @@ function describePickup({ status, ride, pickup_at, passenger_count }: CommuteReq
   const pickupAt = ride?.pickup_stop.planned_at ?? pickup_at;
   if (ride?.outcome === "picked_up") return "On board";
   if (status === "in_progress") return `Pickup ${formatTime(pickupAt)}`;
-  const remainingMinutes = dayjs(pickupAt).diff(now, "minute", true);
+  const remainingMinutes = countMinutesBetween(now, pickupAt);
   const hasCountdown = remainingMinutes >= 1 && remainingMinutes <= MAX_COUNTDOWN_MINUTES;
   return hasCountdown ? `In ${formatDuration(remainingMinutes)}` : formatCount(passenger_count, "passenger");
 }

@@ -12,9 +12,9 @@ import { Text } from "@/components/text";
 import { spacing } from "@/theme";
 import { joinDetails } from "@/utils/format-text";
 import { formatDateTime } from "@/utils/format-time";
+import { REQUEST_STATUSES } from "@/widgets/request-status";
 
 import { openPrefilledRequest } from "../booking/navigation";
-import { REQUEST_STATUSES } from "../request-status";
 
 interface RequestRowProps {
   commuteRequest: CommuteRequest;

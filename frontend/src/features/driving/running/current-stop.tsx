@@ -12,7 +12,8 @@ import { countPassengers } from "@/utils/passenger-count";
 import { buildDropoffActions } from "../state/trip-actions";
 import { filterByOutcome, listBoardedDropoffs, listPickups } from "../state/trip-progress";
 import { describePunctuality, describeTimeUntil } from "../trip-text";
-import { DropoffCard, PassengerList, PickupCard } from "./passenger-cards";
+import { DropoffCard, PickupCard } from "./passenger-cards";
+import { PassengerList } from "./passenger-list";
 import { RecordButton } from "./record-button";
 
 interface StopProps {
@@ -39,31 +40,34 @@ function StopHeading({ stop }: { stop: TripStop }): ReactElement {
   );
 }
 
-function describeMarking(stop: TripStop, passengers: TripPassenger[], duePassengers: TripPassenger[]): string {
+function describeMarkedCount(stop: TripStop, passengers: TripPassenger[], unmarkedPassengers: TripPassenger[]): string {
   const bookedPassengers = passengers.filter((passenger) => passenger.outcome !== "cancelled");
   if (!stop.arrived_at) return formatCount(countPassengers(bookedPassengers), "passenger");
-  return `${bookedPassengers.length - duePassengers.length} of ${bookedPassengers.length} marked`;
+  return `${bookedPassengers.length - unmarkedPassengers.length} of ${bookedPassengers.length} marked`;
 }
 
 function DropoffSection({ trip, stop }: StopProps): ReactElement | null {
   const passengers = listBoardedDropoffs(trip, stop);
   if (passengers.length === 0) return null;
-  const duePassengers = stop.arrived_at ? filterByOutcome(passengers, "picked_up") : [];
-  const hasSeveral = duePassengers.length > 1;
+  const unmarkedPassengers = stop.arrived_at ? filterByOutcome(passengers, "picked_up") : [];
+  const hasMultipleDropoffs = unmarkedPassengers.length > 1;
   return (
-    <Section title="Drop off here" trailing={describeMarking(stop, passengers, duePassengers)}>
-      {hasSeveral && (
+    <Section title="Drop off here" trailing={describeMarkedCount(stop, passengers, unmarkedPassengers)}>
+      {hasMultipleDropoffs && (
         <RecordButton
           trip={trip}
-          actions={buildDropoffActions(trip, duePassengers)}
-          label={`All ${countPassengers(duePassengers)} dropped off`}
+          actions={buildDropoffActions(trip, unmarkedPassengers)}
+          label={`All ${countPassengers(unmarkedPassengers)} dropped off`}
           icon="checkmark-done"
         />
       )}
-      {duePassengers.map((passenger) => (
-        <DropoffCard key={passenger.request_id} trip={trip} passenger={passenger} isSecondary={hasSeveral} />
+      {unmarkedPassengers.map((passenger) => (
+        <DropoffCard key={passenger.request_id} trip={trip} passenger={passenger} isSecondary={hasMultipleDropoffs} />
       ))}
-      <PassengerList trip={trip} passengers={passengers.filter((passenger) => !duePassengers.includes(passenger))} />
+      <PassengerList
+        trip={trip}
+        passengers={passengers.filter((passenger) => !unmarkedPassengers.includes(passenger))}
+      />
     </Section>
   );
 }
@@ -71,13 +75,16 @@ function DropoffSection({ trip, stop }: StopProps): ReactElement | null {
 function PickupSection({ trip, stop }: StopProps): ReactElement | null {
   const passengers = listPickups(trip, stop);
   if (passengers.length === 0) return null;
-  const duePassengers = stop.arrived_at ? filterByOutcome(passengers, "pending") : [];
+  const unmarkedPassengers = stop.arrived_at ? filterByOutcome(passengers, "pending") : [];
   return (
-    <Section title="Pick up here" trailing={describeMarking(stop, passengers, duePassengers)}>
-      {duePassengers.map((passenger) => (
+    <Section title="Pick up here" trailing={describeMarkedCount(stop, passengers, unmarkedPassengers)}>
+      {unmarkedPassengers.map((passenger) => (
         <PickupCard key={passenger.request_id} trip={trip} passenger={passenger} />
       ))}
-      <PassengerList trip={trip} passengers={passengers.filter((passenger) => !duePassengers.includes(passenger))} />
+      <PassengerList
+        trip={trip}
+        passengers={passengers.filter((passenger) => !unmarkedPassengers.includes(passenger))}
+      />
     </Section>
   );
 }

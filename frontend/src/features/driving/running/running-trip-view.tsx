@@ -11,11 +11,11 @@ import { SharingBanner } from "../sharing/sharing-indicators";
 import { buildArrivalAction } from "../state/trip-actions";
 import { listBoardedDropoffs, listPickups, listUnfinishedStops } from "../state/trip-progress";
 import { TripSyncBanner } from "../trip-sync-banner";
+import { ReassignmentBanner } from "../trip/reassignment-banner";
 import { RouteSection } from "../trip/stop-timeline";
-import { ReassignmentBanner } from "../trip/trip-overview";
 import { CloseTripSheet } from "./close-trip-sheet";
 import { CurrentStop } from "./current-stop";
-import { PassengerList } from "./passenger-cards";
+import { PassengerList } from "./passenger-list";
 import { RecordButton } from "./record-button";
 
 /** Keeps the outcomes of other stops within reach, because they can be corrected until the trip closes. */
@@ -38,13 +38,13 @@ export function RunningTripView({ trip, onRefresh }: { trip: Trip; onRefresh: ()
   // The sheet keeps the trip as it was when opened, so its content does not change while its actions are stored.
   const [closingTrip, setClosingTrip] = useState<Trip | null>(null);
   const [currentStop, followingStop] = listUnfinishedStops(trip);
-  const hasStopAhead = currentStop?.arrived_at === null || followingStop !== undefined;
+  const hasUnreachedStop = currentStop?.arrived_at === null || followingStop !== undefined;
 
   function renderPrimaryAction(): ReactElement {
     if (!currentStop) {
       return <RecordButton trip={trip} actions={[{ type: "close", reason: "" }]} label="Close trip" icon="flag" />;
     }
-    if (!hasStopAhead) {
+    if (!hasUnreachedStop) {
       return <Button label="Close trip" icon="flag" variant="secondary" onPress={() => setClosingTrip(trip)} />;
     }
     const isAtStop = currentStop.arrived_at !== null;
@@ -84,7 +84,9 @@ export function RunningTripView({ trip, onRefresh }: { trip: Trip; onRefresh: ()
         )}
         <RouteSection trip={trip} />
         <MarkedPassengers trip={trip} currentStop={currentStop} />
-        {hasStopAhead && <Button label="Close trip early" variant="secondary" onPress={() => setClosingTrip(trip)} />}
+        {hasUnreachedStop && (
+          <Button label="Close trip early" variant="secondary" onPress={() => setClosingTrip(trip)} />
+        )}
       </ScrollBody>
       <ActionBar>{renderPrimaryAction()}</ActionBar>
       {closingTrip && <CloseTripSheet trip={closingTrip} onClose={() => setClosingTrip(null)} />}

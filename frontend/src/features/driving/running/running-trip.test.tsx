@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { advanceTime, renderApp } from "@/testing/render-app";
+import { pressButton } from "@/testing/user-actions";
 
 import { HEAD_OFFICE, MAIN_STORE, NORTH_CAMP } from "../../../../../dev/in-memory-api/company";
 import { buildPassenger, buildRunningTrip, buildStop, driverTrips } from "../../../../../dev/in-memory-api/driving";
@@ -26,10 +27,7 @@ async function openRunningTrip(overrides = {}) {
 }
 
 async function pressButtons(...labels) {
-  for (const label of labels) {
-    fireEvent.press(await screen.findByLabelText(label));
-    await advanceTime(100);
-  }
+  for (const label of labels) await pressButton(label);
 }
 
 const getServerTrip = () => driverTrips.findRow("driver-trip");

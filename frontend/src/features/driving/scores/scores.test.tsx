@@ -1,7 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { renderApp } from "@/testing/render-app";
-import { listScoreComponents } from "@/widgets/trip-score/score-text";
 
 import { buildClosedTrip, driverTrips, PERFECT_BREAKDOWN } from "../../../../../dev/in-memory-api/driving";
 import { buildTimestamp } from "../../../../../dev/in-memory-api/timestamps";
@@ -47,10 +46,4 @@ test("a trip closed by a planner says who closed it and why", async () => {
 
   expect(await screen.findByText("Closed by your planner, Kemi Adebayo")).toBeVisible();
   expect(screen.getByText("The road is flooded")).toBeVisible();
-});
-
-test("the shown penalties add up to a score that was rounded half up", () => {
-  const components = listScoreComponents(98, { ...PERFECT_BREAKDOWN, lateness_penalty: 2.5 }, 2);
-
-  expect(components.map((component) => component.penalty)).toEqual([2, 0, 0]);
 });

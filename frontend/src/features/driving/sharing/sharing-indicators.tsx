@@ -22,7 +22,7 @@ const PILL_BY_STATUS: Record<SharingStatus, PillProps> = {
   failed: { label: "Not sharing", tone: "danger" },
 };
 
-const ADVICE_BY_STATUS: Partial<Record<SharingStatus, { message: string; buttonLabel: string }>> = {
+const BANNER_BY_STATUS: Partial<Record<SharingStatus, { message: string; buttonLabel: string }>> = {
   noSignal: { message: "No position was sent in the last minute.", buttonLabel: "Retry" },
   failed: { message: "Your passengers cannot follow the vehicle.", buttonLabel: "Turn on" },
 };
@@ -48,8 +48,8 @@ export function SharingBanner(): ReactElement | null {
     else setAccessProblem(access);
   });
 
-  const advice = ADVICE_BY_STATUS[status];
-  if (!advice) return null;
+  const banner = BANNER_BY_STATUS[status];
+  if (!banner) return null;
   const closePrompt = (): void => setAccessProblem(null);
   return (
     <>
@@ -57,9 +57,9 @@ export function SharingBanner(): ReactElement | null {
         tone={PILL_BY_STATUS[status].tone}
         icon="navigate"
         title="Location not shared"
-        message={errorMessage ?? advice.message}
+        message={errorMessage ?? banner.message}
         action={
-          <Button label={advice.buttonLabel} variant="secondary" isCompact isLoading={isRunning} onPress={runAction} />
+          <Button label={banner.buttonLabel} variant="secondary" isCompact isLoading={isRunning} onPress={runAction} />
         }
       />
       {accessProblem && (

@@ -10,9 +10,10 @@ import { spacing } from "@/theme";
 import { formatCount } from "@/utils/format-text";
 
 import { listUnfinishedStops } from "../state/trip-progress";
+import { ReassignmentBanner } from "../trip/reassignment-banner";
 import { StartTripButton } from "../trip/start-trip-button";
 import { StopTimeline } from "../trip/stop-timeline";
-import { ReassignmentBanner, TripOverview } from "../trip/trip-overview";
+import { TripOverview } from "../trip/trip-overview";
 
 // More stops would push the button off the screen.
 const MAX_LISTED_STOP_COUNT = 4;

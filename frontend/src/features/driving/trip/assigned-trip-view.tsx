@@ -5,12 +5,13 @@ import { Card } from "@/components/card";
 import { ActionBar, ScrollBody } from "@/components/screen";
 import { Section } from "@/components/section";
 
-import { PassengerList } from "../running/passenger-cards";
+import { PassengerList } from "../running/passenger-list";
 import { listPickups } from "../state/trip-progress";
 import { TripSyncBanner } from "../trip-sync-banner";
+import { ReassignmentBanner } from "./reassignment-banner";
 import { StartTripButton } from "./start-trip-button";
 import { StopTimeline } from "./stop-timeline";
-import { ReassignmentBanner, TripOverview } from "./trip-overview";
+import { TripOverview } from "./trip-overview";
 
 export function AssignedTripView({ trip, onRefresh }: { trip: Trip; onRefresh: () => unknown }): ReactElement {
   const pickupStops = trip.stops.filter((stop) => listPickups(trip, stop).length > 0);

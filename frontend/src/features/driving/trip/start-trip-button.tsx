@@ -20,7 +20,7 @@ import { startTrip } from "../state/trip-thunks";
 const EARLY_START_THRESHOLD_MINUTES = 60;
 const OFFLINE_HINT = "Starting needs a connection. After that, the trip works offline.";
 
-function findWaitReason(trip: Trip, runningTrip: Trip | undefined, now: Date): string | null {
+function findDisabledReason(trip: Trip, runningTrip: Trip | undefined, now: Date): string | null {
   if (runningTrip) return `Close trip ${runningTrip.reference} before you start this one.`;
   if (now >= new Date(trip.start_available_at)) return null;
   return `You can start this trip from ${formatShortDateTime(trip.start_available_at)}.`;
@@ -31,7 +31,7 @@ export function StartTripButton({ trip, onStarted }: { trip: Trip; onStarted?: (
   const { location, openSettings } = useDeviceServices();
   const isOffline = useIsOffline();
   const now = useNow();
-  const waitReason = findWaitReason(trip, useAppSelector(selectRunningTrip), now);
+  const disabledReason = findDisabledReason(trip, useAppSelector(selectRunningTrip), now);
   const [prompt, setPrompt] = useState<LocationAccessProblem | "earlyStart" | null>(null);
   const closePrompt = (): void => setPrompt(null);
 
@@ -44,7 +44,7 @@ export function StartTripButton({ trip, onStarted }: { trip: Trip; onStarted?: (
 
   const { runAction, isRunning, errorMessage } = useAsyncAction(startWithLocation);
   const remainingMinutes = countMinutesBetween(now, trip.planned_start_at);
-  const hint = waitReason ?? (isOffline && !errorMessage ? OFFLINE_HINT : null);
+  const hint = disabledReason ?? (isOffline && !errorMessage ? OFFLINE_HINT : null);
 
   // Both branches fill one position in the tree, so the sheet stays open when one prompt follows the other.
   function renderPrompt(): ReactElement | null {
@@ -81,7 +81,7 @@ export function StartTripButton({ trip, onStarted }: { trip: Trip; onStarted?: (
         label="Start"
         icon="play"
         isLoading={isRunning}
-        isDisabled={trip.is_reassignment_required || waitReason !== null}
+        isDisabled={trip.is_reassignment_required || disabledReason !== null}
         onPress={remainingMinutes > EARLY_START_THRESHOLD_MINUTES ? () => setPrompt("earlyStart") : runAction}
       />
       {renderPrompt()}

@@ -7,7 +7,7 @@ import { Timeline, type TimelineStep } from "@/components/timeline";
 import { formatTime } from "@/utils/format-time";
 
 import { listUnfinishedStops } from "../state/trip-progress";
-import { describeStopWork } from "../trip-text";
+import { describeStopOutcomes } from "../trip-text";
 
 export function StopTimeline({ trip, stops = trip.stops }: { trip: Trip; stops?: TripStop[] }): ReactElement {
   const [currentStop] = listUnfinishedStops(trip);
@@ -24,7 +24,7 @@ export function StopTimeline({ trip, stops = trip.stops }: { trip: Trip; stops?:
       steps={stops.map((stop) => ({
         state: getStepState(stop),
         title: stop.location.name,
-        subtitle: describeStopWork(trip, stop),
+        subtitle: describeStopOutcomes(trip, stop),
         trailing: stop.is_skipped ? undefined : formatTime(stop.arrived_at ?? stop.planned_at),
       }))}
     />

@@ -6,7 +6,7 @@ import { countRoundedMinutesBetween } from "@/utils/minutes";
 type TimedStop = Pick<ProposedStop, "location" | "planned_at">;
 
 const MAX_SAME_DATE_SHIFT_MINUTES = 18 * 60;
-const MAX_UNREMARKED_WAIT_MINUTES = 15;
+const PICKUP_DELAY_THRESHOLD_MINUTES = 15;
 
 export function toPlannedStop(stop: TimedStop): PlannedStopRequest {
   return { location_id: stop.location.id, planned_at: stop.planned_at };
@@ -48,10 +48,12 @@ export function removeRequestStops(stops: ProposedStop[], requestId: string): Dr
 
 /** Returns a warning if a passenger is picked up before the requested time, or long after it. */
 export function describePickupDeviation(stop: ProposedStop): string | null {
-  const waitMinutes = stop.pickups.map((pickup) =>
+  const delayMinutes = stop.pickups.map((pickup) =>
     countRoundedMinutesBetween(pickup.requested_pickup_at, stop.planned_at),
   );
-  const [minWaitMinutes, maxWaitMinutes] = [Math.min(0, ...waitMinutes), Math.max(0, ...waitMinutes)];
-  if (minWaitMinutes < 0) return `${formatDuration(-minWaitMinutes)} earlier than asked`;
-  return maxWaitMinutes > MAX_UNREMARKED_WAIT_MINUTES ? `${formatDuration(maxWaitMinutes)} later than asked` : null;
+  const [minDelayMinutes, maxDelayMinutes] = [Math.min(0, ...delayMinutes), Math.max(0, ...delayMinutes)];
+  if (minDelayMinutes < 0) return `${formatDuration(-minDelayMinutes)} earlier than asked`;
+  return maxDelayMinutes > PICKUP_DELAY_THRESHOLD_MINUTES
+    ? `${formatDuration(maxDelayMinutes)} later than asked`
+    : null;
 }

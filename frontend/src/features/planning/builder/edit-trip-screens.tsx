@@ -10,8 +10,9 @@ import {
 } from "@/api/generated";
 
 import { TripStops } from "../trips/trip-stops";
+import { BuilderPlaceholder } from "./builder-placeholder";
 import { toPlannedStop } from "./draft-stops";
-import { BuilderPlaceholder, TripBuilder } from "./trip-builder";
+import { TripBuilder } from "./trip-builder";
 
 interface TripEditorProps {
   title: string;

@@ -5,8 +5,9 @@ import { useState, type ReactElement } from "react";
 import { useCreateTripMutation, useGetSuggestionRunQuery } from "@/api/generated";
 import { getNow } from "@/utils/clock";
 
+import { BuilderPlaceholder } from "./builder-placeholder";
 import { buildSuggestionValues } from "./suggestion-values";
-import { BuilderPlaceholder, TripBuilder } from "./trip-builder";
+import { TripBuilder } from "./trip-builder";
 
 export function NewTripScreen(): ReactElement {
   const { requestIds = "" } = useLocalSearchParams<{ requestIds?: string }>();

@@ -17,7 +17,7 @@ import { formatTime } from "@/utils/format-time";
 import { countRoundedMinutesBetween } from "@/utils/minutes";
 import { TimePicker } from "@/widgets/date-time-fields";
 
-import { describeStopCounts } from "../wording";
+import { describeStopCounts } from "../trip-text";
 import { describePickupDeviation, moveStop, setStopTime } from "./draft-stops";
 
 // In a narrower window, the stop's name needs the space of its number.

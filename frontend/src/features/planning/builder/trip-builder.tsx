@@ -4,17 +4,15 @@ import type { Trip, TripPlanRequest, TripProposal } from "@/api/generated";
 import { Button } from "@/components/button";
 import { DiscardGuard } from "@/components/discard-guard";
 import { ErrorMessage } from "@/components/field";
-import type { QueryState } from "@/components/query-state";
 import { QueryView } from "@/components/query-view";
 import { ActionBar, Screen } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
-import { StateMessage } from "@/components/state-message";
 import { useShowToast } from "@/components/toast";
 import { formatCount, joinDetails } from "@/utils/format-text";
 import { playSuccessHaptic } from "@/utils/haptics";
 import { navigateBack } from "@/utils/navigation";
 
-import { formatStopPeriod } from "../wording";
+import { formatStopPeriod } from "../trip-text";
 import { TripFields } from "./trip-fields";
 import type { TripFormValues } from "./trip-form";
 import { useTripForm } from "./use-trip-form";
@@ -66,33 +64,6 @@ export function TripBuilder({ title, tripId, defaultValues, saveTrip, fixedRoute
         )}
       </QueryView>
       <DiscardGuard hasUnsavedChanges={form.hasUnsavedChanges} />
-    </Screen>
-  );
-}
-
-interface BuilderPlaceholderProps {
-  title: string;
-  /** Loads the record that the builder starts from. */
-  query: QueryState<unknown>;
-  /** Shown once `query` has loaded a record that cannot be edited. */
-  lockedMessage: string;
-}
-
-export function BuilderPlaceholder({ title, query, lockedMessage }: BuilderPlaceholderProps): ReactElement {
-  return (
-    <Screen>
-      <ScreenHeader title={title} />
-      <QueryView query={query} subject="the trip">
-        {() => (
-          <StateMessage
-            icon="lock-closed-outline"
-            tone="neutral"
-            title="This trip can no longer be changed"
-            message={lockedMessage}
-            action={{ label: "Go back", variant: "secondary", onPress: navigateBack }}
-          />
-        )}
-      </QueryView>
     </Screen>
   );
 }

@@ -13,7 +13,7 @@ import { countPassengers } from "@/utils/passenger-count";
 import { useGetTripProposalQuery } from "../builder/proposal-api";
 import { buildRouteMarkers } from "../map/markers";
 import { MapPane } from "../map/map-pane";
-import { describeStopCounts, formatStopPeriod } from "../wording";
+import { describeStopCounts, formatStopPeriod } from "../trip-text";
 
 /** One marker for each pickup location, with the number of people who wait there. */
 function buildPickupMarkers(commuteRequests: CommuteRequest[]): MapStop[] {

@@ -33,7 +33,7 @@ export function RunResult({ query, run, restartAction }: RunResultProps): ReactE
   const pendingIds = suggestions.filter(isPending).map(({ id }) => id);
   const selectedIds = pendingIds.filter((id) => !excludedIds.includes(id));
   const refusedSuggestions = suggestions.filter(isRefused);
-  const isChoosing = selectedIds.length > 0 || (pendingIds.length > 0 && suggestions.every(isPending));
+  const isCreateButtonShown = selectedIds.length > 0 || (pendingIds.length > 0 && suggestions.every(isPending));
   const creation = useTripCreation(run.id);
 
   function renderRow(suggestion: TripSuggestion): ReactElement {
@@ -69,7 +69,7 @@ export function RunResult({ query, run, restartAction }: RunResultProps): ReactE
   }
 
   function renderAction(): ReactNode {
-    if (isChoosing) {
+    if (isCreateButtonShown) {
       return (
         <Button
           label={
@@ -99,7 +99,7 @@ export function RunResult({ query, run, restartAction }: RunResultProps): ReactE
         }}
       />
       <ActionBar>
-        {isChoosing && <ErrorMessage message={creation.errorMessage} />}
+        {isCreateButtonShown && <ErrorMessage message={creation.errorMessage} />}
         {renderAction()}
       </ActionBar>
     </>

@@ -16,7 +16,7 @@ import { Touchable } from "@/components/touchable";
 import { spacing } from "@/theme";
 import { joinDetails } from "@/utils/format-text";
 
-import { describeSeatUse, formatStopPeriod } from "../wording";
+import { describeSeatUse, formatStopPeriod } from "../trip-text";
 
 interface SuggestionCardProps {
   suggestion: TripSuggestion;

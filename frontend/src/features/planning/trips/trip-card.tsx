@@ -13,7 +13,7 @@ import { useNow } from "@/hooks/use-now";
 import { joinDetails } from "@/utils/format-text";
 import { formatShortDateTime, formatTime } from "@/utils/format-time";
 
-import { describeSeatUse } from "../wording";
+import { describeSeatUse } from "../trip-text";
 import { describeProgress, getTripPill, isTripRunning } from "./trip-status";
 
 function describeTrip(trip: TripSummary, now: Date): string {

@@ -11,7 +11,7 @@ import { Section } from "@/components/section";
 import { formatCount, joinDetails } from "@/utils/format-text";
 import { VEHICLE_TYPES } from "@/widgets/vehicle-types";
 
-import { describeSeatUse } from "../wording";
+import { describeSeatUse } from "../trip-text";
 import { CancelTripButton } from "./trip-actions";
 import { TripPassengers } from "./trip-passengers";
 import { TripScore } from "./trip-score";

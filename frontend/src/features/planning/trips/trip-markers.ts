@@ -6,7 +6,7 @@ import { VEHICLE_TYPES } from "@/widgets/vehicle-types";
 import { buildRouteMarkers, type MapMarkers, type VehicleMarker } from "../map/markers";
 import { getTripPill } from "./trip-status";
 
-function buildVehicleMarker(trip: TripSummary, isMuted: boolean): VehicleMarker | null {
+function buildVehicleMarker(trip: TripSummary, isOtherTripSelected: boolean): VehicleMarker | null {
   if (!trip.position) return null;
   const { next_stop } = trip.route;
   const arrival =
@@ -20,7 +20,7 @@ function buildVehicleMarker(trip: TripSummary, isMuted: boolean): VehicleMarker 
     plate: trip.vehicle.plate,
     description,
     icon: VEHICLE_TYPES[trip.vehicle.type].icon,
-    tone: isMuted && trip.attention_reasons.length === 0 ? "neutral" : tone,
+    tone: isOtherTripSelected && trip.attention_reasons.length === 0 ? "neutral" : tone,
   };
 }
 

@@ -20,7 +20,7 @@ const PILL_BY_OUTCOME: Record<PassengerOutcome, PillProps> = {
 function getPassengerPill({ status }: Trip, { outcome }: TripPassenger): PillProps {
   const hasTripEnded = status === "closed" || status === "cancelled";
   const isUndelivered = outcome === "pending" || outcome === "picked_up";
-  return hasTripEnded && isUndelivered ? { label: "Requeued", tone: "warning" } : PILL_BY_OUTCOME[outcome];
+  return hasTripEnded && isUndelivered ? { label: "Back in queue", tone: "warning" } : PILL_BY_OUTCOME[outcome];
 }
 
 function describeRide({ stops }: Trip, passenger: TripPassenger): string {

@@ -9,7 +9,7 @@ import { Timeline, type TimelineStep } from "@/components/timeline";
 import { toCalendarDate } from "@/utils/company-time";
 import { formatRelativeDate, formatTime } from "@/utils/format-time";
 
-import { describeStopCounts } from "../wording";
+import { describeStopCounts } from "../trip-text";
 
 function getStopState(trip: Trip, stop: TripStop): TimelineStep["state"] {
   if (stop.arrived_at) return "done";

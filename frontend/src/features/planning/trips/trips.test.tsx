@@ -4,6 +4,7 @@ import { emitSocketEvent } from "@/testing/fake-socket";
 import { advanceTime, renderApp } from "@/testing/render-app";
 
 import { TRUCK, VAN } from "../../../../../dev/in-memory-api/company";
+import { PERFECT_BREAKDOWN } from "../../../../../dev/in-memory-api/driving";
 import { hubTrips } from "../../../../../dev/in-memory-api/planning";
 import { buildHubTrip, buildRunningHubTrip } from "../../../../../dev/in-memory-api/planning-samples";
 import { listReceivedRequests } from "../../../../../dev/in-memory-api/server";
@@ -124,19 +125,7 @@ test("closing a trip sends the reason", async () => {
 });
 
 test("a closed trip shows its score and its penalties", async () => {
-  const score_breakdown = {
-    mean_lateness_minutes: 8,
-    lateness_penalty: 6,
-    overspeed_sample_count: 0,
-    overspeed_penalty: 0,
-    max_speed_kmh: null,
-    max_speed_at: null,
-    unmarked_passenger_count: 0,
-    unmarked_penalty: 0,
-    tracked_ratio: 1,
-    closed_by_name: "Samuel Adeyemi",
-    is_closed_by_planner: false,
-  };
+  const score_breakdown = { ...PERFECT_BREAKDOWN, mean_lateness_minutes: 8, lateness_penalty: 6 };
   hubTrips.saveRows(buildHubTrip({ status: "closed", score: 94, score_breakdown }));
 
   await renderApp(TRIP_URL, { login: "planner" });
