@@ -1,5 +1,6 @@
 import { pressButton } from "../support/buttons";
 import { expect, getVisibleText, test } from "../support/fixtures";
+import { dropNextReply } from "../support/lost-replies";
 import { chooseVehicle, createQueuedRequests, openQueuedDate, selectRequests } from "../support/planning";
 import { createAssignedTrip, createRequest, createStartedTrip, uploadPosition } from "../support/rides";
 
@@ -20,6 +21,25 @@ test("a planner pools two requests into a trip with the preselected vehicle and 
   expect((await planner.api.get("/trips")).results).toMatchObject([
     { status: "assigned", passenger_count: 3, vehicle: { id: van.id }, driver: { id: driver.id } },
   ]);
+});
+
+test("a trip that is changed after a lost reply is saved once, with the change", async ({ hub, openPhone }) => {
+  const [planner, driver] = await Promise.all([hub.createUser("planner"), hub.createUser("driver")]);
+  const [van, bus] = await Promise.all([hub.createVehicle(), hub.createVehicle({ type: "bus", seat_count: 30 })]);
+  const commuteRequest = await createRequest(hub, await hub.createUser("requestor"));
+  const page = await openPhone(planner);
+  await page.goto(`/trip/new?requestIds=${commuteRequest.id}`);
+  await getVisibleText(page, van.plate).waitFor();
+  await getVisibleText(page, driver.name).waitFor();
+  await dropNextReply(page, /\/trips$/);
+  await pressButton(page, "Save and notify");
+  await page.getByRole("alert").waitFor();
+
+  await chooseVehicle(page, bus.plate);
+  await pressButton(page, "Save and notify");
+
+  await expect(getVisibleText(page, "No requests waiting")).toBeVisible();
+  expect((await planner.api.get("/trips")).results).toMatchObject([{ vehicle: { id: bus.id } }]);
 });
 
 test("a trip for 8 passengers in a 6-seat van is refused", async ({ hub, openPhone }) => {

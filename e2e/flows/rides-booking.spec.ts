@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { pressButton, pressButtons } from "../support/buttons";
 import { expect, getVisibleText, test } from "../support/fixtures";
+import { dropNextReply } from "../support/lost-replies";
 import { createAssignedTrip, createStartedTrip, recordArrival, recordOutcome } from "../support/rides";
 
 async function selectLocation(page: Page, fieldLabel: string, locationName: string) {
@@ -41,6 +42,19 @@ test("the same pickup and drop-off is blocked with a message", async ({ hub, ope
 
   await expect(getVisibleText(page, "Pickup and drop-off must be different locations.")).toBeVisible();
   expect((await requestor.api.get("/requests/open")).requests).toEqual([]);
+});
+
+test("a request that is changed after a lost reply opens the stored ride", async ({ hub, openPhone }) => {
+  const requestor = await hub.createUser("requestor");
+  const page = await openPhone(requestor);
+  await dropNextReply(page, /\/requests$/);
+  await submitRequest(page, hub.camp.name, hub.office.name);
+  await page.getByRole("alert").waitFor();
+
+  await pressButtons(page, "Add a seat", "Retry");
+
+  await expect(page.getByRole("heading", { name: "Your ride" })).toBeVisible();
+  expect((await requestor.api.get("/requests/open")).requests).toMatchObject([{ passenger_count: 1 }]);
 });
 
 test("cancelling an assigned ride moves it to Past and cancels its trip", async ({ hub, openPhone }) => {

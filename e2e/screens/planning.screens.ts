@@ -32,6 +32,10 @@ async function openTrip(page: Page, scope: string, plate: string | RegExp) {
   await getVisibleText(page, "Stops").waitFor();
 }
 
+function openAssignedTrip(page: Page) {
+  return openTrip(page, "Upcoming", "KT 551 BS");
+}
+
 /** Reloads a run in a state that the seed does not produce, or that passes too quickly to capture. */
 async function reloadRun(page: Page, getOverrides: (run: SuggestionRun) => Partial<SuggestionRun>) {
   const runPath = `/suggestion-runs/${page.url().split("/").at(-1)}`;
@@ -78,6 +82,7 @@ describeScreen("trip-builder", {
         await page.getByRole("alert").waitFor();
       },
     },
+    vehicles: { act: (page) => pressButton(page, /\d seats · /) },
     requests: { act: (page) => page.getByRole("button", { name: "Add a request" }).scrollIntoViewIfNeeded() },
     "add-request": { act: (page) => pressButton(page, "Add a request") },
   },
@@ -92,6 +97,12 @@ describeScreen("suggested-trips", {
   },
   dataStates: LIST_STATES,
   otherStates: {
+    builder: {
+      async act(page) {
+        await getVisibleText(page, /^KT \d+ \w+$/).click();
+        await page.getByLabel("Capacity used").waitFor();
+      },
+    },
     solving: { act: (page) => reloadRun(page, () => ({ status: "solving", progress_percent: 60 })) },
     failed: { act: (page) => reloadRun(page, () => ({ status: "failed" })) },
     "refused-and-unplaced": {
@@ -137,11 +148,9 @@ describeScreen("planner-trip", {
   otherStates: {
     close: { act: (page) => pressButton(page, "Close trip") },
     closed: { open: (page) => openTrip(page, "Closed", /^KT \d+ \w+$/) },
-    assigned: { open: (page) => openTrip(page, "Upcoming", "KT 551 BS") },
-    reassign: { open: (page) => openTrip(page, "Upcoming", "KT 551 BS"), act: (page) => pressButton(page, "Reassign") },
-    cancel: {
-      open: (page) => openTrip(page, "Upcoming", "KT 551 BS"),
-      act: (page) => pressButton(page, "Cancel trip"),
-    },
+    assigned: { open: openAssignedTrip },
+    edit: { open: openAssignedTrip, act: (page) => pressButton(page, "Edit trip") },
+    reassign: { open: openAssignedTrip, act: (page) => pressButton(page, "Reassign") },
+    cancel: { open: openAssignedTrip, act: (page) => pressButton(page, "Cancel trip") },
   },
 });

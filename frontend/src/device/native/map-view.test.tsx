@@ -77,6 +77,17 @@ test.each([
   expect(mockFitToCoordinates).toHaveBeenCalledTimes(expectedFitCount);
 });
 
+test("Recentre fits a panned map to its markers again", async () => {
+  render(buildMap());
+  fireEvent(screen.getByTestId("google-map"), "mapLoaded");
+  fireEvent(screen.getByTestId("google-map"), "regionChangeComplete", {}, { isGesture: true });
+  mockFitToCoordinates.mockClear();
+
+  fireEvent.press(await screen.findByRole("button", { name: "Recentre the map" }));
+
+  expect(mockFitToCoordinates).toHaveBeenCalledTimes(1);
+});
+
 test("a marker stops tracking view changes once it is drawn", () => {
   render(buildMap());
 

@@ -3,7 +3,8 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from "
 import { StyleSheet, View } from "react-native";
 import GoogleMap, { Polyline, PROVIDER_GOOGLE, type MapStyleElement } from "react-native-maps";
 
-import { colors } from "@/theme";
+import { IconButton } from "@/components/icon-button";
+import { colors, spacing } from "@/theme";
 
 import type { MapViewProps } from "../device-services";
 import { StopMarker, VehicleMarker } from "./native-markers";
@@ -63,7 +64,8 @@ export function NativeMapView({
   // The map follows moving vehicles until the user pans it, and again once it shows other markers.
   const markerIds = markers.map((marker) => marker.id).join();
   const [pannedMarkerIds, setPannedMarkerIds] = useState<string>();
-  const isFollowing = isLoaded && pannedMarkerIds !== markerIds;
+  const isPanned = pannedMarkerIds === markerIds;
+  const isFollowing = isLoaded && !isPanned;
   const coordinatesKey = JSON.stringify(markers.map((marker) => marker.coordinate));
   useEffect(() => {
     if (isFollowing) fitMarkers();
@@ -95,8 +97,20 @@ export function NativeMapView({
           <VehicleMarker key={vehicle.id} vehicle={vehicle} onPress={() => onVehiclePress?.(vehicle.id)} />
         ))}
       </GoogleMap>
+      {isPanned && (
+        <View style={styles.recenterButton}>
+          <IconButton
+            icon="locate"
+            accessibilityLabel="Recentre the map"
+            onPress={() => setPannedMarkerIds(undefined)}
+          />
+        </View>
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ map: { flex: 1 } });
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+  recenterButton: { position: "absolute", right: spacing.lg, bottom: spacing.lg },
+});

@@ -1,17 +1,26 @@
 import { useState, type ReactElement } from "react";
 
-import { api, useListDriverOptionsQuery, type DriverSummary, type ListDriverOptionsApiArg } from "@/api/generated";
+import {
+  api,
+  useListDriverOptionsQuery,
+  type DriverOption,
+  type DriverSummary,
+  type ListDriverOptionsApiArg,
+} from "@/api/generated";
 import { usePagedQuery } from "@/api/paging";
 import { Avatar, Badge } from "@/components/badge";
 import { PickerSheet } from "@/components/picker-sheet";
+import type { QueryState } from "@/components/query-state";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { joinDetails } from "@/utils/format-text";
 
 import { AssignmentCard } from "./assignment-card";
 import { describeAvailability, describeAvailableCount } from "./describe-availability";
 
+type Period = Pick<ListDriverOptionsApiArg, "startsAt" | "endsAt" | "excludedId">;
+
 interface DriverFieldProps {
-  period: Pick<ListDriverOptionsApiArg, "startsAt" | "endsAt" | "excludedId">;
+  period: Period;
   value: DriverSummary | null;
   onChange: (driver: DriverSummary) => void;
   /** Follows the availability, such as "score 97". */
@@ -19,11 +28,40 @@ interface DriverFieldProps {
   errorMessage?: string;
 }
 
+function useDriverOptions(period: Period, search = ""): QueryState<DriverOption[]> {
+  return usePagedQuery(api.endpoints.listDriverOptions, { ...period, search }, { topics: ["availability"] });
+}
+
+function DriverPicker({ period, value, onChange, onClose }: DriverFieldProps & { onClose: () => void }): ReactElement {
+  const [searchText, setSearchText] = useState("");
+  const query = useDriverOptions(period, useDebouncedValue(searchText));
+  return (
+    <PickerSheet
+      title="Driver"
+      subject="the drivers"
+      query={query}
+      selectedIds={value ? [value.id] : []}
+      search={{ placeholder: "Search drivers", value: searchText, onChange: setSearchText }}
+      emptyState={{
+        icon: "people-outline",
+        title: "No drivers yet",
+        message: "An administrator gives users the driver role.",
+      }}
+      onSelect={onChange}
+      onClose={onClose}
+      describeOption={(option) => ({
+        title: option.name,
+        subtitle: joinDetails(describeAvailability(option), option.hub_name),
+        leading: <Avatar name={option.name} tone={option.unavailable_reason ? "neutral" : undefined} />,
+        isDisabled: option.unavailable_reason !== null,
+      })}
+    />
+  );
+}
+
 export function DriverField({ period, value, onChange, note, errorMessage }: DriverFieldProps): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const [searchText, setSearchText] = useState("");
-  const search = useDebouncedValue(isPickerOpen ? searchText : "");
-  const query = usePagedQuery(api.endpoints.listDriverOptions, { ...period, search }, { topics: ["availability"] });
+  const query = useDriverOptions(period);
   const selectedOption = useListDriverOptionsQuery({ ...period, optionId: value?.id }, { skip: !value }).currentData
     ?.results[0];
 
@@ -40,26 +78,7 @@ export function DriverField({ period, value, onChange, note, errorMessage }: Dri
         onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (
-        <PickerSheet
-          title="Driver"
-          subject="the drivers"
-          query={query}
-          selectedIds={value ? [value.id] : []}
-          search={{ placeholder: "Search drivers", value: searchText, onChange: setSearchText }}
-          emptyState={{
-            icon: "people-outline",
-            title: "No drivers yet",
-            message: "An administrator gives users the driver role.",
-          }}
-          onSelect={onChange}
-          onClose={() => setIsPickerOpen(false)}
-          describeOption={(option) => ({
-            title: option.name,
-            subtitle: joinDetails(describeAvailability(option), option.hub_name),
-            leading: <Avatar name={option.name} tone={option.unavailable_reason ? "neutral" : undefined} />,
-            isDisabled: option.unavailable_reason !== null,
-          })}
-        />
+        <DriverPicker period={period} value={value} onChange={onChange} onClose={() => setIsPickerOpen(false)} />
       )}
     </>
   );

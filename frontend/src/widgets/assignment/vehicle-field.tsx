@@ -1,9 +1,16 @@
 import { useState, type ReactElement } from "react";
 
-import { api, useListVehicleOptionsQuery, type ListVehicleOptionsApiArg, type VehicleSummary } from "@/api/generated";
+import {
+  api,
+  useListVehicleOptionsQuery,
+  type ListVehicleOptionsApiArg,
+  type VehicleOption,
+  type VehicleSummary,
+} from "@/api/generated";
 import { usePagedQuery } from "@/api/paging";
 import { Badge } from "@/components/badge";
 import { PickerSheet } from "@/components/picker-sheet";
+import type { QueryState } from "@/components/query-state";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { formatCount, formatNumber, joinDetails } from "@/utils/format-text";
 
@@ -39,15 +46,44 @@ function getLoadFraction(
   return weightKg ? weightKg / vehicle.payload_kg : undefined;
 }
 
+function useVehicleOptions(requirements: VehicleRequirements, search = ""): QueryState<VehicleOption[]> {
+  return usePagedQuery(api.endpoints.listVehicleOptions, { ...requirements, search }, { topics: ["availability"] });
+}
+
+function VehiclePicker({
+  requirements,
+  value,
+  onChange,
+  onClose,
+}: VehicleFieldProps & { onClose: () => void }): ReactElement {
+  const [searchText, setSearchText] = useState("");
+  const query = useVehicleOptions(requirements, useDebouncedValue(searchText));
+  return (
+    <PickerSheet
+      title="Vehicle"
+      subject="the vehicles"
+      query={query}
+      selectedIds={value ? [value.id] : []}
+      search={{ placeholder: "Search by plate", value: searchText, onChange: setSearchText }}
+      emptyState={{ icon: "bus-outline", title: "No vehicles yet", message: "An administrator adds the fleet." }}
+      onSelect={onChange}
+      onClose={onClose}
+      describeOption={(option) => ({
+        title: option.plate,
+        subtitle: `${joinDetails(describeCapacity(option, requirements), option.hub_name)}\n${describeAvailability(option)}`,
+        leading: (
+          <Badge icon={VEHICLE_TYPES[option.type].icon} tone={option.unavailable_reason ? "danger" : "violet"} />
+        ),
+        // A vehicle that is too small can be chosen, because the planner may reduce the load next.
+        isDisabled: option.unavailable_reason === "busy" || option.unavailable_reason === "out_of_service",
+      })}
+    />
+  );
+}
+
 export function VehicleField({ requirements, value, onChange, errorMessage }: VehicleFieldProps): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const [searchText, setSearchText] = useState("");
-  const search = useDebouncedValue(isPickerOpen ? searchText : "");
-  const query = usePagedQuery(
-    api.endpoints.listVehicleOptions,
-    { ...requirements, search },
-    { topics: ["availability"] },
-  );
+  const query = useVehicleOptions(requirements);
   const selectedOption = useListVehicleOptionsQuery({ ...requirements, optionId: value?.id }, { skip: !value })
     .currentData?.results[0];
 
@@ -73,24 +109,11 @@ export function VehicleField({ requirements, value, onChange, errorMessage }: Ve
         onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (
-        <PickerSheet
-          title="Vehicle"
-          subject="the vehicles"
-          query={query}
-          selectedIds={value ? [value.id] : []}
-          search={{ placeholder: "Search by plate", value: searchText, onChange: setSearchText }}
-          emptyState={{ icon: "bus-outline", title: "No vehicles yet", message: "An administrator adds the fleet." }}
-          onSelect={onChange}
+        <VehiclePicker
+          requirements={requirements}
+          value={value}
+          onChange={onChange}
           onClose={() => setIsPickerOpen(false)}
-          describeOption={(option) => ({
-            title: option.plate,
-            subtitle: `${joinDetails(describeCapacity(option, requirements), option.hub_name)}\n${describeAvailability(option)}`,
-            leading: (
-              <Badge icon={VEHICLE_TYPES[option.type].icon} tone={option.unavailable_reason ? "danger" : "violet"} />
-            ),
-            // A vehicle that is too small can be chosen, because the planner may reduce the load next.
-            isDisabled: option.unavailable_reason === "busy" || option.unavailable_reason === "out_of_service",
-          })}
         />
       )}
     </>

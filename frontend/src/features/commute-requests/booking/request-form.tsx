@@ -1,9 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { randomUUID } from "expo-crypto";
+import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { Controller, useForm, useWatch } from "react-hook-form";
 
 import { useCreateRequestMutation, useListOpenRequestsQuery } from "@/api/generated";
+import { isIdConflict } from "@/api/id-conflict";
 import { useFormSubmit } from "@/api/use-form-submit";
 import { Button } from "@/components/button";
 import { DiscardGuard } from "@/components/discard-guard";
@@ -47,12 +49,23 @@ export function RequestForm({ initialValues }: { initialValues: RequestFormValue
     if (isSubmitted || (route.pickup && route.dropoff)) void form.trigger(["pickup", "dropoff"]);
   }
 
+  /** A request cannot be updated, so values that changed after a lost reply cannot be saved. */
+  function openStoredRequest(): void {
+    const message = "Your later changes were not saved.";
+    showToast({ tone: "warning", icon: "alert-circle", title: "This ride was already requested", message });
+    router.replace(`/request/${requestId}`);
+  }
+
   async function saveRequest({ pickup, dropoff, ...values }: ValidRequestValues): Promise<void> {
     const body = { ...values, id: requestId, pickup_location_id: pickup.id, dropoff_location_id: dropoff.id };
-    const savedRequest = await createRequest({ commuteRequestCreateRequest: body }).unwrap();
+    try {
+      await createRequest({ commuteRequestCreateRequest: body }).unwrap();
+    } catch (error) {
+      if (isIdConflict(error)) return openStoredRequest();
+      throw error;
+    }
     playSuccessHaptic();
-    const message = `${formatDateTime(savedRequest.pickup_at)} from ${savedRequest.pickup_location.name}`;
-    showToast({ title: "Ride requested", message });
+    showToast({ title: "Ride requested", message: `${formatDateTime(values.pickup_at)} from ${pickup.name}` });
     navigateToTab("/rides");
   }
 

@@ -88,6 +88,14 @@ test("Start is disabled until the server's start time", async () => {
   expect(screen.getByText("You can start this trip from 09:00.")).toBeVisible();
 });
 
+test("a trip that is days ahead shows no countdown", async () => {
+  const times = { planned_start_at: "2027-01-11T19:00:00+05:30", start_available_at: "2027-01-11T07:00:00+05:30" };
+
+  await openTrip(buildAssignedTrip(times), "/driver-trip/driver-trip");
+
+  expect(screen.getByText("Assigned")).toBeVisible();
+});
+
 test("Start is disabled while another trip is running", async () => {
   driverTrips.saveRows(buildRunningTrip({ id: "other-trip", reference: "T-2304" }));
 

@@ -15,6 +15,7 @@ import { describeTimeUntil } from "../trip-text";
 
 function getStatusPill(trip: Trip, now: Date, isNext: boolean): PillProps {
   if (trip.status === "in_progress") return { label: "In progress", tone: "accent" };
+  if (now < new Date(trip.start_available_at)) return { label: isNext ? "Next" : "Assigned", tone: "info" };
   const { label, tone } = describeTimeUntil(trip.planned_start_at, now);
   return { label: joinDetails(isNext && "Next", label), tone };
 }

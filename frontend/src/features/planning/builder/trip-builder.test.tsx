@@ -2,6 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { http } from "msw";
 
 import { advanceTime, renderApp } from "@/testing/render-app";
+import { fillField, pressButton } from "@/testing/user-actions";
 
 import {
   DRIVER,
@@ -81,6 +82,20 @@ test("the driver is shown with their average score", async () => {
   await renderBuilder();
 
   expect(await screen.findByText("Free · score 97")).toBeVisible();
+});
+
+test.each([
+  [VAN.plate, "Search by plate"],
+  [DRIVER.name, "Search drivers"],
+])("the picker behind %s opens again without its last search", async (cardTitle, searchLabel) => {
+  await renderBuilder();
+  fireEvent.press(screen.getByText(cardTitle));
+  await fillField(searchLabel, "zzz");
+  await pressButton("Close");
+
+  fireEvent.press(screen.getByText(cardTitle));
+
+  expect(await screen.findByLabelText(searchLabel)).toHaveDisplayValue("");
 });
 
 test("saving an edited trip leaves the builder without asking to discard", async () => {

@@ -6,6 +6,7 @@ import { usePagedQuery } from "@/api/paging";
 import { Banner } from "@/components/banner";
 import { Button } from "@/components/button";
 import { DataList } from "@/components/data-list";
+import { IconButton } from "@/components/icon-button";
 import { Column, Row } from "@/components/layout";
 import { buildCell, buildSection, type ListCell } from "@/components/list-sections";
 import { ActionBar, Screen } from "@/components/screen";
@@ -30,15 +31,21 @@ function openTripBuilder(commuteRequests: CommuteRequest[]): void {
   router.push({ pathname: "/trip/new", params: { requestIds: commuteRequests.map(({ id }) => id).join(",") } });
 }
 
-function SelectionBar({ commuteRequests }: { commuteRequests: CommuteRequest[] }): ReactElement {
+interface SelectionBarProps {
+  commuteRequests: CommuteRequest[];
+  onClear: () => void;
+}
+
+function SelectionBar({ commuteRequests, onClear }: SelectionBarProps): ReactElement {
   return (
     <ActionBar>
-      <Row>
+      <Row gap="sm">
+        <IconButton icon="close" accessibilityLabel="Clear the selection" onPress={onClear} />
         <Column gap="none" isFlexible aria-live="polite">
           <Text variant="strong">{commuteRequests.length} selected</Text>
           <Text variant="caption">{formatCount(countPassengers(commuteRequests), "passenger")}</Text>
         </Column>
-        <Button label="Create trip" icon="add" onPress={() => openTripBuilder(commuteRequests)} />
+        <Button label="Create trip" onPress={() => openTripBuilder(commuteRequests)} />
       </Row>
     </ActionBar>
   );
@@ -63,7 +70,7 @@ export function QueueScreen(): ReactElement {
     () => groupRequestsByHour(commuteRequests ?? [], summary?.hours ?? [], filter.date),
     [commuteRequests, summary, filter.date],
   );
-  const { selectedRequests, toggleRequest } = useRequestSelection(commuteRequests);
+  const { selectedRequests, toggleRequest, clearSelection } = useRequestSelection(commuteRequests);
   const [openRequestId, setOpenRequestId] = useState<string | null>(null);
 
   const renderRequest = (commuteRequest: CommuteRequest): ReactElement => (
@@ -112,7 +119,7 @@ export function QueueScreen(): ReactElement {
           buildCells={buildCells}
           emptyState={buildEmptyQueueState(filter, summary?.days ?? [], setFilter)}
         />
-        {selectedRequests.length > 0 && <SelectionBar commuteRequests={selectedRequests} />}
+        {selectedRequests.length > 0 && <SelectionBar commuteRequests={selectedRequests} onClear={clearSelection} />}
         {openRequestId !== null && <RequestSheet requestId={openRequestId} onClose={() => setOpenRequestId(null)} />}
       </Screen>
     </SplitView>

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { BackHandler, Platform } from "react-native";
 
 import { emitSocketEvent } from "@/testing/fake-socket";
 import { advanceTime, renderApp } from "@/testing/render-app";
@@ -105,6 +106,30 @@ test("a selected request that leaves the queue is deselected", async () => {
   await emitSocketEvent({ type: "changed", topics: ["requests"] });
 
   expect(await screen.findByText("1 selected")).toBeVisible();
+});
+
+test("the selection is cleared in one tap", async () => {
+  await renderQueue();
+  fireEvent.press(await screen.findByText("Ravi Menon"));
+  fireEvent.press(screen.getByText("Grace Obi"));
+
+  fireEvent.press(screen.getByLabelText("Clear the selection"));
+
+  expect(screen.getAllByRole("checkbox", { checked: false })).toHaveLength(2);
+});
+
+test("the back button of Android clears the selection", async () => {
+  await renderQueue();
+  const row = await screen.findByText("Ravi Menon");
+  const addListener = jest.spyOn(BackHandler, "addEventListener");
+  const replacedPlatform = jest.replaceProperty(Platform, "OS", "android");
+  fireEvent.press(row);
+  replacedPlatform.restore();
+
+  const [, handleBackPress] = addListener.mock.lastCall;
+  act(() => void handleBackPress());
+
+  expect(screen.getAllByRole("checkbox", { checked: false })).toHaveLength(2);
 });
 
 test("Create trip opens the builder with only the selected requests", async () => {
