@@ -4,7 +4,7 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { Controller, useForm, useWatch } from "react-hook-form";
 
-import { useCreateRequestMutation, useListOpenRequestsQuery } from "@/api/generated";
+import { useCreateRequestMutation } from "@/api/generated";
 import { isIdConflict } from "@/api/id-conflict";
 import { useFormSubmit } from "@/api/use-form-submit";
 import { Button } from "@/components/button";
@@ -13,12 +13,12 @@ import { ErrorMessage } from "@/components/field";
 import { ActionBar, ScrollBody } from "@/components/screen";
 import { FormTextField } from "@/components/text-field";
 import { useShowToast } from "@/components/toast";
-import { usePollingOptions } from "@/hooks/use-polling-options";
 import { formatDateTime } from "@/utils/format-time";
 import { playSuccessHaptic } from "@/utils/haptics";
 import { MAX_NOTE_LENGTH } from "@/utils/limits";
 import { navigateToTab } from "@/utils/navigation";
 
+import { useOpenRequests } from "../open-requests";
 import { OpenLimitBanner } from "./booking-notices";
 import { PassengerCountField } from "./passenger-count-field";
 import { PickupTimeField } from "./pickup-time-field";
@@ -27,7 +27,7 @@ import { RouteField, type RouteValue } from "./route-field";
 
 /** Returns the limit of open requests if it is reached. A save that timed out may have created `requestId` itself. */
 function useReachedLimit(requestId: string): number | null {
-  const { data } = useListOpenRequestsQuery(undefined, usePollingOptions());
+  const data = useOpenRequests().currentData;
   if (!data) return null;
   const otherRequestCount = data.requests.filter(({ id }) => id !== requestId).length;
   return otherRequestCount >= data.max_open_request_count ? data.max_open_request_count : null;

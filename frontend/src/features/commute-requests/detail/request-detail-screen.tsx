@@ -2,7 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { api, useGetRequestQuery, type CommuteRequestDetail } from "@/api/generated";
+import { useGetRequestQuery, type CommuteRequestDetail } from "@/api/generated";
 import { Card } from "@/components/card";
 import { Divider } from "@/components/layout";
 import { Pill } from "@/components/pill";
@@ -13,6 +13,7 @@ import { Screen, ScrollBody } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
 import { Section } from "@/components/section";
 import { usePollingOptions } from "@/hooks/use-polling-options";
+import { useAppSelector } from "@/hooks/use-store";
 import { colors, radius } from "@/theme";
 import { toCalendarDate } from "@/utils/company-time";
 import { formatCount, joinDetails } from "@/utils/format-text";
@@ -20,6 +21,7 @@ import { formatRelativeDate } from "@/utils/format-time";
 import { REQUEST_STATUSES } from "@/widgets/request-status";
 
 import { DriverRow } from "../driver-row";
+import { selectOpenRequest } from "../open-requests";
 import { RideHeadline } from "../ride-headline";
 import { StatusBanner } from "../status-banner";
 import { MarkerList } from "../tracking/marker-list";
@@ -30,12 +32,10 @@ import { LiveMapScreen } from "./live-map-screen";
 import { RequestActions } from "./request-actions";
 import { BookingSection, ProgressCard } from "./request-sections";
 
-/** Falls back on the home screen's copy, so that an open request appears at once, even without a connection. */
+/** Falls back on the stored snapshot, so that an open request appears at once, even without a connection. */
 function useRequestQuery(requestId: string): QueryState<CommuteRequestDetail> {
   const query = useGetRequestQuery({ requestId }, usePollingOptions());
-  const { openRequest } = api.endpoints.listOpenRequests.useQueryState(undefined, {
-    selectFromResult: ({ data }) => ({ openRequest: data?.requests.find(({ id }) => id === requestId) }),
-  });
+  const openRequest = useAppSelector((state) => selectOpenRequest(state, requestId));
   return { ...query, currentData: query.currentData ?? openRequest };
 }
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { advanceTime, renderApp } from "@/testing/render-app";
 
@@ -78,4 +78,27 @@ test("a ride on the home screen opens without a connection", async () => {
 
   expect(await screen.findByText("Not up to date")).toBeVisible();
   expect(screen.getByText("Trip T-2318")).toBeVisible();
+});
+
+describe("after a restart without a connection", () => {
+  beforeEach(async () => {
+    ownRequests.saveRows(ASSIGNED_REQUEST);
+    const { restartApp } = await renderApp("/rides", { login: "employee" });
+    await screen.findByText("KT 117 VN");
+    setApiFault("offline");
+    await restartApp();
+    await screen.findByText("Not up to date");
+  });
+
+  test("the next ride still shows its vehicle", () => {
+    expect(screen.getByText("KT 117 VN")).toBeVisible();
+  });
+
+  test("the next successful poll removes the warning", async () => {
+    setApiFault("none");
+
+    await advanceTime(10_000);
+
+    await waitFor(() => expect(screen.queryByText("Not up to date")).toBeNull());
+  });
 });

@@ -1,9 +1,10 @@
 import { useEffect, useEffectEvent, useRef } from "react";
 
-import { api, useListOpenRequestsQuery, type CommuteRequest, type CommuteRequestDetail } from "@/api/generated";
+import { api, type CommuteRequest, type CommuteRequestDetail } from "@/api/generated";
 import { usePagedQuery } from "@/api/paging";
 import type { QueryState } from "@/components/query-state";
-import { usePollingOptions } from "@/hooks/use-polling-options";
+
+import { useOpenRequests } from "../open-requests";
 
 export interface Rides {
   /** The request that is in progress, or else the earliest open one. */
@@ -17,7 +18,7 @@ export interface Rides {
 
 /** Polls only the open requests. The past ones can be many pages, and change only when the open ones do. */
 export function useRidesQuery(): QueryState<Rides> {
-  const openQuery = useListOpenRequestsQuery(undefined, usePollingOptions());
+  const openQuery = useOpenRequests();
   const pastQuery = usePagedQuery(api.endpoints.listRequests, { scope: "past" }, { topics: ["requests"] });
   const openRequests = openQuery.currentData?.requests;
 
@@ -49,7 +50,7 @@ export function useRidesQuery(): QueryState<Rides> {
 
   return {
     currentData: buildRides(),
-    error: openQuery.error ?? pastQuery.error,
+    error: pastQuery.error ?? openQuery.error,
     isFetching: pastQuery.isFetching,
     refetch: () => Promise.all([openQuery.refetch(), pastQuery.refetch()]),
     fetchNextPage: pastQuery.fetchNextPage,

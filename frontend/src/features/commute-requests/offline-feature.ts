@@ -1,0 +1,5 @@
+import type { OfflineFeature } from "@/offline/offline-feature";
+
+import { openRequestsResource } from "./open-requests";
+
+export const commuteRequestsOfflineFeature: OfflineFeature = { resources: [openRequestsResource], outboxHandlers: [] };
