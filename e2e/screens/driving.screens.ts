@@ -74,6 +74,7 @@ const LAST_STOP_BUTTONS = ["Picked up, Yusuf Silva", "Arrived at stop"];
 
 describeScreen("driver-today", {
   login: "driver",
+  rewriteReplies: hideRandomSuffixes,
   open: (page) => page.getByRole("button", { name: "Start", exact: true }).first().waitFor(),
   dataStates: LIST_STATES,
   otherStates: {
@@ -124,7 +125,7 @@ describeScreen("driver-trip-running", {
     "not-sharing": { settings: { isLocationDenied: true }, open: (page) => pressButtons(page, "Continue trip") },
     "no-show": { act: (page) => pressButtons(page, /^No-show,/) },
     "drop-off": { act: (page) => pressButtons(page, ...LAST_STOP_BUTTONS) },
-    "ready-to-close": { act: (page) => pressButtons(page, ...LAST_STOP_BUTTONS, "All 6 dropped off") },
+    "ready-to-close": { act: (page) => pressButtons(page, ...LAST_STOP_BUTTONS, "Everyone dropped off") },
     "close-on-board": { act: (page) => pressButtons(page, ...LAST_STOP_BUTTONS, "Close trip") },
     "close-reason": {
       act: (page) => pressButtons(page, "Close trip early", "Drop off and continue", "Close with this reason"),
@@ -147,6 +148,7 @@ const createClosedTripLogin = buildLogin(driveToSecondStop, ({ planner, tripPath
 
 describeScreen("driver-trip-closed", {
   login: "driver",
+  rewriteReplies: hideRandomSuffixes,
   open: (page) => openScores(page).then(() => pressButtons(page, /^\d+ .+ → /)),
   otherStates: {
     "by-planner": { login: createClosedTripLogin, open: (page) => pressButtons(page, /^80 /) },

@@ -77,6 +77,7 @@ function buildRideOpener(statusText: RegExp) {
 
 describeScreen("rides", {
   login: "employee",
+  rewriteReplies: hideRandomSuffixes,
   open: (page) => getVisibleText(page, "Upcoming").waitFor(),
   dataStates: LIST_STATES,
   otherStates: {
@@ -110,6 +111,7 @@ describeScreen("new-request", {
 
 describeScreen("ride", {
   login: "employee",
+  rewriteReplies: hideRandomSuffixes,
   open: buildRideOpener(/Assigned/),
   dataStates: DETAIL_STATES,
   otherStates: {
@@ -134,6 +136,7 @@ describeScreen("ride-live", {
   login: createLiveLogin,
   rewriteReplies: hideRandomSuffixes,
   open: buildRideOpener(/^On the way/i),
+  dataStates: ["offline"],
   otherStates: {
     waiting: { login: buildRideLogin(...STARTED_STEPS) },
     delayed: { login: createDelayedLogin },

@@ -1,10 +1,5 @@
 import type { PaginatedTripSummaryList, TodayTrips, Trip, TripStop, TripSummary, User } from "@/api/generated";
-import {
-  filterByOutcome,
-  listDropoffs,
-  listPickups,
-  listUnfinishedStops,
-} from "@/features/driving/state/trip-progress";
+import { filterByOutcome, listDropoffs, listPickups, listUnfinishedStops } from "@/widgets/trip-progress";
 
 import accounts from "../../accounts.json";
 import { callApiAs } from "./staff-api";

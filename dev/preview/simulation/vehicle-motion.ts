@@ -1,6 +1,6 @@
 import type { Trip, TripPosition } from "@/api/generated";
 import type { Coordinate } from "@/device/device-services";
-import { listUnfinishedStops } from "@/features/driving/state/trip-progress";
+import { listUnfinishedStops } from "@/widgets/trip-progress";
 
 const SPEED_KMH = 54;
 const KM_PER_DEGREE = 111.2;

@@ -96,9 +96,10 @@ interface SearchFieldProps {
   placeholder: string;
   value: string;
   onChange: (value: string) => void;
+  autoFocus?: boolean;
 }
 
-export function SearchField({ placeholder, value, onChange }: SearchFieldProps): ReactElement {
+export function SearchField({ placeholder, value, onChange, autoFocus }: SearchFieldProps): ReactElement {
   return (
     <TextField
       label={placeholder}
@@ -107,6 +108,7 @@ export function SearchField({ placeholder, value, onChange }: SearchFieldProps):
       placeholder={placeholder}
       value={value}
       onChangeText={onChange}
+      autoFocus={autoFocus}
       maxLength={120}
       autoCapitalize="none"
       autoCorrect={false}

@@ -17,6 +17,8 @@ export interface MapStop {
 export interface MapVehicle extends MapStop {
   icon: IconName;
   tone: Tone;
+  /** Drawn under the marker, to tell it from other vehicles. `label` is only for screen readers. */
+  caption?: string;
 }
 
 export interface MapViewProps {

@@ -11,6 +11,7 @@ import type { MapStop, MapVehicle } from "./device-services";
 // the marker's bitmap by its first native child.
 const STOP_MARKER_SIZE = { width: 190, height: 88 };
 const VEHICLE_MARKER_SIZE = { width: 56, height: 56 };
+const CAPTIONED_VEHICLE_MARKER_SIZE = { width: 96, height: 84 };
 
 export function StopMarkerView({ stop }: { stop: MapStop }): ReactElement {
   return (
@@ -25,15 +26,21 @@ export function StopMarkerView({ stop }: { stop: MapStop }): ReactElement {
   );
 }
 
-export function VehicleMarkerView({ vehicle }: { vehicle: MapVehicle }): ReactElement {
+export function VehicleMarkerView({ vehicle: { icon, tone, caption } }: { vehicle: MapVehicle }): ReactElement {
   return (
-    <View
-      collapsable={false}
-      style={[styles.vehicleHalo, { backgroundColor: getTranslucentColor(vehicle.tone, 0.18) }]}
-    >
-      <View style={[styles.vehicleDot, { backgroundColor: colors[vehicle.tone] }]}>
-        <Icon name={vehicle.icon} color="onAccent" />
+    <View collapsable={false} style={caption !== undefined && styles.captionedVehicle}>
+      <View style={[styles.vehicleHalo, { backgroundColor: getTranslucentColor(tone, 0.18) }]}>
+        <View style={[styles.vehicleDot, { backgroundColor: colors[tone] }]}>
+          <Icon name={icon} color="onAccent" />
+        </View>
       </View>
+      {caption !== undefined && (
+        <View style={styles.vehicleCaption}>
+          <Text variant="tab" color="background" numberOfLines={1} allowFontScaling={false}>
+            {caption}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }
@@ -58,6 +65,16 @@ const styles = StyleSheet.create({
     borderWidth: 4,
     borderColor: colors.primary,
     backgroundColor: colors.background,
+  },
+  captionedVehicle: { ...CAPTIONED_VEHICLE_MARKER_SIZE, alignItems: "center", justifyContent: "center" },
+  vehicleCaption: {
+    position: "absolute",
+    bottom: 0,
+    maxWidth: "100%",
+    paddingHorizontal: 6,
+    paddingVertical: 1,
+    borderRadius: 5,
+    backgroundColor: colors.plate,
   },
   vehicleHalo: { ...VEHICLE_MARKER_SIZE, borderRadius: radius.pill, alignItems: "center", justifyContent: "center" },
   vehicleDot: { width: 38, height: 38, borderRadius: radius.pill, alignItems: "center", justifyContent: "center" },

@@ -76,7 +76,7 @@ export function InboxScreen({ isTab }: { isTab?: boolean }): ReactElement {
         emptyState={{
           icon: "notifications-outline",
           title: "No notifications yet",
-          message: "Assignments, changes and arrivals appear here.",
+          message: "Assignments and changes appear here.",
         }}
         buildCells={(notifications) => [
           ...buildSection({ title: "New", rows: notifications.filter((row) => !row.is_read), renderRow }),

@@ -17,7 +17,7 @@ export const NOTIFICATION_TARGETS: Record<NotificationTarget, TargetDefinition> 
   driver_home: { role: "driver", icon: "today", path: "/today", isTab: true },
   driver_trip: { role: "driver", icon: "bus", path: "/driver-trip" },
   driver_journey: { role: "driver", icon: "cube", path: "/assigned-journey" },
-  clerk_loads: { role: "clerk", icon: "cube", path: "/loads", isTab: true },
+  clerk_loads: { role: "clerk", icon: "cube", path: "/assigned-journey" },
   inspector_home: { role: "inspector", icon: "clipboard", path: "/inspections", isTab: true },
   owner_campaign: { role: "campaign_owner", icon: "megaphone", path: "/campaign" },
   owner_vehicle: { role: "campaign_owner", icon: "construct", path: "/vehicle-history" },

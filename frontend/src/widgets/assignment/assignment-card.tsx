@@ -39,7 +39,7 @@ export function AssignmentCard({
               <ProgressBar
                 accessibilityLabel="Capacity used"
                 fraction={loadFraction}
-                tone={loadFraction > 1 ? "danger" : "accent"}
+                tone={isUnavailable || loadFraction > 1 ? "danger" : "accent"}
               />
             )}
             <ErrorMessage message={errorMessage} />

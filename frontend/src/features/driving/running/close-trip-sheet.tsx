@@ -9,9 +9,9 @@ import { ListRow } from "@/components/list-row";
 import { useAppDispatch } from "@/hooks/use-store";
 import { formatCount } from "@/utils/format-text";
 import { countPassengers } from "@/utils/passenger-count";
+import { filterByOutcome, getStop } from "@/widgets/trip-progress";
 
 import { buildDropoffActions, type TripAction } from "../state/trip-actions";
-import { filterByOutcome, getStop } from "../state/trip-progress";
 import { recordTripActions } from "../state/trip-thunks";
 
 /** Closes a trip with undelivered passengers: offers to drop off those on board, and asks a reason for the rest. */
@@ -58,7 +58,6 @@ export function CloseTripSheet({ trip, onClose }: { trip: Trip; onClose: () => v
       onConfirm={acceptDropoffs}
       onClose={onClose}
     >
-      <Button label="Close without dropping off" variant="secondary" onPress={() => setChosenDropoffActions([])} />
       <RowGroup>
         {onBoardPassengers.map((passenger) => (
           <ListRow
@@ -69,6 +68,7 @@ export function CloseTripSheet({ trip, onClose }: { trip: Trip; onClose: () => v
           />
         ))}
       </RowGroup>
+      <Button label="Close without dropping off" variant="text" isCompact onPress={() => setChosenDropoffActions([])} />
       {chosenDropoffActions && renderReasonSheet(chosenDropoffActions, () => setChosenDropoffActions(null))}
     </ConfirmSheet>
   );

@@ -8,9 +8,9 @@ import { useNow } from "@/hooks/use-now";
 import { formatCount } from "@/utils/format-text";
 import { formatTime } from "@/utils/format-time";
 import { countPassengers } from "@/utils/passenger-count";
+import { filterByOutcome, listBoardedDropoffs, listPickups } from "@/widgets/trip-progress";
 
 import { buildDropoffActions } from "../state/trip-actions";
-import { filterByOutcome, listBoardedDropoffs, listPickups } from "../state/trip-progress";
 import { describePunctuality, describeTimeUntil } from "../trip-text";
 import { DropoffCard, PickupCard } from "./passenger-cards";
 import { PassengerList } from "./passenger-list";
@@ -57,7 +57,7 @@ function DropoffSection({ trip, stop }: StopProps): ReactElement | null {
         <RecordButton
           trip={trip}
           actions={buildDropoffActions(trip, unmarkedPassengers)}
-          label={`All ${countPassengers(unmarkedPassengers)} dropped off`}
+          label="Everyone dropped off"
           icon="checkmark-done"
         />
       )}

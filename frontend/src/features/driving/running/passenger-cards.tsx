@@ -8,9 +8,9 @@ import { Column, Row } from "@/components/layout";
 import { Text } from "@/components/text";
 import { useNow } from "@/hooks/use-now";
 import { formatTime } from "@/utils/format-time";
+import { getPlannedPickupTime } from "@/widgets/trip-progress";
 
 import { buildOutcomeAction, LABEL_BY_OUTCOME } from "../state/trip-actions";
-import { getPlannedPickupTime } from "../state/trip-progress";
 import { describeBooking } from "../trip-text";
 import { OutcomeSheet } from "./outcome-sheet";
 import { RecordButton } from "./record-button";

@@ -7,13 +7,14 @@ import { RowGroup } from "@/components/card";
 import type { IconName } from "@/components/icon";
 import { ListRow } from "@/components/list-row";
 import { useShowToast } from "@/components/toast";
+import { useIsNarrowLayout } from "@/hooks/use-is-narrow-layout";
 import type { Tone } from "@/theme";
 import { getNow } from "@/utils/clock";
-import { formatCount, joinDetails } from "@/utils/format-text";
+import { joinDetails } from "@/utils/format-text";
 import { formatTime } from "@/utils/format-time";
+import { getPlannedPickupTime } from "@/widgets/trip-progress";
 
 import { LABEL_BY_OUTCOME } from "../state/trip-actions";
-import { getPlannedPickupTime } from "../state/trip-progress";
 import { describeBooking } from "../trip-text";
 import { OutcomeSheet, type PickupOutcome } from "./outcome-sheet";
 
@@ -59,18 +60,16 @@ function ChangeButton({ trip, passenger }: PassengerRowProps): ReactElement {
 
 function PassengerRow({ trip, passenger }: PassengerRowProps): ReactElement {
   const { name, outcome, outcome_at, passenger_count } = passenger;
+  const isNarrow = useIsNarrowLayout();
   if (outcome === "pending" || outcome_at === null) {
     return <ListRow leading={<Avatar name={name} />} title={name} subtitle={describeBooking(passenger)} />;
   }
   const { icon, tone, label } = BADGE_BY_OUTCOME[outcome];
   return (
     <ListRow
-      leading={<Badge icon={icon} tone={tone} />}
+      leading={!isNarrow && <Badge icon={icon} tone={tone} />}
       title={name}
-      subtitle={joinDetails(
-        `${label} ${formatTime(outcome_at)}`,
-        passenger_count > 1 && formatCount(passenger_count, "passenger"),
-      )}
+      subtitle={joinDetails(`${label} ${formatTime(outcome_at)}`, passenger_count > 1 && `${passenger_count} people`)}
       action={(outcome === "picked_up" || outcome === "no_show") && <ChangeButton trip={trip} passenger={passenger} />}
     />
   );

@@ -4,9 +4,9 @@ import type { Trip } from "@/api/generated";
 import { ProgressBar } from "@/components/progress-bar";
 import { ScreenHeader } from "@/components/screen-header";
 import { joinDetails } from "@/utils/format-text";
+import { listUnfinishedStops } from "@/widgets/trip-progress";
 
 import { SharingPill } from "../sharing/sharing-indicators";
-import { listUnfinishedStops } from "../state/trip-progress";
 
 export function RunningTripHeader({ trip }: { trip: Trip }): ReactElement {
   const usedStops = trip.stops.filter((stop) => !stop.is_skipped);
@@ -19,7 +19,7 @@ export function RunningTripHeader({ trip }: { trip: Trip }): ReactElement {
   return (
     <ScreenHeader
       title={currentStop ? `Stop ${usedStops.indexOf(currentStop) + 1} of ${usedStops.length}` : "All stops done"}
-      subtitle={joinDetails(`Trip ${trip.reference}`, trip.vehicle.plate)}
+      subtitle={joinDetails(trip.reference, trip.vehicle.plate)}
       trailing={<SharingPill />}
     >
       <ProgressBar fraction={fraction} accessibilityLabel="Trip progress" />

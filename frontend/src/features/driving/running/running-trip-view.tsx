@@ -6,10 +6,10 @@ import { Column } from "@/components/layout";
 import { ActionBar, ScrollBody } from "@/components/screen";
 import { Section } from "@/components/section";
 import { Text } from "@/components/text";
+import { listBoardedDropoffs, listPickups, listUnfinishedStops } from "@/widgets/trip-progress";
 
 import { SharingBanner } from "../sharing/sharing-indicators";
 import { buildArrivalAction } from "../state/trip-actions";
-import { listBoardedDropoffs, listPickups, listUnfinishedStops } from "../state/trip-progress";
 import { TripSyncBanner } from "../trip-sync-banner";
 import { ReassignmentBanner } from "../trip/reassignment-banner";
 import { RouteSection } from "../trip/stop-timeline";

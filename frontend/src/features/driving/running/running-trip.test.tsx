@@ -79,7 +79,7 @@ test("a no-show can be corrected after its stop is finished", async () => {
 
 test.each([
   ["Dropped off, Ravi", ["picked_up", "dropped"]],
-  ["All 2 dropped off", ["dropped", "dropped"]],
+  ["Everyone dropped off", ["dropped", "dropped"]],
 ])("“%s” records the outcomes %j", async (label, expectedOutcomes) => {
   await openRunningTrip(BEFORE_LAST_STOP);
 
@@ -131,7 +131,7 @@ test("Close needs a reason for a passenger who is unmarked after the drop-off", 
 test("a trip closed without a connection is still closed after a restart, with its score pending", async () => {
   const { restartApp } = await openRunningTrip(BEFORE_LAST_STOP);
   setApiFault("offline");
-  await pressButtons("Arrived at stop", "All 2 dropped off", "Close trip");
+  await pressButtons("Arrived at stop", "Everyone dropped off", "Close trip");
 
   await restartApp();
 

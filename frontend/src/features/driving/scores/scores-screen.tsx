@@ -13,6 +13,7 @@ import { Screen } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
 import { SplitView, useDetailSelection } from "@/components/split-view";
 import { Text } from "@/components/text";
+import { useIsWideLayout } from "@/hooks/use-is-wide-layout";
 import { usePollingOptions } from "@/hooks/use-polling-options";
 import { addDays, countDaysBetween } from "@/utils/company-time";
 import { formatCount, joinDetails } from "@/utils/format-text";
@@ -68,6 +69,7 @@ function AverageCard({ summary }: { summary: ScoreSummary }): ReactElement {
 export function ScoresScreen(): ReactElement {
   const query = useScores();
   const { selectedId, openDetail } = useDetailSelection(getTripHref);
+  const detailId = useIsWideLayout() ? (selectedId ?? query.currentData?.trips[0]?.id) : undefined;
 
   function buildCells({ summary, trips }: Scores): ListCell[] {
     if (trips.length === 0) return [];
@@ -77,7 +79,7 @@ export function ScoresScreen(): ReactElement {
         title: "Closed trips",
         rows: trips,
         renderRow: (trip) => (
-          <ClosedTripRow trip={trip} isSelected={trip.id === selectedId} onPress={() => openDetail(trip.id)} />
+          <ClosedTripRow trip={trip} isSelected={trip.id === detailId} onPress={() => openDetail(trip.id)} />
         ),
       }),
     ];
@@ -85,8 +87,8 @@ export function ScoresScreen(): ReactElement {
 
   return (
     <SplitView
-      detail={selectedId !== null && <DriverTripScreen key={selectedId} tripId={selectedId} />}
-      placeholder={{ icon: "speedometer-outline", title: "Choose a trip", message: "See how it was scored." }}
+      detail={detailId !== undefined && <DriverTripScreen key={detailId} tripId={detailId} />}
+      placeholder={{ icon: "speedometer-outline", title: "No trip selected", message: "Its score appears here." }}
     >
       <Screen>
         <ScreenHeader

@@ -1,3 +1,5 @@
+import { listUnfinishedStops } from "@/widgets/trip-progress";
+
 import { HEAD_OFFICE, NORTH_CAMP } from "../../../../../dev/in-memory-api/company";
 import {
   buildAssignedTrip,
@@ -9,7 +11,6 @@ import {
 import { buildTimestamp } from "../../../../../dev/in-memory-api/timestamps";
 import { applyTripActions } from "./apply-trip-actions";
 import { buildDropoffActions } from "./trip-actions";
-import { listUnfinishedStops } from "./trip-progress";
 
 const OCCURRED_AT = buildTimestamp("07:45");
 const ROUND_TRIP = buildRunningTrip({

@@ -1,7 +1,7 @@
 import type { DriverOutcome, Trip, TripPassenger, TripStop } from "@/api/generated";
+import { listDropoffs, listPickups } from "@/widgets/trip-progress";
 
 import type { TripActionPayload } from "./trip-actions";
-import { listDropoffs, listPickups } from "./trip-progress";
 
 function isStopSkipped(trip: Trip, stop: TripStop): boolean {
   const isServed = stop.arrived_at !== null && !stop.is_skipped;

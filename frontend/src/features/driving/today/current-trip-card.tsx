@@ -8,8 +8,8 @@ import { Text } from "@/components/text";
 import { Touchable } from "@/components/touchable";
 import { spacing } from "@/theme";
 import { formatCount } from "@/utils/format-text";
+import { listUnfinishedStops } from "@/widgets/trip-progress";
 
-import { listUnfinishedStops } from "../state/trip-progress";
 import { ReassignmentBanner } from "../trip/reassignment-banner";
 import { StartTripButton } from "../trip/start-trip-button";
 import { StopTimeline } from "../trip/stop-timeline";

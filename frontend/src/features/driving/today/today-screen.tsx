@@ -21,7 +21,7 @@ import { TripSyncBanner } from "../trip-sync-banner";
 import { DriverTripScreen } from "../trip/driver-trip-screen";
 import { CurrentTripCard } from "./current-trip-card";
 
-const NEW_TRIP_MESSAGE = "When a planner assigns you a trip, it appears here.";
+const NEW_TRIP_MESSAGE = "Trips that are assigned to you appear here.";
 
 interface TodayScreenProps {
   journeyCount: number | undefined;

@@ -4,9 +4,9 @@ import type { Trip } from "@/api/generated";
 import { Card } from "@/components/card";
 import { ActionBar, ScrollBody } from "@/components/screen";
 import { Section } from "@/components/section";
+import { listPickups } from "@/widgets/trip-progress";
 
 import { PassengerList } from "../running/passenger-list";
-import { listPickups } from "../state/trip-progress";
 import { TripSyncBanner } from "../trip-sync-banner";
 import { ReassignmentBanner } from "./reassignment-banner";
 import { StartTripButton } from "./start-trip-button";

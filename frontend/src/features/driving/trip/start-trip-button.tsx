@@ -18,7 +18,7 @@ import { selectRunningTrip } from "../state/today-trips";
 import { startTrip } from "../state/trip-thunks";
 
 const EARLY_START_THRESHOLD_MINUTES = 60;
-const OFFLINE_HINT = "Starting needs a connection. After that, the trip works offline.";
+const OFFLINE_HINT = "Starting needs a connection. The rest works offline.";
 
 function findDisabledReason(trip: Trip, runningTrip: Trip | undefined, now: Date): string | null {
   if (runningTrip) return `Close trip ${runningTrip.reference} before you start this one.`;
@@ -54,7 +54,7 @@ export function StartTripButton({ trip, onStarted }: { trip: Trip; onStarted?: (
         icon="time"
         tone="warning"
         title={`Start ${formatDuration(remainingMinutes)} early?`}
-        message={`The first stop is at ${formatShortDateTime(trip.planned_start_at)}. Your passengers will be told that you are on the way, and can no longer cancel.`}
+        message={`The first stop is at ${formatShortDateTime(trip.planned_start_at)}. Your passengers will be told, and can no longer cancel.`}
         confirmLabel="Start now"
         onConfirm={startWithLocation}
         onClose={closePrompt}

@@ -5,9 +5,8 @@ import { Card } from "@/components/card";
 import { Section } from "@/components/section";
 import { Timeline, type TimelineStep } from "@/components/timeline";
 import { formatTime } from "@/utils/format-time";
-
-import { listUnfinishedStops } from "../state/trip-progress";
-import { describeStopOutcomes } from "../trip-text";
+import { describeStopOutcomes } from "@/widgets/stop-outcomes";
+import { listUnfinishedStops } from "@/widgets/trip-progress";
 
 export function StopTimeline({ trip, stops = trip.stops }: { trip: Trip; stops?: TripStop[] }): ReactElement {
   const [currentStop] = listUnfinishedStops(trip);

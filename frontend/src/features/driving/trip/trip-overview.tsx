@@ -10,6 +10,7 @@ import { toCalendarDate } from "@/utils/company-time";
 import { formatCount, joinDetails } from "@/utils/format-text";
 import { formatDuration, formatRelativeDate, formatTime } from "@/utils/format-time";
 import { countMinutesBetween } from "@/utils/minutes";
+import { listUnfinishedStops } from "@/widgets/trip-progress";
 
 import { describeTimeUntil } from "../trip-text";
 
@@ -20,10 +21,17 @@ function getStatusPill(trip: Trip, now: Date, isNext: boolean): PillProps {
   return { label: joinDetails(isNext && "Next", label), tone };
 }
 
+/** Returns the planned time of the start, and after that of the current stop. */
+function getDueAt(trip: Trip): string {
+  if (trip.status === "assigned") return trip.planned_start_at;
+  return listUnfinishedStops(trip)[0]?.planned_at ?? trip.planned_end_at;
+}
+
 /** The status, vehicle, time and size of an open trip, for the top of a Card. */
 export function TripOverview({ trip, isNext = false }: { trip: Trip; isNext?: boolean }): ReactElement {
   const now = useNow();
-  const startDate = toCalendarDate(trip.planned_start_at);
+  const dueAt = getDueAt(trip);
+  const dueDate = toCalendarDate(dueAt);
   const durationMinutes = countMinutesBetween(trip.planned_start_at, trip.planned_end_at);
   return (
     <Column gap="sm">
@@ -31,9 +39,9 @@ export function TripOverview({ trip, isNext = false }: { trip: Trip; isNext?: bo
         <Pill {...getStatusPill(trip, now, isNext)} />
         <Plate plate={trip.vehicle.plate} />
       </Row>
-      {startDate !== toCalendarDate(now) && <Text variant="label">{formatRelativeDate(startDate)}</Text>}
+      {dueDate !== toCalendarDate(now) && <Text variant="label">{formatRelativeDate(dueDate)}</Text>}
       <Row gap="sm">
-        <Text variant="display">{formatTime(trip.planned_start_at)}</Text>
+        <Text variant="display">{formatTime(dueAt)}</Text>
         <Column gap="none" isFlexible>
           <Text variant="caption" align="right">
             {formatCount(trip.passenger_count, "passenger")}

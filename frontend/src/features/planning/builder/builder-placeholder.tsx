@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import type { QueryState } from "@/components/query-state";
 import { QueryView } from "@/components/query-view";
-import { Screen } from "@/components/screen";
+import { Screen, ScrollBody } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
 import { StateMessage } from "@/components/state-message";
 import { navigateBack } from "@/utils/navigation";
@@ -21,13 +21,15 @@ export function BuilderPlaceholder({ title, query, lockedMessage }: BuilderPlace
       <ScreenHeader title={title} />
       <QueryView query={query} subject="the trip">
         {() => (
-          <StateMessage
-            icon="lock-closed-outline"
-            tone="neutral"
-            title="This trip can no longer be changed"
-            message={lockedMessage}
-            action={{ label: "Go back", variant: "secondary", onPress: navigateBack }}
-          />
+          <ScrollBody>
+            <StateMessage
+              icon="lock-closed-outline"
+              tone="neutral"
+              title="This trip can no longer be changed"
+              message={lockedMessage}
+              action={{ label: "Go back", variant: "secondary", onPress: navigateBack }}
+            />
+          </ScrollBody>
         )}
       </QueryView>
     </Screen>

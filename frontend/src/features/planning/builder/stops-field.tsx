@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 
 import type { DraftStopRequest, ProposedStop } from "@/api/generated";
 import { Badge } from "@/components/badge";
@@ -11,6 +11,7 @@ import { ReorderableList } from "@/components/reorderable-list";
 import { Section } from "@/components/section";
 import { Text } from "@/components/text";
 import { Touchable } from "@/components/touchable";
+import { useIsNarrowLayout } from "@/hooks/use-is-narrow-layout";
 import { useNow } from "@/hooks/use-now";
 import { colors, radius, spacing } from "@/theme";
 import { formatTime } from "@/utils/format-time";
@@ -19,9 +20,6 @@ import { TimePicker } from "@/widgets/date-time-fields";
 
 import { describeStopCounts } from "../trip-text";
 import { describePickupDeviation, moveStop, setStopTime } from "./draft-stops";
-
-// In a narrower window, the stop's name needs the space of its number.
-const STOP_NUMBER_MIN_WINDOW_WIDTH = 360;
 
 interface StopRowProps {
   stop: ProposedStop;
@@ -32,8 +30,7 @@ interface StopRowProps {
 
 function StopRow({ stop, index, handle, onTimeChange }: StopRowProps): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { width, fontScale } = useWindowDimensions();
-  const isNumberShown = width / fontScale >= STOP_NUMBER_MIN_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowLayout();
   const timeLabel = `Time at ${stop.location.name}`;
   const hasPassed = countRoundedMinutesBetween(useNow(), stop.planned_at) < 0;
   const warning = hasPassed ? "This time has passed" : describePickupDeviation(stop);
@@ -41,7 +38,7 @@ function StopRow({ stop, index, handle, onTimeChange }: StopRowProps): ReactElem
     <>
       {index > 0 && <Divider />}
       <ListRow
-        leading={isNumberShown && <Badge text={String(index + 1)} tone="accent" size={28} />}
+        leading={!isNarrow && <Badge text={String(index + 1)} tone="accent" size={28} />}
         title={stop.location.name}
         subtitle={
           <>

@@ -6,10 +6,11 @@ import { Chip, ChipRow } from "@/components/chip";
 import { ListRow, SelectionMark } from "@/components/list-row";
 import { Sheet } from "@/components/sheet";
 import { Text } from "@/components/text";
+import { getNow } from "@/utils/clock";
 import { getToday } from "@/utils/company-time";
 import { formatCount } from "@/utils/format-text";
 
-import { formatQueueDate, formatTimeWindow, isSameTimeWindow, TIME_WINDOWS, type QueueFilter } from "./queue-filter";
+import { formatQueueDate, formatTimeWindow, isSameTimeWindow, listTimeWindows, type QueueFilter } from "./queue-filter";
 
 interface QueueFilterChipsProps {
   filter: QueueFilter;
@@ -64,9 +65,9 @@ export function QueueFilterChips({ filter, summary, onChange }: QueueFilterChips
           label={formatQueueDate(filter.date)}
           onPress={() => setIsDateSheetOpen(true)}
         />
-        {TIME_WINDOWS.map((timeWindow, index) => (
+        {listTimeWindows(filter, getNow()).map((timeWindow) => (
           <Chip
-            key={index}
+            key={formatTimeWindow(timeWindow)}
             label={formatTimeWindow(timeWindow)}
             isSelected={isSameTimeWindow(timeWindow, filter)}
             onPress={() => onChange({ ...filter, ...timeWindow })}

@@ -1,4 +1,4 @@
-import type { CalendarDate } from "@/utils/company-time";
+import { toCalendarDate, toWallClock, type CalendarDate } from "@/utils/company-time";
 import { formatRelativeDate } from "@/utils/format-time";
 
 export interface QueueFilter {
@@ -13,7 +13,7 @@ type TimeWindow = Pick<QueueFilter, "startHour" | "endHour">;
 
 export const ALL_DAY: TimeWindow = { startHour: 0, endHour: 24 };
 
-export const TIME_WINDOWS: TimeWindow[] = [
+const TIME_WINDOWS: TimeWindow[] = [
   ALL_DAY,
   { startHour: 0, endHour: 6 },
   { startHour: 6, endHour: 10 },
@@ -24,6 +24,13 @@ export const TIME_WINDOWS: TimeWindow[] = [
 
 export function isSameTimeWindow(first: TimeWindow, second: TimeWindow): boolean {
   return first.startHour === second.startHour && first.endHour === second.endHour;
+}
+
+/** Omits the unselected windows that have ended. Their requests are overdue, and so listed in every window. */
+export function listTimeWindows(filter: QueueFilter, now: Date): TimeWindow[] {
+  if (filter.date !== toCalendarDate(now)) return TIME_WINDOWS;
+  const hour = toWallClock(now).hour();
+  return TIME_WINDOWS.filter((timeWindow) => timeWindow.endHour > hour || isSameTimeWindow(timeWindow, filter));
 }
 
 function formatHour(hour: number): string {

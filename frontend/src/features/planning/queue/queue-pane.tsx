@@ -22,7 +22,7 @@ function buildPickupMarkers(commuteRequests: CommuteRequest[]): MapStop[] {
     const passengerCount = countPassengers(
       commuteRequests.filter(({ pickup_location }) => pickup_location.id === location.id),
     );
-    return { id: location.id, coordinate: location, label: `${location.name} · ${passengerCount}` };
+    return { id: location.id, coordinate: location, label: joinDetails(location.name, `${passengerCount} waiting`) };
   });
 }
 

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { useMemo, useState, type ReactElement } from "react";
 
 import { api, useGetQueueSummaryQuery, type CommuteRequest } from "@/api/generated";
@@ -18,6 +17,7 @@ import { getToday } from "@/utils/company-time";
 import { formatCount } from "@/utils/format-text";
 import { countPassengers } from "@/utils/passenger-count";
 
+import { openTripBuilder } from "../builder/open-trip-builder";
 import { RequestSheet } from "../request-sheet";
 import { groupRequestsByHour } from "./hour-groups";
 import { ALL_DAY, type QueueFilter } from "./queue-filter";
@@ -26,10 +26,6 @@ import { buildEmptyQueueState, describePriorityRequests } from "./queue-messages
 import { QueuePane } from "./queue-pane";
 import { RequestCard } from "./request-card";
 import { useRequestSelection } from "./use-request-selection";
-
-function openTripBuilder(commuteRequests: CommuteRequest[]): void {
-  router.push({ pathname: "/trip/new", params: { requestIds: commuteRequests.map(({ id }) => id).join(",") } });
-}
 
 interface SelectionBarProps {
   commuteRequests: CommuteRequest[];

@@ -10,6 +10,8 @@ import { StatTile } from "@/components/stat-tile";
 import { Text } from "@/components/text";
 import { formatCount, formatNumber, joinDetails } from "@/utils/format-text";
 
+import { openTripBuilder } from "../builder/open-trip-builder";
+
 /** "−41%", "+3%" or "Same" */
 function formatDistanceChange(percent: number): string {
   if (percent === 0) return "Same";
@@ -51,21 +53,25 @@ function UnplacedRow({ request: commuteRequest, message }: UnplacedRide): ReactE
           </Text>
         </>
       }
+      onPress={() => openTripBuilder([commuteRequest])}
     />
   );
 }
 
 export function buildUnplacedCells(unplacedRides: UnplacedRide[]): ListCell[] {
-  if (unplacedRides.length === 0) return [];
+  // A request can be planned by hand or cancelled after the run.
+  const rows = unplacedRides
+    .filter((ride) => ride.request.status === "submitted")
+    .map((ride) => ({ id: ride.request.id, ...ride }));
+  if (rows.length === 0) return [];
   const banner = (
     <Banner
       tone="warning"
       icon="information-circle"
-      title={`${formatCount(unplacedRides.length, "request stays", "requests stay")} in the queue`}
-      message="Try another time, vehicle or driver."
+      title={`${formatCount(rows.length, "request stays", "requests stay")} in the queue`}
+      message="Open one to try another time or vehicle."
     />
   );
-  const rows = unplacedRides.map((ride) => ({ id: ride.request.id, ...ride }));
   return [
     buildCell("unplaced-banner", banner),
     ...buildSection({ key: "unplaced", rows, renderRow: (ride) => <UnplacedRow {...ride} /> }),

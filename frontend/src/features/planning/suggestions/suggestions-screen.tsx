@@ -57,12 +57,14 @@ function RunProgress({ run }: { run: SuggestionRun }): ReactElement {
 function RunFailure({ run }: { run: SuggestionRun }): ReactElement {
   return (
     <>
-      <StateMessage
-        tone="danger"
-        icon="alert-circle-outline"
-        title="Trips could not be suggested"
-        message="Nothing was changed. Try again, or build the trips from the queue."
-      />
+      <ScrollBody>
+        <StateMessage
+          tone="danger"
+          icon="alert-circle-outline"
+          title="Trips could not be suggested"
+          message="Nothing was changed. Try again, or build the trips from the queue."
+        />
+      </ScrollBody>
       <ActionBar>
         <RestartAction run={run} label="Retry" />
       </ActionBar>

@@ -16,6 +16,11 @@ import { inMemoryApi, listReceivedRequests } from "../../../../../dev/in-memory-
 const VAN_SUGGESTION = buildSuggestion({ id: "van-suggestion" });
 const TRUCK_SUGGESTION = buildSuggestion({ id: "truck-suggestion", vehicle: TRUCK });
 const RUN = buildSuggestionRun({ suggestions: [VAN_SUGGESTION, TRUCK_SUGGESTION] });
+const UNPLACED_RIDE = {
+  request: buildQueuedRequest(),
+  reason: "no_driver_free",
+  message: "No driver is free at 09:00.",
+} as const;
 const CREATE_PATH = `/suggestion-runs/${RUN.id}/trips`;
 
 beforeEach(() => queuedRequests.saveRows(buildQueuedRequest()));
@@ -76,15 +81,27 @@ test("a stale suggestion stays on screen with its reason while the others are cr
 });
 
 test("an unplaced request is listed with its reason", async () => {
-  const message = "No driver is free at 09:00.";
-
-  await renderRun({
-    ...RUN,
-    unplaced_requests: [{ request: buildQueuedRequest(), reason: "no_driver_free", message }],
-  });
+  await renderRun({ ...RUN, unplaced_requests: [UNPLACED_RIDE] });
 
   expect(await screen.findByText("1 request stays in the queue")).toBeVisible();
-  expect(screen.getByText(message)).toBeVisible();
+  expect(screen.getByText(UNPLACED_RIDE.message)).toBeVisible();
+});
+
+test("an unplaced request opens in the builder", async () => {
+  await renderRun({ ...RUN, unplaced_requests: [UNPLACED_RIDE] });
+
+  fireEvent.press(await screen.findByText(UNPLACED_RIDE.message));
+
+  expect(await screen.findByText(/^1 request · 3 passengers/)).toBeVisible();
+});
+
+test("an unplaced request that has a trip by now is not listed", async () => {
+  const request = buildQueuedRequest({ status: "assigned" });
+
+  await renderRun({ ...RUN, unplaced_requests: [{ ...UNPLACED_RIDE, request }] });
+
+  await screen.findByText("Pooled");
+  expect(screen.queryByText(UNPLACED_RIDE.message)).toBeNull();
 });
 
 test("a suggestion that is saved in the builder keeps its id", async () => {

@@ -12,6 +12,7 @@ import { Text } from "@/components/text";
 import { useNow } from "@/hooks/use-now";
 import { joinDetails } from "@/utils/format-text";
 import { formatShortDateTime, formatTime } from "@/utils/format-time";
+import { getScoreTone } from "@/widgets/trip-score/score-text";
 
 import { describeSeatUse } from "../trip-text";
 import { describeProgress, getTripPill, isTripRunning } from "./trip-status";
@@ -19,8 +20,7 @@ import { describeProgress, getTripPill, isTripRunning } from "./trip-status";
 function describeTrip(trip: TripSummary, now: Date): string {
   if (trip.reassignment_reason) return trip.reassignment_reason;
   if (isTripRunning(trip)) return joinDetails(trip.driver.name, describeProgress(trip, now));
-  const outcome = trip.score === null ? describeSeatUse(trip) : `score ${trip.score}`;
-  return joinDetails(trip.reference, trip.driver.name, outcome);
+  return joinDetails(trip.reference, trip.driver.name, describeSeatUse(trip));
 }
 
 interface TripCardProps {
@@ -31,7 +31,7 @@ interface TripCardProps {
 
 export function TripCard({ trip, isSelected, onPress }: TripCardProps): ReactElement {
   const now = useNow();
-  const { route } = trip;
+  const { route, score } = trip;
   const pill = getTripPill(trip);
   const borderTone = pill.tone === "danger" ? "danger" : undefined;
   // A trip that needs attention is on today's board whatever its date.
@@ -40,7 +40,7 @@ export function TripCard({ trip, isSelected, onPress }: TripCardProps): ReactEle
     <Card tone={isSelected ? "accent" : borderTone} onPress={onPress} style={styles.card}>
       <Row gap="sm" justify="space-between" isWrapping>
         <Plate plate={trip.vehicle.plate} />
-        <Pill {...pill} />
+        {score === null ? <Pill {...pill} /> : <Pill label={`Score ${score}`} tone={getScoreTone(score)} />}
       </Row>
       <Column gap="none">
         <RouteText names={[`${formatStart(trip.planned_start_at)} ${route.origin_name}`, route.destination_name]} />

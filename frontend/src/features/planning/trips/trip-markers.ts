@@ -28,7 +28,8 @@ function buildVehicleMarker(trip: TripSummary, isOtherTripSelected: boolean): Ve
 export function buildTripMarkers(boardTrips: TripSummary[], selectedTrip?: Trip): MapMarkers {
   const otherVehicles = boardTrips
     .filter((trip) => trip.id !== selectedTrip?.id)
-    .map((trip) => buildVehicleMarker(trip, selectedTrip !== undefined));
+    .map((trip) => buildVehicleMarker(trip, selectedTrip !== undefined))
+    .map((vehicle) => vehicle && { ...vehicle, caption: vehicle.plate });
   const selectedVehicle = selectedTrip ? buildVehicleMarker(selectedTrip, false) : null;
   const usedStops = selectedTrip?.stops.filter((stop) => !stop.is_skipped) ?? [];
   return {

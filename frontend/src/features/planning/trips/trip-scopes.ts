@@ -13,7 +13,7 @@ export const TRIP_SCOPE_OPTIONS: { value: TripScope; label: string }[] = [
 ];
 
 const QUEUE_PROMPT = {
-  message: "Pool waiting requests into a trip from the queue.",
+  message: "Pool waiting requests into a trip.",
   action: { label: "Open the queue", onPress: () => navigateToTab("/queue") },
 };
 

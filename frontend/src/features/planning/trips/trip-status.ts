@@ -62,7 +62,7 @@ export function describeAttention(trip: TripSummary, reason: AttentionReason): {
       return {
         title: "Location delayed",
         message: position
-          ? `Last seen at ${formatShortDateTime(position.recorded_at)}. The driver may have no signal.`
+          ? `Last seen at ${formatShortDateTime(position.recorded_at)}. There may be no signal.`
           : "The driver’s phone has not sent a location yet.",
       };
     case "late":

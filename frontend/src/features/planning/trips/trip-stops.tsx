@@ -8,8 +8,7 @@ import { Text } from "@/components/text";
 import { Timeline, type TimelineStep } from "@/components/timeline";
 import { toCalendarDate } from "@/utils/company-time";
 import { formatRelativeDate, formatTime } from "@/utils/format-time";
-
-import { describeStopCounts } from "../trip-text";
+import { describeStopOutcomes } from "@/widgets/stop-outcomes";
 
 function getStopState(trip: Trip, stop: TripStop): TimelineStep["state"] {
   if (stop.arrived_at) return "done";
@@ -19,17 +18,15 @@ function getStopState(trip: Trip, stop: TripStop): TimelineStep["state"] {
 }
 
 function buildStopStep(trip: Trip, stop: TripStop): TimelineStep {
-  const state = getStopState(trip, stop);
   const plannedTime = formatTime(stop.planned_at);
   const arrivalTime = formatTime(stop.arrived_at ?? stop.estimated_arrival_at ?? stop.planned_at);
-  const activity = state === "failed" ? "Not reached" : describeStopCounts(stop) || "No longer needed";
   return {
-    state,
+    state: getStopState(trip, stop),
     title: stop.location.name,
     trailing: arrivalTime,
     subtitle: (
       <Row gap="xs" justify="space-between" isWrapping>
-        <Text variant="caption">{activity}</Text>
+        <Text variant="caption">{describeStopOutcomes(trip, stop) || "No longer needed"}</Text>
         {arrivalTime !== plannedTime && (
           <Text variant="caption" color="tertiary">
             planned {plannedTime}

@@ -68,7 +68,12 @@ export function TripsScreen(): ReactElement {
           }
         >
           {isSearchOpen && (
-            <SearchField placeholder="Trip, plate, driver or site" value={searchText} onChange={setSearchText} />
+            <SearchField
+              autoFocus
+              placeholder="Trip, plate, driver or site"
+              value={searchText}
+              onChange={setSearchText}
+            />
           )}
           <ChipRow>
             <ChipOptions options={TRIP_SCOPE_OPTIONS} value={scope} onChange={setScope} />

@@ -49,6 +49,21 @@ test("the board lists the trips that need attention first", async () => {
   expect(plates).toEqual([TRUCK.plate, VAN.plate]);
 });
 
+test("a vehicle on the map of the board is captioned with its plate", async () => {
+  await renderWithMap();
+
+  expect(screen.getByTestId("map").props.vehicles).toMatchObject([{ caption: VAN.plate }]);
+});
+
+test("a stop reports the outcomes that the driver recorded", async () => {
+  const passengers = RUNNING_TRIP.passengers.map((passenger) => ({ ...passenger, outcome: "no_show" as const }));
+  hubTrips.saveRows({ ...RUNNING_TRIP, passengers });
+
+  await renderApp(TRIP_URL, { login: "planner" });
+
+  expect(await screen.findByText("3 no-shows")).toBeVisible();
+});
+
 test("a trip on another date that needs attention names its day on the board", async () => {
   hubTrips.saveRows({ ...FLAGGED_TRIP, planned_start_at: "2027-01-10T09:00:00+05:30" });
 

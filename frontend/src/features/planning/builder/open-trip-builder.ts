@@ -1,0 +1,7 @@
+import { router } from "expo-router";
+
+import type { CommuteRequest } from "@/api/generated";
+
+export function openTripBuilder(commuteRequests: CommuteRequest[]): void {
+  router.push({ pathname: "/trip/new", params: { requestIds: commuteRequests.map(({ id }) => id).join(",") } });
+}
