@@ -6,7 +6,6 @@ import { Button } from "@/components/button";
 import { ConfirmSheet } from "@/components/confirm-sheet";
 import { Row } from "@/components/layout";
 import { ActionBar } from "@/components/screen";
-import { useShowToast } from "@/components/toast";
 import { formatDateTime } from "@/utils/format-time";
 import { playSuccessHaptic } from "@/utils/haptics";
 import { isRequestOpen } from "@/widgets/request-status";
@@ -21,14 +20,12 @@ interface CancelSheetProps {
 function CancelSheet({ commuteRequest, onClose }: CancelSheetProps): ReactElement {
   const { id, pickup_location, dropoff_location, pickup_at, ride } = commuteRequest;
   const [cancelRequest] = useCancelRequestMutation();
-  const showToast = useShowToast();
   const pickupText = formatDateTime(ride?.pickup_stop.planned_at ?? pickup_at);
   const consequence = ride ? `${ride.driver_first_name} will not pick you up.` : "No vehicle will be sent.";
 
   async function confirmCancellation(): Promise<void> {
     await cancelRequest({ requestId: id, reasonRequest: {} }).unwrap();
     playSuccessHaptic();
-    showToast({ title: "Ride cancelled" });
     onClose();
   }
 

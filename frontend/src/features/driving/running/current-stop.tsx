@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { Fragment, type ReactElement, type ReactNode } from "react";
 
 import type { Trip, TripPassenger, TripStop } from "@/api/generated";
 import { Column } from "@/components/layout";
@@ -40,51 +40,80 @@ function StopHeading({ stop }: { stop: TripStop }): ReactElement {
   );
 }
 
-function describeMarkedCount(stop: TripStop, passengers: TripPassenger[], unmarkedPassengers: TripPassenger[]): string {
+function describeMarkedCount(stop: TripStop, passengers: TripPassenger[], unmarkedCount: number): string {
   const bookedPassengers = passengers.filter((passenger) => passenger.outcome !== "cancelled");
   if (!stop.arrived_at) return formatCount(countPassengers(bookedPassengers), "passenger");
-  return `${bookedPassengers.length - unmarkedPassengers.length} of ${bookedPassengers.length} marked`;
+  return `${bookedPassengers.length - unmarkedCount} of ${bookedPassengers.length} marked`;
+}
+
+interface StopPassengersProps extends StopProps {
+  passengers: TripPassenger[];
+  /** Returns null for a passenger who is already marked. */
+  renderCard(passenger: TripPassenger): ReactElement | null;
+}
+
+/** A marked passenger keeps their index, so that a double tap does not reach the next passenger's button. */
+function StopPassengers({ trip, stop, passengers, renderCard }: StopPassengersProps): ReactNode {
+  if (!stop.arrived_at) return <PassengerList trip={trip} passengers={passengers} />;
+  return passengers.map((passenger) => (
+    <Fragment key={passenger.request_id}>
+      {renderCard(passenger) ?? <PassengerList trip={trip} passengers={[passenger]} />}
+    </Fragment>
+  ));
 }
 
 function DropoffSection({ trip, stop }: StopProps): ReactElement | null {
   const passengers = listBoardedDropoffs(trip, stop);
   if (passengers.length === 0) return null;
-  const unmarkedPassengers = stop.arrived_at ? filterByOutcome(passengers, "picked_up") : [];
-  const hasMultipleDropoffs = unmarkedPassengers.length > 1;
+  const unmarkedPassengers = filterByOutcome(passengers, "picked_up");
+  const hasBulkAction = stop.arrived_at !== null && passengers.length > 1;
   return (
-    <Section title="Drop off here" trailing={describeMarkedCount(stop, passengers, unmarkedPassengers)}>
-      {hasMultipleDropoffs && (
+    <Section title="Drop off here" trailing={describeMarkedCount(stop, passengers, unmarkedPassengers.length)}>
+      {hasBulkAction && (
         <RecordButton
           trip={trip}
           actions={buildDropoffActions(trip, unmarkedPassengers)}
           label="Everyone dropped off"
           icon="checkmark-done"
+          isDisabled={unmarkedPassengers.length === 0}
         />
       )}
-      {unmarkedPassengers.map((passenger) => (
-        <DropoffCard key={passenger.request_id} trip={trip} passenger={passenger} isSecondary={hasMultipleDropoffs} />
-      ))}
-      <PassengerList
+      <StopPassengers
         trip={trip}
-        passengers={passengers.filter((passenger) => !unmarkedPassengers.includes(passenger))}
+        stop={stop}
+        passengers={passengers}
+        renderCard={(passenger) =>
+          unmarkedPassengers.includes(passenger) ? (
+            <DropoffCard trip={trip} passenger={passenger} isSecondary={hasBulkAction} />
+          ) : null
+        }
       />
     </Section>
   );
 }
 
 function PickupSection({ trip, stop }: StopProps): ReactElement | null {
+  const isEarly = useNow() < new Date(stop.planned_at);
   const passengers = listPickups(trip, stop);
   if (passengers.length === 0) return null;
-  const unmarkedPassengers = stop.arrived_at ? filterByOutcome(passengers, "pending") : [];
+  const unmarkedPassengers = filterByOutcome(passengers, "pending");
   return (
-    <Section title="Pick up here" trailing={describeMarkedCount(stop, passengers, unmarkedPassengers)}>
-      {unmarkedPassengers.map((passenger) => (
-        <PickupCard key={passenger.request_id} trip={trip} passenger={passenger} />
-      ))}
-      <PassengerList
+    <Section title="Pick up here" trailing={describeMarkedCount(stop, passengers, unmarkedPassengers.length)}>
+      <StopPassengers
         trip={trip}
-        passengers={passengers.filter((passenger) => !unmarkedPassengers.includes(passenger))}
+        stop={stop}
+        passengers={passengers}
+        renderCard={(passenger) =>
+          unmarkedPassengers.includes(passenger) ? (
+            <PickupCard trip={trip} passenger={passenger} canMarkNoShow={!isEarly} />
+          ) : null
+        }
       />
+      {isEarly && stop.arrived_at !== null && (
+        <Text variant="caption" align="center">
+          {`No-show is available from ${formatTime(stop.planned_at)}`}
+        </Text>
+      )}
     </Section>
   );
 }

@@ -6,9 +6,6 @@ import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { Column, Row } from "@/components/layout";
 import { Text } from "@/components/text";
-import { useNow } from "@/hooks/use-now";
-import { formatTime } from "@/utils/format-time";
-import { getPlannedPickupTime } from "@/widgets/trip-progress";
 
 import { buildOutcomeAction, LABEL_BY_OUTCOME } from "../state/trip-actions";
 import { describeBooking } from "../trip-text";
@@ -54,10 +51,12 @@ function OutcomeButton({
   );
 }
 
-export function PickupCard({ trip, passenger }: PassengerProps): ReactElement {
+export function PickupCard({
+  trip,
+  passenger,
+  canMarkNoShow,
+}: PassengerProps & { canMarkNoShow: boolean }): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
-  const plannedPickupTime = getPlannedPickupTime(trip, passenger);
-  const isEarly = useNow() < plannedPickupTime;
   return (
     <PassengerCard passenger={passenger}>
       <Row gap="sm" align="stretch">
@@ -66,16 +65,11 @@ export function PickupCard({ trip, passenger }: PassengerProps): ReactElement {
           accessibilityLabel={`No-show, ${passenger.name}`}
           variant="secondary"
           isFlexible
-          isDisabled={isEarly}
+          isDisabled={!canMarkNoShow}
           onPress={() => setIsConfirming(true)}
         />
         <OutcomeButton trip={trip} passenger={passenger} outcome="picked_up" />
       </Row>
-      {isEarly && (
-        <Text variant="caption" align="center">
-          {`No-show is available from ${formatTime(plannedPickupTime)}`}
-        </Text>
-      )}
       {isConfirming && (
         <OutcomeSheet trip={trip} passenger={passenger} outcome="no_show" onClose={() => setIsConfirming(false)} />
       )}

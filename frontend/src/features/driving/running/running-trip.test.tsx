@@ -49,6 +49,14 @@ test("the next arrival waits until everyone at the stop is marked", async () => 
   expect(screen.getByLabelText("Arrived at stop")).toBeDisabled();
 });
 
+test("a marked passenger keeps their index in the list", async () => {
+  await openRunningTrip(AT_FIRST_STOP);
+
+  await pressButtons("Picked up, Mei");
+
+  expect(screen.getAllByText(/^(Mei|Ravi)$/).map((name) => name.props.children)).toEqual(["Mei", "Ravi"]);
+});
+
 test("No-show becomes available at the stop's planned time", async () => {
   await openRunningTrip({ stops: [buildStop(1, NORTH_CAMP, "07:43", "07:40"), ...AT_FIRST_STOP.stops.slice(1)] });
   expect(screen.getByLabelText("No-show, Mei")).toBeDisabled();

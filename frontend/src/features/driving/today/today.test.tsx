@@ -4,7 +4,14 @@ import { http } from "msw";
 import { emitSocketEvent } from "@/testing/fake-socket";
 import { advanceTime, renderApp } from "@/testing/render-app";
 
-import { buildAssignedTrip, buildRunningTrip, driverTrips } from "../../../../../dev/in-memory-api/driving";
+import { HEAD_OFFICE, NORTH_CAMP } from "../../../../../dev/in-memory-api/company";
+import {
+  buildAssignedTrip,
+  buildPassenger,
+  buildRunningTrip,
+  buildStop,
+  driverTrips,
+} from "../../../../../dev/in-memory-api/driving";
 import { buildJourney, journeys } from "../../../../../dev/in-memory-api/journey-samples";
 import { buildApiUrl, replyWithRow } from "../../../../../dev/in-memory-api/replies";
 import { inMemoryApi, listReceivedRequests, setApiFault } from "../../../../../dev/in-memory-api/server";
@@ -45,6 +52,16 @@ test("a trip started at 23:40 is on the home screen at 00:10 without a connectio
 
   expect(await screen.findByText("Saturday 9 January")).toBeVisible();
   expect(await screen.findByRole("button", { name: "Continue trip" })).toBeVisible();
+});
+
+test("the card of a running trip leads with the time of its current stop", async () => {
+  const stops = [buildStop(1, NORTH_CAMP, "07:40", "07:40"), buildStop(2, HEAD_OFFICE, "07:54")];
+  driverTrips.saveRows(buildRunningTrip({ stops, passengers: [buildPassenger("Mei", 1, 2, "picked_up")] }));
+
+  await renderApp("/today", { login: "driver" });
+
+  expect(await screen.findAllByText("07:54")).toHaveLength(2);
+  expect(screen.queryByText("07:40")).toBeNull();
 });
 
 test("Start opens the first stop", async () => {

@@ -75,7 +75,7 @@ test("neither a truck nor another hub's vehicle is preselected", async () => {
 
   fireEvent.press(screen.getByText("Save and notify"));
 
-  expect(await screen.findByText("Choose a vehicle.")).toBeVisible();
+  expect(await screen.findByText("The trip needs a vehicle.")).toBeVisible();
 });
 
 test("the driver is shown with their average score", async () => {

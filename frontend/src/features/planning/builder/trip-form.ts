@@ -6,8 +6,8 @@ export const tripFormSchema = z.object({
   request_ids: z.array(z.string()),
   /** Empty while the server proposes the order. */
   stops: z.array(z.custom<DraftStopRequest>()),
-  vehicle: z.custom<VehicleSummary | null>().pipe(z.custom<VehicleSummary>(Boolean, "Choose a vehicle.")),
-  driver: z.custom<DriverSummary | null>().pipe(z.custom<DriverSummary>(Boolean, "Choose a driver.")),
+  vehicle: z.custom<VehicleSummary | null>().pipe(z.custom<VehicleSummary>(Boolean, "The trip needs a vehicle.")),
+  driver: z.custom<DriverSummary | null>().pipe(z.custom<DriverSummary>(Boolean, "The trip needs a driver.")),
 });
 
 export type TripFormValues = z.input<typeof tripFormSchema>;
