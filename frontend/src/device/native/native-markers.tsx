@@ -31,7 +31,7 @@ export function VehicleMarker({ vehicle, onPress }: { vehicle: MapVehicle; onPre
   const coordinate = useAnimatedCoordinate(vehicle.coordinate);
   return (
     <BitmapMarker
-      key={`${vehicle.icon}:${vehicle.tone}`}
+      key={`${vehicle.icon}:${vehicle.tone}:${vehicle.caption}`}
       coordinate={coordinate}
       zIndex={1}
       accessibilityLabel={vehicle.label}

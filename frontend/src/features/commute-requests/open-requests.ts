@@ -1,3 +1,4 @@
+import { NETWORK_ERROR } from "@/api/api-error";
 import { api, type CommuteRequestDetail, type OpenRequests } from "@/api/generated";
 import { fetchQuery } from "@/api/paging";
 import { useIsOffline } from "@/api/use-session";
@@ -5,8 +6,6 @@ import type { QueryState } from "@/components/query-state";
 import { usePollingOptions } from "@/hooks/use-polling-options";
 import { selectSnapshot, useOfflineResource, type OfflineResource } from "@/offline/offline-resource";
 import type { RootState } from "@/shell/store";
-
-const NETWORK_ERROR = { status: null };
 
 /** Kept on the phone, because a pickup location can have no signal. */
 export const openRequestsResource: OfflineResource<OpenRequests> = {

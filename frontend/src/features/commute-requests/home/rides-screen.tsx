@@ -5,6 +5,7 @@ import { Button } from "@/components/button";
 import { Screen } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
 import { SplitView, useDetailSelection } from "@/components/split-view";
+import { useIsNarrowLayout } from "@/hooks/use-is-narrow-layout";
 import { getNow } from "@/utils/clock";
 import { toWallClock } from "@/utils/company-time";
 
@@ -23,6 +24,7 @@ function formatGreeting(fullName: string): string {
 
 export function RidesScreen(): ReactElement {
   const profile = useProfile();
+  const isNarrow = useIsNarrowLayout();
   const query = useRidesQuery();
   const rides = query.currentData;
   const { selectedId, openDetail } = useDetailSelection((id) => `/request/${id}`);
@@ -32,7 +34,13 @@ export function RidesScreen(): ReactElement {
   // The empty state and the error state each have their own primary button.
   const hasStateMessage = rides ? rides.isEmpty : query.error !== undefined;
   const newRequestButton = profile.is_commute_entitled && !hasStateMessage && (
-    <Button label="New request" icon="add" isCompact isDisabled={rides?.isAtOpenLimit} onPress={openNewRequest} />
+    <Button
+      label="New request"
+      icon={isNarrow ? undefined : "add"}
+      isCompact
+      isDisabled={rides?.isAtOpenLimit}
+      onPress={openNewRequest}
+    />
   );
   return (
     <SplitView

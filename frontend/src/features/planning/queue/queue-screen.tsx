@@ -11,6 +11,7 @@ import { buildCell, buildSection, type ListCell } from "@/components/list-sectio
 import { ActionBar, Screen } from "@/components/screen";
 import { SplitView } from "@/components/split-view";
 import { Text } from "@/components/text";
+import { useIsNarrowLayout } from "@/hooks/use-is-narrow-layout";
 import { useNow } from "@/hooks/use-now";
 import { usePollingOptions } from "@/hooks/use-polling-options";
 import { getToday } from "@/utils/company-time";
@@ -33,6 +34,7 @@ interface SelectionBarProps {
 }
 
 function SelectionBar({ commuteRequests, onClear }: SelectionBarProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   return (
     <ActionBar>
       <Row gap="sm">
@@ -41,7 +43,7 @@ function SelectionBar({ commuteRequests, onClear }: SelectionBarProps): ReactEle
           <Text variant="strong">{commuteRequests.length} selected</Text>
           <Text variant="caption">{formatCount(countPassengers(commuteRequests), "passenger")}</Text>
         </Column>
-        <Button label="Create trip" onPress={() => openTripBuilder(commuteRequests)} />
+        <Button label="Create trip" isCompact={isNarrow} onPress={() => openTripBuilder(commuteRequests)} />
       </Row>
     </ActionBar>
   );
