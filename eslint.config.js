@@ -71,5 +71,7 @@ module.exports = defineConfig([
   },
   // Playwright reads a fixture's dependencies from its destructured parameter, even when there are none.
   { files: ["e2e/**"], rules: { "no-empty-pattern": "off" } },
+  // tsc does not cover the tests.
+  { files: ["e2e/**"], settings: { "import/ignore": ["node_modules"] }, rules: { "import/named": "error" } },
   ...LAYERS.map(restrictLayerImports),
 ]);

@@ -30,9 +30,8 @@ def summarize_setup(*, hub_id: UUID | None = None) -> dict[str, int]:
         **Vehicle.objects.filter(scope).aggregate(
             vehicle_count=Count("id"), out_of_service_count=Count("id", filter=Q(is_out_of_service=True))
         ),
-        **User.objects.filter(scope).aggregate(
-            user_count=Count("id"),
-            planner_count=Count("id", filter=select_role(Role.PLANNER)),
-            driver_count=Count("id", filter=select_role(Role.DRIVER)),
-        ),
+        # Separate counts each read an index, whereas one aggregate would read the whole table.
+        "user_count": User.objects.filter(scope).count(),
+        "planner_count": User.objects.filter(scope, select_role(Role.PLANNER)).count(),
+        "driver_count": User.objects.filter(scope, select_role(Role.DRIVER)).count(),
     }

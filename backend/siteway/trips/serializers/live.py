@@ -53,3 +53,7 @@ class LiveStateSerializer(OutputSerializer):
     )
     distance_km = serializers.FloatField(allow_null=True, help_text="In a straight line to the target stop.")
     stops = LiveStopSerializer(many=True, help_text="A requestor gets only the own pickup and drop-off.")
+
+
+# Shared by every poll and position upload, because building the fields costs five times as much as using them.
+LIVE_STATE_SERIALIZER = LiveStateSerializer()

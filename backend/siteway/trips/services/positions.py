@@ -18,9 +18,16 @@ from siteway.trips.messages import notify_passenger_vehicle_approaching
 from siteway.trips.models import UNDELIVERED_OUTCOMES, PassengerOutcome, Trip, TripPassenger, TripStatus, TripStop
 from siteway.trips.progress import is_location_delayed
 from siteway.trips.selectors.trips import can_see_trip
-from siteway.trips.serializers.live import LiveStateSerializer
+from siteway.trips.serializers.live import LIVE_STATE_SERIALIZER
 from siteway.trips.services.locking import lock_trip, validate_trip_status
 from siteway.trips.services.route import save_estimates
+
+# Every upload runs this query, so it selects only the columns that an upload without a notification reads.
+UNDELIVERED_PASSENGERS = (
+    TripPassenger.objects.filter(outcome__in=UNDELIVERED_OUTCOMES)
+    .select_related("commute_request")
+    .only("trip", "outcome", "pickup_stop", "dropoff_stop", "is_approach_notified", "commute_request__requestor")
+)
 
 
 @transaction.atomic
@@ -40,7 +47,7 @@ def upload_positions(*, trip_id: UUID, driver: User, samples: Sequence[PositionS
 
 def refresh_live_state(trip: Trip) -> None:
     stops = list(trip.stops.select_related("location"))
-    passengers = list(trip.passengers.filter(outcome__in=UNDELIVERED_OUTCOMES).select_related("commute_request"))
+    passengers = list(UNDELIVERED_PASSENGERS.filter(trip_id=trip.id))
     waiting_passengers = [passenger for passenger in passengers if passenger.outcome == PassengerOutcome.PENDING]
     save_estimates(trip, stops, {passenger.pickup_stop_id for passenger in waiting_passengers})
     if not is_location_delayed(trip):
@@ -85,8 +92,8 @@ def publish_live_states(trip: Trip, stops: Sequence[TripStop], passengers: Seque
         for user in User.objects.filter(audience, is_active=True).only("roles", "hub_id")
     }
     # The planners share one state, and so do passengers with the same stops.
-    distinct_states = list(set(live_state_by_user_id.values()))
-    body_by_state = dict(zip(distinct_states, LiveStateSerializer(distinct_states, many=True).data, strict=True))
+    distinct_states = set(live_state_by_user_id.values())
+    body_by_state = {state: LIVE_STATE_SERIALIZER.to_representation(state) for state in distinct_states}
     publish_events(
         {
             user_id: {"type": "position", "trip_id": str(trip.id), "live": body_by_state[live_state]}

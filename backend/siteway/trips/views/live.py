@@ -9,7 +9,12 @@ from siteway.core.topics import Topic
 from siteway.core.views import ApiView
 from siteway.tracking.filters import PositionSample
 from siteway.trips.selectors.live import get_live_state
-from siteway.trips.serializers.live import LiveStateSerializer, PositionBatchSerializer, PositionReceiptSerializer
+from siteway.trips.serializers.live import (
+    LIVE_STATE_SERIALIZER,
+    LiveStateSerializer,
+    PositionBatchSerializer,
+    PositionReceiptSerializer,
+)
 from siteway.trips.services.positions import upload_positions
 
 
@@ -21,7 +26,7 @@ class LiveStateView(ApiView):
         response=LiveStateSerializer,
     )
     def get(self, request: Request, trip_id: UUID) -> Response:
-        return Response(LiveStateSerializer(get_live_state(trip_id=trip_id, user=self.user)).data)
+        return Response(LIVE_STATE_SERIALIZER.to_representation(get_live_state(trip_id=trip_id, user=self.user)))
 
 
 class PositionUploadView(ApiView):
