@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { disconnectApi } from "../support/api-conditions";
-import { pressButton } from "../support/buttons";
+import { pressButton, pressButtons } from "../support/buttons";
 import { describeScreen, DETAIL_STATES, LIST_STATES } from "../support/describe-screen";
 import { getVisibleText } from "../support/fixtures";
 import { createTestHub } from "../support/hub";
@@ -37,8 +37,7 @@ async function recordRefusedEvent(page: Page) {
   await openActiveLoad(page);
   await interceptEvents(page, 403, REFUSAL);
   await fillShortage(page);
-  // On a tablet, the list pane has a button of the same name.
-  await page.getByRole("button", { name: "Record loading end" }).last().click();
+  await pressButton(page, "Record loading end");
   await getVisibleText(page, REFUSAL.message).waitFor();
   await page.getByRole("status").waitFor({ state: "hidden" });
 }
@@ -87,7 +86,7 @@ describeScreen("segment", {
     steps: { open: (page) => pressButton(page, /^Cement/), act: (page) => pressButton(page, /^Record a step again/) },
     again: {
       open: (page) => pressButton(page, /^Cement/),
-      act: (page) => pressButton(page, /^Record a step again/).then(() => pressButton(page, /unloading end again/)),
+      act: (page) => pressButtons(page, /^Record a step again/, /unloading end again/),
     },
     "loading-unconfirmed": {
       login: "storeclerk",
@@ -100,6 +99,21 @@ describeScreen("segment", {
 describeScreen("driver-journeys", {
   login: "driver",
   open: (page) => getVisibleText(page, "Journeys · 1").click(),
+  otherStates: {
+    empty: {
+      login: async () => (await createTestHub()).createUser("driver"),
+      open: (page) => page.getByRole("radio", { name: "Journeys" }).click(),
+    },
+    running: {
+      async act(page) {
+        await disconnectApi(page);
+        await pressButtons(page, /^Open journey/, "Record loading start");
+        await page.getByRole("textbox", { name: "Remark" }).waitFor();
+        await pressButtons(page, "Record loading start", "Back", "Back");
+        await page.getByRole("status").waitFor({ state: "hidden" });
+      },
+    },
+  },
 });
 
 describeScreen("assigned-journey", {
@@ -126,6 +140,9 @@ describeScreen("outbox", {
     await page.goto("/loads");
     await recordRefusedEvent(page);
     await disconnectApi(page);
+    await page.goto("/loads");
+    await pressButtons(page, /^Scaffolding/, "Record loading start");
+    await getVisibleText(page, / · not sent$/).waitFor();
     await page.goto("/outbox");
     await getVisibleText(page, "Waiting for a connection").waitFor();
   },

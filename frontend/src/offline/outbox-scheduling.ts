@@ -50,3 +50,15 @@ function extendBatch(firstEntry: OutboxEntry, entries: OutboxEntry[], maxBatchSi
   }
   return batch;
 }
+
+/** Returns the ids of the refused entries, and of the entries that cannot be sent before one of them. */
+export function findBlockedIds(entries: OutboxEntry[], getHandler: (kind: string) => OutboxHandler): Set<string> {
+  const blockedIds = new Set<string>();
+  const blockedKeys = new Set<string>();
+  for (const { id, kind, status, orderingKey, dependencyId } of entries) {
+    if (status === "refused" && getHandler(kind).isBlockingWhenRefused) blockedKeys.add(orderingKey);
+    const isDependencyBlocked = dependencyId !== undefined && blockedIds.has(dependencyId);
+    if (status === "refused" || blockedKeys.has(orderingKey) || isDependencyBlocked) blockedIds.add(id);
+  }
+  return blockedIds;
+}

@@ -87,6 +87,24 @@ test("leaving an edited fix asks first and keeps the text", async () => {
   expect(screen.getByLabelText("Remark")).toHaveDisplayValue("Counted twice");
 });
 
+test("the photo of a refused event is listed as waiting for the fix", async () => {
+  await openOutboxWithRefusedEvent();
+
+  expect(await screen.findByText("Waiting for your fix")).toBeVisible();
+  expect(screen.queryByText("Waiting to be sent")).toBeNull();
+});
+
+test("a refusal that no edit can fix says whom to ask", async () => {
+  const refuseEvent = () => replyWithError(403, "location_not_assigned", "Pipe Yard is not one of your sites.");
+  inMemoryApi.use(http.post(buildApiUrl("/segments/:id/events"), refuseEvent));
+  await openSegment();
+  await pressButton("Record loading start");
+
+  await pressButton("Fix and resend");
+
+  expect(await screen.findByText(/Ask an administrator/)).toBeVisible();
+});
+
 test("the photo of a refused event is sent after the event is fixed", async () => {
   await openOutboxWithRefusedEvent();
 

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from "react";
 
 import { useIsOffline } from "@/api/use-session";
 import { Button } from "@/components/button";
-import { ConfirmSheet } from "@/components/confirm-sheet";
 import { DataList } from "@/components/data-list";
 import { buildSection, type ListCell } from "@/components/list-sections";
 import { Screen } from "@/components/screen";
@@ -10,34 +9,16 @@ import { ScreenHeader } from "@/components/screen-header";
 import { useShowToast } from "@/components/toast";
 import { useAsyncAction } from "@/hooks/use-async-action";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
+import { findBlockedIds } from "@/offline/outbox-scheduling";
 import { selectOutboxEntries } from "@/offline/outbox-selectors";
-import { discardEntry, enqueueEntry, getOutboxHandler } from "@/offline/outbox-thunks";
-import type { OutboxEntry } from "@/offline/outbox-types";
+import { enqueueEntry, getOutboxHandler } from "@/offline/outbox-thunks";
+import type { OutboxEntry, OutboxHandler } from "@/offline/outbox-types";
 import { formatShortDateTime } from "@/utils/format-time";
 import { getUserMessage } from "@/utils/user-message";
 
+import { DiscardSheet } from "./discard-sheet";
 import { EntryRow, RefusedEntryCard, type ListedEntry } from "./entry-rows";
 import { useSync } from "./use-sync";
-
-function DiscardSheet({ entry, onClose }: { entry: ListedEntry; onClose: () => void }): ReactElement {
-  const dispatch = useAppDispatch();
-  const { title } = entry.handler.describePayload(entry.payload);
-  const hasPhotos = useAppSelector(selectOutboxEntries).some(
-    ({ id, dependencyId, photos }) => (id === entry.id || dependencyId === entry.id) && photos?.length,
-  );
-  return (
-    <ConfirmSheet
-      icon="trash"
-      tone="danger"
-      title="Discard this record?"
-      message={`“${title}” is only on this phone. Discarding deletes it for good${hasPhotos ? ", with any photo" : ""}.`}
-      confirmLabel="Discard record"
-      cancelLabel="Keep it"
-      onClose={onClose}
-      onConfirm={() => dispatch(discardEntry(entry.id)).then(onClose)}
-    />
-  );
-}
 
 function renderRow(entry: ListedEntry): ReactElement {
   return <EntryRow entry={entry} />;
@@ -59,10 +40,13 @@ export function OutboxScreen({ isTab }: { isTab?: boolean }): ReactElement {
     dispatch(enqueueEntry(handler, { id, orderingKey, payload, photos, dependencyId })).catch(showFailure);
   }
 
+  const getHandler = (kind: string): OutboxHandler => dispatch(getOutboxHandler(kind));
+  const blockedIds = findBlockedIds(entries, getHandler);
+
   function listRows(status: OutboxEntry["status"]): ListedEntry[] {
     return entries
       .filter((entry) => entry.status === status)
-      .map((entry) => ({ ...entry, handler: dispatch(getOutboxHandler(entry.kind)) }));
+      .map((entry) => ({ ...entry, handler: getHandler(entry.kind) }));
   }
 
   const buildCells = (): ListCell[] => [
@@ -79,10 +63,15 @@ export function OutboxScreen({ isTab }: { isTab?: boolean }): ReactElement {
       ),
     }),
     ...buildSection({
+      title: "Waiting for your fix",
+      rows: listRows("pending").filter(({ id }) => blockedIds.has(id)),
+      renderRow,
+    }),
+    ...buildSection({
       key: "pending",
       title: isOffline ? "Waiting for a connection" : "Waiting to be sent",
       trailing: "Oldest first",
-      rows: listRows("pending"),
+      rows: listRows("pending").filter(({ id }) => !blockedIds.has(id)),
       renderRow,
     }),
     ...buildSection({ title: "Recently sent", rows: listRows("sent").reverse(), renderRow }),

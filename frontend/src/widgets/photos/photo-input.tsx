@@ -12,7 +12,7 @@ import { Touchable } from "@/components/touchable";
 import { useDeviceServices, type PhotoSource } from "@/device/device-services";
 import { useAsyncAction } from "@/hooks/use-async-action";
 import type { LocalPhoto } from "@/offline/outbox-types";
-import { colors, radius, sizes } from "@/theme";
+import { colors, radius, sizes, spacing } from "@/theme";
 
 import { PhotoThumbnail } from "./photo-thumbnail";
 
@@ -94,7 +94,7 @@ export function PhotoInput({ caption, value, onChange, children }: PhotoInputPro
             />
           </>
         )}
-        <Column gap="none" isFlexible>
+        <Column gap="none" isFlexible style={styles.text}>
           {photo ? (
             <>
               <Text variant="strong">Photo added</Text>
@@ -124,6 +124,7 @@ export function PhotoInput({ caption, value, onChange, children }: PhotoInputPro
 }
 
 const styles = StyleSheet.create({
+  text: { paddingLeft: spacing.xs },
   tile: {
     width: sizes.thumbnail,
     height: sizes.thumbnail,

@@ -96,7 +96,8 @@ export function buildAgenda({ worklist, drafts, localInspections, today }: Agend
 /** Keeps every draft and every vehicle out of service, and the first `maxOtherCount` other tasks. */
 export function collapseTasks(tasks: Task[], maxOtherCount: number): Task[] {
   const hiddenTasks = new Set(tasks.filter((task) => !task.draft && !isOutOfService(task)).slice(maxOtherCount));
-  return tasks.filter((task) => !hiddenTasks.has(task));
+  // The button that expands a group takes a row, so hiding one task saves no space.
+  return hiddenTasks.size > 1 ? tasks.filter((task) => !hiddenTasks.has(task)) : tasks;
 }
 
 function normalizePlate(plate: string): string {

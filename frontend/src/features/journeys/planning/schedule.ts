@@ -1,5 +1,6 @@
 import { addDays, countDaysBetween, fromWallClock, toCalendarDate } from "@/utils/company-time";
 import { formatTime } from "@/utils/format-time";
+import { countMinutesBetween } from "@/utils/minutes";
 
 import type { PlannedPeriod } from "../format-period";
 
@@ -12,7 +13,7 @@ const getStartMs = (period: PlannedPeriod): number => Date.parse(period.planned_
 const getEndMs = (period: PlannedPeriod): number => Date.parse(period.planned_end_at);
 
 export function getDurationMinutes(period: PlannedPeriod): number {
-  return (getEndMs(period) - getStartMs(period)) / MINUTE_MS;
+  return countMinutesBetween(period.planned_start_at, period.planned_end_at);
 }
 
 function buildPeriod(startMs: number, endMs: number): PlannedPeriod {

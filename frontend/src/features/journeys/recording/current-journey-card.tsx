@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/button";
@@ -14,9 +15,9 @@ import { formatRelativeDate, formatShortDateTime, formatTime } from "@/utils/for
 
 import { JOURNEY_STATUS_PILLS, SEGMENT_STATUS_PILLS } from "../labels";
 import type { LocalJourney, LocalSegment } from "./apply-outbox";
-import { describeCargo } from "./descriptions";
-import { SendStatus } from "./segment-card";
-import { findCurrentSegment } from "./segment-rules";
+import { describeCargo, getRecordLabel } from "./descriptions";
+import { findCurrentSegment, findNextEventType } from "./segment-rules";
+import { SendStatus } from "./send-status";
 
 const MAX_LISTED_SEGMENT_COUNT = 3;
 
@@ -34,6 +35,7 @@ function buildStep(segment: LocalSegment, isCurrent: boolean): TimelineStep {
 export function CurrentJourneyCard({ journey, onOpen }: { journey: LocalJourney; onOpen: () => void }): ReactElement {
   const isRunning = journey.status === "in_progress";
   const currentSegment = findCurrentSegment(journey);
+  const nextType = isRunning && currentSegment && !currentSegment.refusedEntry && findNextEventType(currentSegment);
   const remainingSegments = journey.segments.filter(({ status }) => status !== "completed");
   const listedSegments = remainingSegments.slice(0, MAX_LISTED_SEGMENT_COUNT);
   const unlistedCount = remainingSegments.length - listedSegments.length;
@@ -57,17 +59,25 @@ export function CurrentJourneyCard({ journey, onOpen }: { journey: LocalJourney;
         </Text>
         <Column gap="none" isFlexible>
           <Text variant="caption" align="right">
-            {journey.reference}
+            {isRunning ? "segments delivered" : formatCount(journey.segment_count, "segment")}
           </Text>
           <Text variant="caption" align="right">
-            {isRunning ? "segments delivered" : formatCount(journey.segment_count, "segment")}
+            {journey.reference}
           </Text>
         </Column>
       </Row>
       <Timeline steps={listedSegments.map((segment) => buildStep(segment, segment === currentSegment))} />
       {unlistedCount > 0 && <Text variant="caption">{`Then ${formatCount(unlistedCount, "more segment")}`}</Text>}
       <SendStatus segments={journey.segments} />
-      <Button label="Open journey" accessibilityLabel={`Open journey ${journey.reference}`} onPress={onOpen} />
+      {nextType && (
+        <Button label={getRecordLabel(nextType)} onPress={() => router.push(`/segment/${currentSegment.id}`)} />
+      )}
+      <Button
+        label="Open journey"
+        variant={nextType ? "secondary" : "primary"}
+        accessibilityLabel={`Open journey ${journey.reference}`}
+        onPress={onOpen}
+      />
     </Card>
   );
 }

@@ -15,7 +15,7 @@ import { formatDateTime } from "@/utils/format-time";
 import { isJourneyOpen } from "../journey-status";
 import type { LocalJourney } from "./apply-outbox";
 import { CurrentJourneyCard } from "./current-journey-card";
-import { SendStatus } from "./segment-card";
+import { SendStatus } from "./send-status";
 import { useAssignedJourneys } from "./use-assigned-journeys";
 
 /** The snapshot of a driver who is also a clerk holds other drivers' journeys too. */

@@ -33,6 +33,7 @@ function FixEventForm({ entry: { payload, error } }: { entry: OutboxEntry<Segmen
     resolver: zodResolver(buildEventFormSchema(event.type, plannedQuantity)),
     defaultValues: { quantity: event.quantity ?? "", remark: event.remark, photo: null },
   });
+  const isAccessLost = error?.status === 403 || error?.status === 404;
   // The order is broken only if the user discarded the preceding event.
   const isPrecedingEventMissing = error?.code === "event_out_of_order";
   const canSkipLoading = isPrecedingEventMissing && event.type === "unload_start";
@@ -60,6 +61,14 @@ function FixEventForm({ entry: { payload, error } }: { entry: OutboxEntry<Segmen
       />
       <ScrollBody>
         <Banner tone="danger" title="This record was refused" message={error?.message} />
+        {isAccessLost && (
+          <Banner
+            tone="info"
+            icon="information-circle"
+            title="Your access has changed"
+            message="Ask an administrator to restore it, then resend. Or ask the planner to add this record, and discard it in the outbox."
+          />
+        )}
         {isPrecedingEventMissing && !canSkipLoading && (
           <Banner
             tone="info"

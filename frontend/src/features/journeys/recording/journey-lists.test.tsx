@@ -6,7 +6,12 @@ import { buildEvents, saveSegment } from "@/testing/segment-actions";
 import { pressButton } from "@/testing/user-actions";
 
 import { profiles } from "../../../../../dev/in-memory-api/accounts";
-import { buildJourney, buildSegment, journeys } from "../../../../../dev/in-memory-api/journey-samples";
+import {
+  buildJourney,
+  buildSegment,
+  buildSegmentEvent,
+  journeys,
+} from "../../../../../dev/in-memory-api/journey-samples";
 import { buildApiUrl, replyWithPage } from "../../../../../dev/in-memory-api/replies";
 import { inMemoryApi, setApiFault } from "../../../../../dev/in-memory-api/server";
 
@@ -30,6 +35,15 @@ test.each([
 
   const listedSegments = SEGMENTS.filter(({ cargo }) => screen.queryByText(`${cargo} · 40 pieces`));
   expect(listedSegments.map(({ cargo }) => cargo)).toEqual(expectedCargoNames);
+});
+
+test("an expected unloading shows the quantity that was loaded", async () => {
+  const events = [buildSegmentEvent({ type: "load_end", quantity: "36" })];
+  saveSegment({ is_clerk_at_origin: false, is_clerk_at_destination: true, events });
+
+  await renderApp("/loads", { login: "clerk" });
+
+  expect(await screen.findByText("Drill pipe · 36 pieces")).toBeVisible();
 });
 
 test("the list shows an offline record after going back to it", async () => {
@@ -72,6 +86,16 @@ test("the driver's list leaves out the journeys that the user sees only as a cle
 
   expect(await screen.findByRole("button", { name: "Open journey J-1042" })).toBeVisible();
   expect(screen.queryByText(/J-2000/)).toBeNull();
+});
+
+test("the card of a running journey opens its next step", async () => {
+  saveSegment({ events: buildEvents("load_start") });
+  await renderApp("/today", { login: "driver" });
+  fireEvent.press(await screen.findByText("Journeys · 1"));
+
+  await pressButton("Record loading end");
+
+  expect(await screen.findByLabelText("Quantity loaded")).toBeVisible();
 });
 
 test("a link opens a journey that ended too long ago to be cached", async () => {

@@ -11,7 +11,7 @@ import { formatRelativeDate, formatShortDateTime, formatTime } from "@/utils/for
 import { describeDifference } from "../quantity";
 import { describeCargo } from "./descriptions";
 import type { Load } from "./loads";
-import { SendStatus } from "./segment-card";
+import { SendStatus } from "./send-status";
 
 function LoadBadge({ load: { phase, direction, endEvent } }: { load: Load }): ReactElement {
   if (phase === "cancelled") return <Badge icon="close" tone="danger" />;
@@ -49,15 +49,22 @@ interface LoadRowProps {
   load: Load;
   /** For a clerk who works at several sites. */
   isSiteNamed: boolean;
+  /** Its segment is open in the detail pane. */
+  isSelected: boolean;
   onPress: () => void;
 }
 
-export function LoadRow({ load, isSiteNamed, onPress }: LoadRowProps): ReactElement {
+export function LoadRow({ load, isSiteNamed, isSelected, onPress }: LoadRowProps): ReactElement {
   const isExpected = load.phase === "expected";
+  const latestEndEvent = load.endEvent ?? load.segment.keptEventByType.load_end;
   return (
     <ListRow
       leading={<LoadBadge load={load} />}
-      title={describeCargo(load.segment, load.endEvent?.quantity)}
+      title={
+        <Text variant="strong" color={isSelected ? "accent" : "primary"}>
+          {describeCargo(load.segment, latestEndEvent?.quantity)}
+        </Text>
+      }
       subtitle={
         <>
           <Text variant="caption" numberOfLines={3}>

@@ -67,11 +67,17 @@ export function LoadsScreen(): ReactElement {
       segment={segment}
       isCurrent
       trailing={journey.vehicle && <Plate plate={journey.vehicle.plate} />}
-      onOpen={() => openDetail(segment.id)}
+      // The detail pane has the button that records, so its card must not show a second one.
+      onOpen={segment.id === selectedId ? undefined : () => openDetail(segment.id)}
     />
   );
   const renderRow = (load: Load): ReactElement => (
-    <LoadRow load={load} isSiteNamed={hasSeveralSites} onPress={() => openDetail(load.segment.id)} />
+    <LoadRow
+      load={load}
+      isSiteNamed={hasSeveralSites}
+      isSelected={load.segment.id === selectedId}
+      onPress={() => openDetail(load.segment.id)}
+    />
   );
 
   function buildCells(): ListCell[] {
@@ -108,7 +114,7 @@ export function LoadsScreen(): ReactElement {
         </ScreenHeader>
         <DataList
           query={query}
-          subject="your loads"
+          subject="your list"
           buildCells={buildCells}
           emptyState={locations.length === 0 ? NO_SITE_STATE : EMPTY_STATE_BY_FILTER[loads.length > 0 ? filter : "all"]}
         />

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { Row } from "@/components/layout";
 import { StatTile } from "@/components/stat-tile";
-import { toCalendarDate } from "@/utils/company-time";
+import { getToday, toCalendarDate } from "@/utils/company-time";
 import { formatRelativeDate, formatTime } from "@/utils/format-time";
 
 import { formatQuantity } from "../quantity";
@@ -12,6 +12,7 @@ import type { LocalSegment } from "./apply-outbox";
 export function PlanTiles({ segment, isAtOrigin }: { segment: LocalSegment; isAtOrigin: boolean }): ReactElement {
   const loadedQuantity = isAtOrigin ? undefined : segment.keptEventByType.load_end?.quantity;
   const plannedAt = isAtOrigin ? segment.planned_start_at : segment.planned_end_at;
+  const plannedDate = toCalendarDate(plannedAt);
   return (
     <Row align="stretch">
       <StatTile
@@ -21,10 +22,10 @@ export function PlanTiles({ segment, isAtOrigin }: { segment: LocalSegment; isAt
         caption={segment.cargo}
       />
       <StatTile
-        tone="neutral"
+        tone={isAtOrigin && plannedDate > getToday() ? "warning" : "neutral"}
         label={isAtOrigin ? "Planned start" : "Due by"}
         value={formatTime(plannedAt)}
-        caption={formatRelativeDate(toCalendarDate(plannedAt))}
+        caption={formatRelativeDate(plannedDate)}
       />
     </Row>
   );

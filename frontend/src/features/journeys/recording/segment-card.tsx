@@ -3,7 +3,6 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
-import { Icon } from "@/components/icon";
 import { Column, Row } from "@/components/layout";
 import { Pill } from "@/components/pill";
 import { RouteText } from "@/components/route-text";
@@ -16,22 +15,7 @@ import { SEGMENT_STATUS_PILLS } from "../labels";
 import type { LocalSegment } from "./apply-outbox";
 import { describeCargo, getRecordLabel } from "./descriptions";
 import { findNextEventType } from "./segment-rules";
-
-/** Says that one of `segments` has a refused or an unsent record. */
-export function SendStatus({ segments }: { segments: LocalSegment[] }): ReactElement | null {
-  const isRefused = segments.some((segment) => segment.refusedEntry);
-  const events = segments.flatMap((segment) => Object.values(segment.keptEventByType));
-  if (!isRefused && events.every((event) => event.isSent && !event.unsentPhoto)) return null;
-  const color = isRefused ? "danger" : "warning";
-  return (
-    <Row gap="xs">
-      <Icon name={isRefused ? "alert-circle" : "cloud-upload"} size={15} color={color} />
-      <Text variant="caption" color={color}>
-        {isRefused ? "Needs fixing" : "Not sent yet"}
-      </Text>
-    </Row>
-  );
-}
+import { SendStatus } from "./send-status";
 
 function StepBars({ segment }: { segment: LocalSegment }): ReactElement {
   const recordedCount = Object.keys(segment.keptEventByType).length;

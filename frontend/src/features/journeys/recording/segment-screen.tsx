@@ -80,7 +80,7 @@ export function SegmentScreen({ segmentId }: { segmentId: string }): ReactElemen
       ) : (
         <ScreenHeader title="Segment" />
       )}
-      <QueryView query={query} subject="this segment">
+      <QueryView query={query} subject="this journey">
         {() => (match ? <DraftLoader {...match} /> : <MissingJourneyMessage query={query} />)}
       </QueryView>
     </Screen>

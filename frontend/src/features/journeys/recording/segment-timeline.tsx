@@ -58,6 +58,7 @@ function buildStep(segment: LocalSegment, type: SegmentEventType, currentType?: 
     const trailing = joinDetails(formatShortDateTime(refusedEntry.payload.event.occurred_at), "refused");
     return { title, state: "failed", subtitle, trailing };
   }
+  if (type === currentType) return { title, state: "current", trailing: "Now" };
   if (event) {
     return {
       title,
@@ -66,7 +67,6 @@ function buildStep(segment: LocalSegment, type: SegmentEventType, currentType?: 
       trailing: joinDetails(formatShortDateTime(event.occurred_at), event.isSent ? "sent" : "not sent"),
     };
   }
-  if (type === currentType) return { title, state: "current", trailing: "Now" };
   const isSkipped = EVENT_TYPES.slice(EVENT_TYPES.indexOf(type)).some((laterType) => keptEventByType[laterType]);
   return isSkipped ? { title, state: "skipped", trailing: "Not recorded" } : { title, state: "upcoming" };
 }

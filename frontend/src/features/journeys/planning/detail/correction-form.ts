@@ -29,9 +29,10 @@ export const correctionSchema = z
 
 type CorrectionValues = z.infer<typeof correctionSchema>;
 
-/** Returns the type that most likely needs a correction: that of a conflict, or else of the last recorded step. */
+/** Returns the likeliest type to correct: the disputed unloading, the last conflict or the last step. */
 export function getDefaultCorrectionType(segment: Segment): SegmentEventType {
-  return segment.conflicts[0]?.type ?? segment.events.at(-1)?.type ?? "load_start";
+  if (segment.flags.includes("quantity_difference")) return "unload_end";
+  return segment.conflicts.at(-1)?.type ?? segment.events.at(-1)?.type ?? "load_start";
 }
 
 /** Returns the kept event's values. A missing event gets the time of the next recorded step, or the current time. */
