@@ -12,7 +12,7 @@ import { usePollingOptions } from "@/hooks/use-polling-options";
 import { joinDetails } from "@/utils/format-text";
 
 import { isJourneyOpen } from "../../journey-status";
-import { JOURNEY_STATUS_PILLS } from "../../labels";
+import { getPlannerPill } from "../planner-pill";
 import { CancelSheet } from "./cancel-sheet";
 import { JourneyAlerts } from "./journey-alerts";
 import { JourneyOverview } from "./journey-overview";
@@ -73,7 +73,7 @@ export function JourneyDetailScreen({ journeyId }: { journeyId: string }): React
       <ScreenHeader
         title={journey ? titlePrefix + journey.reference : "Journey"}
         subtitle={joinDetails(journey?.driver?.name, journey?.vehicle?.plate)}
-        trailing={journey && <Pill {...JOURNEY_STATUS_PILLS[journey.status]} />}
+        trailing={journey && <Pill {...getPlannerPill(journey)} />}
       />
       <QueryView query={query} subject="the journey">
         {(loadedJourney) => <JourneyDetail journey={loadedJourney} onRefresh={query.refetch} />}

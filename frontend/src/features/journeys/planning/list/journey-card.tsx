@@ -14,8 +14,8 @@ import { spacing, type Tone } from "@/theme";
 import { joinDetails } from "@/utils/format-text";
 
 import { formatPlannedPeriod } from "../../format-period";
-import { JOURNEY_STATUS_PILLS } from "../../labels";
 import { FLAG_LABELS } from "../flag-descriptions";
+import { getPlannerPill } from "../planner-pill";
 
 interface JourneyAlert {
   tone: Tone;
@@ -46,7 +46,7 @@ export function JourneyCard({ journey, isSelected, onPress }: JourneyCardProps):
   return (
     <Card tone={isSelected ? "accent" : attentionTone} onPress={onPress} style={styles.card}>
       <Row gap="sm" isWrapping>
-        <Pill {...JOURNEY_STATUS_PILLS[journey.status]} />
+        <Pill {...getPlannerPill(journey)} />
         <Text variant="control" color="secondary" style={styles.reference}>
           {journey.reference}
         </Text>

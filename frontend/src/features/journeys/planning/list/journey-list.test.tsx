@@ -23,6 +23,14 @@ test("a flagged journey names its flag", async () => {
   expect(await screen.findByText("Quantities differ")).toBeVisible();
 });
 
+test("a journey that lost its vehicle shows Reassign", async () => {
+  journeys.saveRows(buildJourney({ is_reassignment_required: true, is_attention_required: true }));
+
+  await renderApp("/journeys", { login: "planner" });
+
+  expect(await screen.findByText("Reassign")).toBeVisible();
+});
+
 test("a banner leads to a completed journey that needs a review", async () => {
   journeys.saveRows({ ...FLAGGED_JOURNEY, status: "completed" });
   await renderApp("/journeys", { login: "planner" });
