@@ -14,6 +14,8 @@ from tests.api.examples import build_example
 
 PATH_PREFIX = "/api/v1"
 SCHEMA = schemathesis.openapi.from_path(settings.BASE_DIR / "openapi.yaml")
+# Otherwise many negative cases only omit the token, and get 401 before their input is read.
+SCHEMA.config.generation.update(with_security_parameters=False)
 RESPONSE_CHECKS = [
     checks.not_a_server_error,
     checks.status_code_conformance,
