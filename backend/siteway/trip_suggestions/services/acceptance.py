@@ -8,7 +8,8 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from siteway.core.company_time import format_time
-from siteway.core.errors import RuleViolationError
+from siteway.core.errors import ConflictError, RuleViolationError
+from siteway.core.idempotency import create_idempotently
 from siteway.trip_suggestions.models import SuggestionRun, TripSuggestion
 from siteway.trip_suggestions.services.events import publish_suggestions_change
 from siteway.trips.models import Trip
@@ -37,19 +38,29 @@ def accept_suggestion(*, suggestion_id: UUID, hub_id: UUID) -> None:
         return
     try:
         validate_start_not_passed(suggestion)
-        create_trip(
+        # As in POST /trips, the idempotency key keeps any other record from taking the trip's id.
+        create_idempotently(
+            model=Trip,
             record_id=suggestion.id,
-            hub_id=hub_id,
-            request_ids=set(suggestion.commute_requests.values_list("id", flat=True)),
-            vehicle_id=suggestion.vehicle_id,
-            driver_id=suggestion.driver_id,
-            stops=[
-                PlannedStop(location_id=stop.location_id, planned_at=stop.planned_at) for stop in suggestion.stops.all()
-            ],
+            content={"run_id": suggestion.run_id},
+            create=lambda: create_suggested_trip(suggestion, hub_id=hub_id),
         )
-    except RuleViolationError as error:
+    except (RuleViolationError, ConflictError) as error:
         suggestion.refusal_message = error.message
         suggestion.save(update_fields=["refusal_message"])
+
+
+def create_suggested_trip(suggestion: TripSuggestion, *, hub_id: UUID) -> None:
+    create_trip(
+        record_id=suggestion.id,
+        hub_id=hub_id,
+        request_ids=set(suggestion.commute_requests.values_list("id", flat=True)),
+        vehicle_id=suggestion.vehicle_id,
+        driver_id=suggestion.driver_id,
+        stops=[
+            PlannedStop(location_id=stop.location_id, planned_at=stop.planned_at) for stop in suggestion.stops.all()
+        ],
+    )
 
 
 def validate_start_not_passed(suggestion: TripSuggestion) -> None:

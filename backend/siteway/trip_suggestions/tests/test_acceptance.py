@@ -85,6 +85,24 @@ def test_concurrent_calls_create_each_trip_once(planner_client, run):
     assert Trip.objects.count() == 2
 
 
+def test_journey_cannot_take_id_of_suggested_trip(planner_client, run, camp, jetty):
+    """Trips and journeys share Reservation ids, so sending that journey would replace the trip's reservation."""
+    create_suggested_trips(planner_client, run, run["suggestions"])
+    segment = {
+        "origin_id": camp.id,
+        "destination_id": jetty.id,
+        "cargo": "Cement",
+        "planned_quantity": "100",
+        "quantity_unit": "bags",
+        "planned_start_at": get_local_time(14),
+        "planned_end_at": get_local_time(15),
+    }
+
+    response = planner_client.post("/api/v1/journeys", {"id": run["suggestions"][0]["id"], "segments": [segment]})
+
+    assert response.status_code == 409
+
+
 def test_unknown_suggestion_id_rejects_the_whole_call(planner_client, run):
     response = create_suggested_trips(planner_client, run, [*run["suggestions"], {"id": uuid.uuid4()}])
 
