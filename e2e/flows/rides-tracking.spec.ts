@@ -13,6 +13,7 @@ import {
 // About 1 km and a minute apart, so that the server finds the second position plausible.
 const FIRST_POSITION = { latitude: 4.87, longitude: 7.0, ageMs: 60_000 };
 const SECOND_POSITION = { latitude: 4.879, longitude: 7.0 };
+const MIDPOINT_TO_OFFICE = { latitude: 4.86, longitude: 7.02 };
 
 async function openRide(page: Page, { commuteRequest }: TestTrip) {
   await page.goto(`/request/${commuteRequest.id}`);
@@ -50,6 +51,21 @@ test("the socket moves the marker while the poll gets no reply", async ({ hub, o
   await uploadPosition(testTrip, SECOND_POSITION);
 
   await expect.poll(() => getMarkerTop(page)).toBeLessThan(initialTop - 20);
+});
+
+test("the marker keeps moving once the passenger is on board", async ({ hub, openPhone }) => {
+  const testTrip = await createStartedTrip(hub);
+  await uploadPosition(testTrip, FIRST_POSITION);
+  await recordArrival(testTrip, 1);
+  await recordOutcome(testTrip, "picked_up");
+  const page = await openPhone(testTrip.requestor);
+  await openRide(page, testTrip);
+  await getVisibleText(page, "Live").waitFor();
+  const initialTop = await getMarkerTop(page);
+
+  await uploadPosition(testTrip, MIDPOINT_TO_OFFICE);
+
+  await expect.poll(() => getMarkerTop(page)).toBeGreaterThan(initialTop + 20);
 });
 
 test("a position that is 3 minutes old shows Location delayed", async ({ hub, openPhone }) => {

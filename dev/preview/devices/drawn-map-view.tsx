@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useId, useState, type ReactElement, type ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
-import type { Coordinate, MapViewProps } from "@/device/device-services";
+import type { Coordinate, MapStop, MapViewProps } from "@/device/device-services";
 import { StopMarkerView, VehicleMarkerView } from "@/device/map-markers";
 import { useAnimatedCoordinate } from "@/device/use-animated-coordinate";
 import { colors } from "@/theme";
@@ -35,6 +35,15 @@ function createProjection(
   });
 }
 
+/** Includes the first coordinates of `markers`. On a fixed grid, a vehicle that the viewport followed would look parked. */
+function useViewportCoordinates(markers: MapStop[]): Coordinate[] {
+  const markerIds = markers.map((marker) => marker.id).join();
+  const coordinates = markers.map((marker) => marker.coordinate);
+  const [initialViewport, setInitialViewport] = useState({ markerIds, coordinates });
+  if (initialViewport.markerIds !== markerIds) setInitialViewport({ markerIds, coordinates });
+  return [...initialViewport.coordinates, ...coordinates];
+}
+
 function Marker({
   coordinate,
   projectCoordinate,
@@ -58,11 +67,7 @@ export function DrawnMapView({
 }: MapViewProps): ReactElement {
   const patternId = useId();
   const [size, setSize] = useState({ width: 0, height: 0 });
-  const projectCoordinate = createProjection(
-    [...stops, ...vehicles].map((marker) => marker.coordinate),
-    size,
-    topInset,
-  );
+  const projectCoordinate = createProjection(useViewportCoordinates([...stops, ...vehicles]), size, topInset);
 
   const reportLoadFailure = useEffectEvent(onLoadFailure);
   useEffect(() => {
