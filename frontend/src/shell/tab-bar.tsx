@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     borderColor: getTranslucentColor("accent", 0.18),
     backgroundColor: colors.tabBar,
   },
-  tab: { flex: 1, alignItems: "center", gap: 2, paddingVertical: spacing.sm },
+  tab: { flex: 1, alignItems: "center", gap: 2, paddingHorizontal: 2, paddingVertical: spacing.sm },
   badge: {
     position: "absolute",
     top: -3,

@@ -79,6 +79,12 @@ test("coverage stays on screen when the vehicles do not load", async () => {
   expect(screen.getByText("75%")).toBeVisible();
 });
 
+test("an ended campaign labels its uninspected vehicles Missed", async () => {
+  await openCampaign({ status: "ended" });
+
+  expect(await screen.findByRole("radio", { name: "Missed · 6" })).toBeVisible();
+});
+
 test("an ended campaign offers no edit", async () => {
   await openCampaign({ status: "ended" });
 

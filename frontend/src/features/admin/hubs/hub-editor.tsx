@@ -39,7 +39,7 @@ export function HubEditor({ hub }: { hub?: Hub }): ReactElement {
         tone="info"
         icon="information-circle"
         title="One hub for each planning office"
-        message="Its planners see the ride requests that start at its locations. One hub is enough to begin."
+        message="Its planners see the ride requests that start at its locations."
       />
     </RecordEditor>
   );

@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import type { ComponentType, ReactElement } from "react";
-import { useWindowDimensions } from "react-native";
 
 import { useGetSetupSummaryQuery } from "@/api/generated";
 import { Button } from "@/components/button";
@@ -12,6 +11,7 @@ import { Screen } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
 import { SplitView, useDetailSelection } from "@/components/split-view";
 import { NO_MATCH_STATE, type StateMessageProps } from "@/components/state-message";
+import { useIsNarrowLayout } from "@/hooks/use-is-narrow-layout";
 
 import { NextStepBanner, SetupGuide } from "../setup/setup-guide";
 import { findNextSetupStep } from "../setup/setup-steps";
@@ -19,9 +19,6 @@ import { FilterBar } from "./filter-bar";
 import { openNewRecord, RECORD_KINDS, type AdminRecord, type RecordKind } from "./record-kinds";
 import { RecordRow, type RecordSummary } from "./record-row";
 import type { ListCriteria } from "./use-list-criteria";
-
-// Below this, a labelled button leaves too little room for the title "Locations".
-const MIN_LABELLED_HEADER_WIDTH = 350;
 
 function buildEmptyState(kind: RecordKind, isHubMissing: boolean): StateMessageProps {
   const { icon, purpose } = RECORD_KINDS[kind];
@@ -36,7 +33,7 @@ function buildEmptyState(kind: RecordKind, isHubMissing: boolean): StateMessageP
 
 function HeaderActions({ kind }: { kind: RecordKind }): ReactElement {
   const { importKind } = RECORD_KINDS[kind];
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const newButtonProps = {
     icon: "add",
     accessibilityLabel: `New ${kind}`,
@@ -51,11 +48,7 @@ function HeaderActions({ kind }: { kind: RecordKind }): ReactElement {
           onPress={() => router.push(`/import/${importKind}`)}
         />
       )}
-      {width / fontScale < MIN_LABELLED_HEADER_WIDTH ? (
-        <IconButton {...newButtonProps} />
-      ) : (
-        <Button {...newButtonProps} label="New" isCompact />
-      )}
+      {isNarrow ? <IconButton {...newButtonProps} /> : <Button {...newButtonProps} label="New" isCompact />}
     </>
   );
 }

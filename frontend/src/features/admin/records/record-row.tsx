@@ -37,7 +37,7 @@ interface RecordRowProps {
 
 export function RecordRow({ summary, isSelected, onPress }: RecordRowProps): ReactElement {
   const title = (
-    <Row gap="xs" justify="space-between" isWrapping>
+    <Row gap="xs" justify="space-between" isWrapping style={summary.pill && styles.titleWithPill}>
       <Text variant="strong" style={styles.name}>
         {summary.name}
       </Text>
@@ -53,6 +53,7 @@ export function RecordRow({ summary, isSelected, onPress }: RecordRowProps): Rea
 }
 
 const styles = StyleSheet.create({
+  titleWithPill: { marginBottom: 2 },
   name: { flexShrink: 1 },
   highlight: {
     position: "absolute",

@@ -38,7 +38,7 @@ export function TargetFilterControls({ campaign, filter, onChange }: TargetFilte
         options={[
           {
             value: false,
-            label: `${remainingLabel} ·  ${formatNumber(campaign.target_count - campaign.inspected_count)}`,
+            label: `${remainingLabel} · ${formatNumber(campaign.target_count - campaign.inspected_count)}`,
           },
           { value: true, label: `Inspected · ${formatNumber(campaign.inspected_count)}` },
         ]}

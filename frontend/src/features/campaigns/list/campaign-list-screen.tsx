@@ -105,9 +105,9 @@ export function CampaignListScreen(): ReactElement {
           buildCells={(campaigns) => buildSection({ rows: campaigns, renderRow, layout: "cards" })}
         />
         <ActionBar isBehindKeyboard>
-          <Row gap="sm">
+          <Row gap="sm" isWrapping>
             <Button label="Checklists" variant="secondary" isFlexible onPress={() => router.push("/checklist")} />
-            <Button label="New campaign" icon="add" isFlexible onPress={() => router.push("/campaign/new")} />
+            <Button label="New campaign" isFlexible onPress={() => router.push("/campaign/new")} />
           </Row>
         </ActionBar>
       </Screen>
