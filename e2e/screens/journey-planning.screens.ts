@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import { failApi } from "../support/api-conditions";
 import { pressButtons } from "../support/buttons";
 import { describeScreen, DETAIL_STATES, LIST_STATES } from "../support/describe-screen";
+import { overrideReply } from "../support/screen-steps";
 
 async function openList(page: Page, filterLabel = "Active") {
   await page.goto("/journeys");
@@ -46,6 +47,12 @@ describeScreen("journey-detail", {
     conflicts: { act: (page) => scrollToHeading(page, "Conflicting records") },
     plan: { act: (page) => scrollToHeading(page, "Plan") },
     cancelled: { open: (page) => openJourney(page, "Cancelled", /Pump spares/) },
+    "vehicle-lost": {
+      act: overrideReply(/\/api\/v1\/journeys\/[\w-]{36}$/, {
+        is_reassignment_required: true,
+        reassignment_reason: "KT 260 TK is out of service.",
+      }),
+    },
     reassign: { act: (page) => pressButtons(page, "Change driver or vehicle") },
     cancel: { act: (page) => pressButtons(page, "Cancel journey") },
   },

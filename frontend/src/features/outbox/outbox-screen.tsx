@@ -8,6 +8,7 @@ import { Screen } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
 import { useShowToast } from "@/components/toast";
 import { useAsyncAction } from "@/hooks/use-async-action";
+import { useIsNarrowLayout } from "@/hooks/use-is-narrow-layout";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
 import { findBlockedIds } from "@/offline/outbox-scheduling";
 import { selectOutboxEntries } from "@/offline/outbox-selectors";
@@ -28,6 +29,7 @@ export function OutboxScreen({ isTab }: { isTab?: boolean }): ReactElement {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const isOffline = useIsOffline();
+  const isNarrow = useIsNarrowLayout();
   const entries = useAppSelector(selectOutboxEntries);
   const { syncedAt, syncNow } = useSync();
   const [entryToDiscard, setEntryToDiscard] = useState<ListedEntry | null>(null);
@@ -86,7 +88,7 @@ export function OutboxScreen({ isTab }: { isTab?: boolean }): ReactElement {
         trailing={
           <Button
             label="Send now"
-            icon="refresh"
+            icon={isNarrow ? undefined : "refresh"}
             variant="secondary"
             isCompact
             isLoading={isRunning}

@@ -22,7 +22,6 @@ import { EVENT_TYPE_LABELS } from "../labels";
 import { getRecordLabel } from "./descriptions";
 import { EventFields } from "./event-fields";
 import { buildEventFormSchema, type EventFormOutput, type EventFormValues } from "./event-form-schema";
-import { JourneyBanner } from "./journey-notices";
 import { enqueueSegmentEvent, enqueueSegmentPhoto, type SegmentEventPayload } from "./outbox-handlers";
 import { PlanTiles } from "./plan-tiles";
 import type { SegmentDraft } from "./segment-draft";
@@ -32,6 +31,7 @@ import { RecordedEvents, SegmentTimeline } from "./segment-timeline";
 interface EventFormProps extends JourneySegment {
   draft: SegmentDraft;
   isLocked: boolean;
+  banners: ReactNode;
   footer: ReactNode;
   onChange: (draft: SegmentDraft) => void;
   onSaved: () => void;
@@ -62,7 +62,7 @@ function buildPayload(
 
 /** Records one event. Give it a key that changes with the draft's type and eventId. */
 export function EventForm(props: EventFormProps): ReactElement {
-  const { journey, segment, draft, isLocked, footer, onChange, onSaved, onCancel } = props;
+  const { segment, draft, isLocked, banners, footer, onChange, onSaved, onCancel } = props;
   const { type } = draft;
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
@@ -96,7 +96,7 @@ export function EventForm(props: EventFormProps): ReactElement {
   return (
     <>
       <ScrollBody>
-        <JourneyBanner journey={journey} />
+        {banners}
         {keptEvent && keptEvent.id !== draft.eventId && (
           <Banner
             tone="info"

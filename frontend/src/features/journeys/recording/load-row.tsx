@@ -4,6 +4,7 @@ import { Badge } from "@/components/badge";
 import { Column } from "@/components/layout";
 import { ListRow } from "@/components/list-row";
 import { Text } from "@/components/text";
+import { useIsNarrowLayout } from "@/hooks/use-is-narrow-layout";
 import { getToday, toCalendarDate } from "@/utils/company-time";
 import { joinDetails } from "@/utils/format-text";
 import { formatRelativeDate, formatShortDateTime, formatTime } from "@/utils/format-time";
@@ -55,11 +56,12 @@ interface LoadRowProps {
 }
 
 export function LoadRow({ load, isSiteNamed, isSelected, onPress }: LoadRowProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   const isExpected = load.phase === "expected";
   const latestEndEvent = load.endEvent ?? load.segment.keptEventByType.load_end;
   return (
     <ListRow
-      leading={<LoadBadge load={load} />}
+      leading={!isNarrow && <LoadBadge load={load} />}
       title={
         <Text variant="strong" color={isSelected ? "accent" : "primary"}>
           {describeCargo(load.segment, latestEndEvent?.quantity)}

@@ -23,7 +23,7 @@ export function PlanTiles({ segment, isAtOrigin }: { segment: LocalSegment; isAt
       />
       <StatTile
         tone={isAtOrigin && plannedDate > getToday() ? "warning" : "neutral"}
-        label={isAtOrigin ? "Planned start" : "Due by"}
+        label={isAtOrigin ? "Planned" : "Due by"}
         value={formatTime(plannedAt)}
         caption={formatRelativeDate(plannedDate)}
       />

@@ -11,7 +11,7 @@ import { joinDetails } from "@/utils/format-text";
 import { SyncBanner } from "@/widgets/sync-banner";
 
 import { EventForm } from "./event-form";
-import { MissingJourneyMessage } from "./journey-notices";
+import { JourneyBanner, MissingJourneyMessage } from "./journey-notices";
 import { buildDraftName, type SegmentDraft } from "./segment-draft";
 import { SegmentOptions } from "./segment-options";
 import { findJourneySegment, type JourneySegment } from "./segment-rules";
@@ -22,14 +22,26 @@ import { useSegmentDraft } from "./use-segment-draft";
 // Each step's button replaces the previous one, so it is locked until a tap meant for that one has passed.
 const STEP_CHANGE_LOCK_MS = 1000;
 
+interface SegmentProps extends JourneySegment {
+  syncedAt: string | undefined;
+}
+
 function SegmentBody({
   journey,
   segment,
+  syncedAt,
   storage,
-}: JourneySegment & { storage: DraftStorage<SegmentDraft> }): ReactElement {
+}: SegmentProps & { storage: DraftStorage<SegmentDraft> }): ReactElement {
   const { draft, hasChanges, updateDraft, closeDraft, discardDraft } = useSegmentDraft(segment, storage);
   const formKey = draft && `${draft.type}:${draft.eventId}`;
   const isLocked = useDebouncedValue(formKey, STEP_CHANGE_LOCK_MS) !== formKey;
+  // These scroll with the form. In the header, they would leave a small phone no space above the keyboard.
+  const banners = (
+    <>
+      <SyncBanner syncedAt={syncedAt} />
+      <JourneyBanner journey={journey} />
+    </>
+  );
   const footer = (
     <SegmentOptions
       journey={journey}
@@ -39,7 +51,7 @@ function SegmentBody({
       onSelectType={discardDraft}
     />
   );
-  const commonProps = { journey, segment, isLocked, footer };
+  const commonProps = { journey, segment, isLocked, banners, footer };
 
   if (!draft) return <SegmentSummary {...commonProps} />;
   return (
@@ -54,7 +66,7 @@ function SegmentBody({
   );
 }
 
-function DraftLoader(props: JourneySegment): ReactElement | null {
+function DraftLoader(props: SegmentProps): ReactElement | null {
   const storage = useDraft<SegmentDraft>(buildDraftName(props.segment.id));
   return storage.isLoaded ? <SegmentBody {...props} storage={storage} /> : null;
 }
@@ -74,14 +86,12 @@ export function SegmentScreen({ segmentId }: { segmentId: string }): ReactElemen
             match.journey.reference,
             `segment ${match.segment.sequence} of ${match.journey.segment_count}`,
           )}
-        >
-          <SyncBanner syncedAt={query.syncedAt} />
-        </ScreenHeader>
+        />
       ) : (
         <ScreenHeader title="Segment" />
       )}
       <QueryView query={query} subject="this journey">
-        {() => (match ? <DraftLoader {...match} /> : <MissingJourneyMessage query={query} />)}
+        {() => (match ? <DraftLoader {...match} syncedAt={query.syncedAt} /> : <MissingJourneyMessage query={query} />)}
       </QueryView>
     </Screen>
   );

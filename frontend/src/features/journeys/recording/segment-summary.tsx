@@ -11,7 +11,6 @@ import { navigateBack } from "@/utils/navigation";
 
 import { describeDifference, describePlanDeviation, formatQuantity, isOffPlan } from "../quantity";
 import type { LocalSegment } from "./apply-outbox";
-import { JourneyBanner } from "./journey-notices";
 import { findCurrentSegment, findQuantityOnBoard, type JourneySegment } from "./segment-rules";
 import { SegmentTimeline } from "./segment-timeline";
 
@@ -59,16 +58,17 @@ function useNextAction({ journey, segment }: JourneySegment): ButtonProps | null
 
 interface SegmentSummaryProps extends JourneySegment {
   isLocked: boolean;
+  banners: ReactNode;
   footer: ReactNode;
 }
 
 /** The segment while the user has no step to record. */
-export function SegmentSummary({ journey, segment, isLocked, footer }: SegmentSummaryProps): ReactElement {
+export function SegmentSummary({ journey, segment, isLocked, banners, footer }: SegmentSummaryProps): ReactElement {
   const action = useNextAction({ journey, segment });
   return (
     <>
       <ScrollBody>
-        <JourneyBanner journey={journey} />
+        {banners}
         <Row align="stretch">
           <QuantityTile segment={segment} type="load_end" />
           <QuantityTile segment={segment} type="unload_end" />

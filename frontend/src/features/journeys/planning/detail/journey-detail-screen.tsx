@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
-import { useWindowDimensions } from "react-native";
 
 import { useGetJourneyQuery, type Journey } from "@/api/generated";
 import { Button } from "@/components/button";
@@ -8,6 +7,7 @@ import { Pill } from "@/components/pill";
 import { QueryView } from "@/components/query-view";
 import { ActionBar, Screen, ScrollBody } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
+import { useIsNarrowLayout } from "@/hooks/use-is-narrow-layout";
 import { usePollingOptions } from "@/hooks/use-polling-options";
 import { joinDetails } from "@/utils/format-text";
 
@@ -18,9 +18,6 @@ import { JourneyAlerts } from "./journey-alerts";
 import { JourneyOverview } from "./journey-overview";
 import { ReassignSheet } from "./reassign-sheet";
 import { SegmentSection } from "./segment-section";
-
-// In a narrower window, "Journey J-1042" would wrap at its hyphen beside the status pill.
-const MIN_WIDTH_FOR_FULL_TITLE = 360;
 
 function JourneyDetail({ journey, onRefresh }: { journey: Journey; onRefresh: () => unknown }): ReactElement {
   const [openSheet, setOpenSheet] = useState<"reassign" | "cancel" | null>(null);
@@ -67,7 +64,8 @@ function JourneyDetail({ journey, onRefresh }: { journey: Journey; onRefresh: ()
 export function JourneyDetailScreen({ journeyId }: { journeyId: string }): ReactElement {
   const query = useGetJourneyQuery({ journeyId }, usePollingOptions());
   const journey = query.currentData;
-  const titlePrefix = useWindowDimensions().width < MIN_WIDTH_FOR_FULL_TITLE ? "" : "Journey ";
+  // In a narrow layout, "Journey J-1042" would wrap at its hyphen beside the status pill.
+  const titlePrefix = useIsNarrowLayout() ? "" : "Journey ";
   return (
     <Screen>
       <ScreenHeader

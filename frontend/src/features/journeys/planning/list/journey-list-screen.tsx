@@ -13,6 +13,7 @@ import { ScreenHeader } from "@/components/screen-header";
 import { SplitView, useDetailSelection } from "@/components/split-view";
 import { NO_MATCH_STATE, type StateMessageProps } from "@/components/state-message";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
+import { useIsNarrowLayout } from "@/hooks/use-is-narrow-layout";
 import { usePollingOptions } from "@/hooks/use-polling-options";
 import { formatCount } from "@/utils/format-text";
 import { InboxButton } from "@/widgets/inbox-button";
@@ -34,6 +35,7 @@ function openNewJourney(): void {
 
 export function JourneyListScreen(): ReactElement {
   const { hub_name: hubName } = useProfile();
+  const isNarrow = useIsNarrowLayout();
   const { selectedId, openDetail } = useDetailSelection((id) => `/journey/${id}`);
   const [criteria, setCriteria] = useState<JourneyCriteria>({ filter: ACTIVE_FILTER, searchText: "" });
   const { filter, date } = criteria;
@@ -98,7 +100,13 @@ export function JourneyListScreen(): ReactElement {
           subtitle={hubName ?? undefined}
           trailing={
             <>
-              <Button label="New" accessibilityLabel="New journey" icon="add" isCompact onPress={openNewJourney} />
+              <Button
+                label="New"
+                accessibilityLabel="New journey"
+                icon={isNarrow ? undefined : "add"}
+                isCompact
+                onPress={openNewJourney}
+              />
               <InboxButton />
             </>
           }
