@@ -96,3 +96,19 @@ test("the open ride follows the driver from arrival to drop-off", async ({ hub, 
   await expect(getVisibleText(page, "Completed")).toBeVisible();
   await expect(page.getByTestId("vehicle-marker")).toHaveCount(0);
 });
+
+test("the poll alone shows the pickup and the drop-off while the socket is blocked", async ({ hub, openPhone }) => {
+  const testTrip = await createStartedTrip(hub);
+  await uploadPosition(testTrip, hub.camp);
+  await recordArrival(testTrip, 1);
+  const page = await openPhone(testTrip.requestor);
+  await page.routeWebSocket(/\/events$/, (socket) => socket.close());
+  await openRide(page, testTrip);
+
+  await recordOutcome(testTrip, "picked_up");
+  await expect(getVisibleText(page, `You reach ${hub.office.name} in`)).toBeVisible();
+
+  await recordArrival(testTrip, 2);
+  await recordOutcome(testTrip, "dropped");
+  await expect(getVisibleText(page, "Completed")).toBeVisible();
+});

@@ -2,18 +2,15 @@ import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useGetRequestQuery, type CommuteRequestDetail } from "@/api/generated";
+import type { CommuteRequestDetail } from "@/api/generated";
 import { Card } from "@/components/card";
 import { Divider } from "@/components/layout";
 import { Pill } from "@/components/pill";
-import type { QueryState } from "@/components/query-state";
 import { QueryView } from "@/components/query-view";
 import { RouteText } from "@/components/route-text";
 import { Screen, ScrollBody } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
 import { Section } from "@/components/section";
-import { usePollingOptions } from "@/hooks/use-polling-options";
-import { useAppSelector } from "@/hooks/use-store";
 import { colors, radius } from "@/theme";
 import { toCalendarDate } from "@/utils/company-time";
 import { formatCount, joinDetails } from "@/utils/format-text";
@@ -21,7 +18,6 @@ import { formatRelativeDate } from "@/utils/format-time";
 import { REQUEST_STATUSES } from "@/widgets/request-status";
 
 import { DriverRow } from "../driver-row";
-import { selectOpenRequest } from "../open-requests";
 import { RideHeadline } from "../ride-headline";
 import { StatusBanner } from "../status-banner";
 import { MarkerList } from "../tracking/marker-list";
@@ -31,13 +27,7 @@ import { useLiveSubscription } from "../tracking/use-live-state";
 import { LiveMapScreen } from "./live-map-screen";
 import { RequestActions } from "./request-actions";
 import { BookingSection, ProgressCard } from "./request-sections";
-
-/** Falls back on the stored snapshot, so that an open request appears at once, even without a connection. */
-function useRequestQuery(requestId: string): QueryState<CommuteRequestDetail> {
-  const query = useGetRequestQuery({ requestId }, usePollingOptions());
-  const openRequest = useAppSelector((state) => selectOpenRequest(state, requestId));
-  return { ...query, currentData: query.currentData ?? openRequest };
-}
+import { useRequestQuery } from "./use-request-query";
 
 function formatSubtitle({ pickup_at, passenger_count }: CommuteRequestDetail): string {
   return joinDetails(formatRelativeDate(toCalendarDate(pickup_at)), formatCount(passenger_count, "passenger"));

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { http } from "msw";
 
 import type { LiveState } from "@/api/generated";
 import { Text } from "@/components/text";
@@ -6,13 +7,16 @@ import { emitSocketEvent } from "@/testing/fake-socket";
 import { advanceTime, renderApp } from "@/testing/render-app";
 
 import {
+  applyStatusChange,
   buildLiveState,
   liveStates,
   ownRequests,
+  RIDE,
   RIDE_TRIP_ID,
   RUNNING_REQUEST,
 } from "../../../../../dev/in-memory-api/commute-requests";
-import { listReceivedRequests, setApiFault } from "../../../../../dev/in-memory-api/server";
+import { buildApiUrl, replyWithRow } from "../../../../../dev/in-memory-api/replies";
+import { inMemoryApi, listReceivedRequests, setApiFault } from "../../../../../dev/in-memory-api/server";
 import { buildTimestamp } from "../../../../../dev/in-memory-api/timestamps";
 
 // Every part of the screen contains a Text, so its calls show which parts have rendered.
@@ -72,6 +76,48 @@ test("the poll moves the marker without any socket event", async () => {
   await advanceTime(POLL_INTERVAL_MS + REPLY_WAIT_MS);
 
   expect(getMarkerLatitude()).toBe(4.88);
+});
+
+test("the request is not polled during the ride", async () => {
+  await renderLiveRide();
+
+  await advanceTime(3 * POLL_INTERVAL_MS);
+
+  expect(listReceivedRequests("GET", "/requests/request-1")).toHaveLength(1);
+});
+
+describe("the poll of the live state alone shows", () => {
+  beforeEach(() => renderLiveRide());
+
+  test("the pickup", async () => {
+    ownRequests.saveRows({ ...RUNNING_REQUEST, ride: { ...RIDE, outcome: "picked_up" } });
+    liveStates.saveRows({ ...buildLiveState(), target_stop_sequence: 2 });
+
+    await advanceTime(POLL_INTERVAL_MS);
+
+    expect(await screen.findByText("You reach Head Office in")).toBeVisible();
+  });
+
+  test.each([
+    ["completed", "Completed"],
+    ["no_show", "You missed this ride"],
+  ] as const)("the status %s", async (status, expectedText) => {
+    ownRequests.saveRows(applyStatusChange(RUNNING_REQUEST, status));
+    liveStates.saveRows({ ...buildLiveState(), position: null, target_stop_sequence: null, stops: [] });
+
+    await advanceTime(POLL_INTERVAL_MS);
+
+    expect(await screen.findByText(expectedText)).toBeVisible();
+  });
+
+  test("the return to the queue, after which it answers 404", async () => {
+    ownRequests.saveRows({ ...applyStatusChange(RUNNING_REQUEST, "submitted"), ride: null, trip_id: null });
+    inMemoryApi.use(http.get(buildApiUrl("/trips/:id/live"), () => replyWithRow(undefined)));
+
+    await advanceTime(POLL_INTERVAL_MS);
+
+    expect(await screen.findByText("Finding you a vehicle")).toBeVisible();
+  });
 });
 
 test("socket events do not postpone the poll", async () => {

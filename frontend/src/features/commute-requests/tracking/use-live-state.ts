@@ -6,6 +6,7 @@ import { useNow } from "@/hooks/use-now";
 import { usePollingOptions } from "@/hooks/use-polling-options";
 import { useAppDispatch } from "@/hooks/use-store";
 
+import { getTargetStopKind } from "../route-stops";
 import { getTrackingStatus, selectLatestState, type TrackingStatus } from "./tracking-status";
 
 const CLOCK_INTERVAL_MS = 5000;
@@ -33,6 +34,16 @@ export function useLiveState(commuteRequest: CommuteRequestDetail): LiveState | 
   return getTripLive.useQueryState(getQueryArgument(commuteRequest), {
     selectFromResult: ({ currentData }) => ({ currentData }),
   }).currentData;
+}
+
+/** Whether the live state fails to load, or targets another stop than the request in progress implies. */
+export function useIsRequestOutdated(commuteRequest: CommuteRequestDetail | undefined): boolean {
+  const expectedSequence = commuteRequest?.ride?.[`${getTargetStopKind(commuteRequest)}_stop`].sequence;
+  return getTripLive.useQueryState(getQueryArgument(commuteRequest), {
+    selectFromResult: ({ currentData, error }) => ({
+      isOutdated: Boolean(error ?? (currentData && currentData.target_stop_sequence !== expectedSequence)),
+    }),
+  }).isOutdated;
 }
 
 interface Tracking {
