@@ -1,3 +1,4 @@
+import { isApiError } from "@/api/api-error";
 import { runQueryThunk } from "@/api/base-api";
 import { api, type Role } from "@/api/generated";
 import type { Topic } from "@/api/topics";
@@ -108,10 +109,12 @@ export function useOfflineResource<Data>(
 ): QueryState<Snapshot<Data>> {
   const { currentData, error, isFetching, refetch } = snapshotApi.useGetSnapshotQuery(toArgument(resource), options);
   // With a snapshot to show, the offline banner reports a missing connection.
-  const isOfflineWithSnapshot = currentData && error && "status" in error && error.status === null;
+  const isOfflineWithSnapshot = currentData && isApiError(error) && error.status === null;
+  // Screens mount only after the notice is accepted, so this error is from before that, and a refetch is running.
+  const isErrorOutdated = isApiError(error) && error.code === "privacy_notice_required";
   return {
     currentData: currentData as Snapshot<Data> | undefined,
-    error: isOfflineWithSnapshot ? undefined : error,
+    error: isOfflineWithSnapshot || isErrorOutdated ? undefined : error,
     isFetching,
     refetch,
   };
