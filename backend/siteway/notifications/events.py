@@ -22,15 +22,11 @@ from siteway.notifications.audiences import resolve_audience
 logger = logging.getLogger(__name__)
 
 PUBLISH_TIMEOUT_S = 2
-# The type of the channel layer message that carries an event to EventConsumer.
-EVENT_MESSAGE_TYPE = "forward.event"
+# The EventListener of every socket process is in this group.
+EVENT_GROUP_NAME = "events"
 
 # A JSON object with a "type" key.
 Event = Mapping[str, Any]
-
-
-def get_user_group_name(user_id: UUID) -> str:
-    return f"user.{user_id}"
 
 
 def publish_change(*, topics: Sequence[Topic], audience: Q) -> None:
@@ -46,8 +42,10 @@ def publish_events(event_by_user_id: Mapping[UUID, Event]) -> None:
 
 
 def send_events(event_by_user_id: Mapping[UUID, Event]) -> Future[None]:
-    text_by_user_id = {user_id: json.dumps(event, cls=DjangoJSONEncoder) for user_id, event in event_by_user_id.items()}
-    return asyncio.run_coroutine_threadsafe(_send_to_groups(text_by_user_id), _get_publisher_loop())
+    text_by_user_id = {
+        str(user_id): json.dumps(event, cls=DjangoJSONEncoder) for user_id, event in event_by_user_id.items()
+    }
+    return asyncio.run_coroutine_threadsafe(_send_to_group(text_by_user_id), _get_publisher_loop())
 
 
 @functools.cache
@@ -58,11 +56,11 @@ def _get_publisher_loop() -> asyncio.AbstractEventLoop:
     return loop
 
 
-async def _send_to_groups(text_by_user_id: Mapping[UUID, str]) -> None:
+async def _send_to_group(text_by_user_id: Mapping[str, str]) -> None:
+    """One message holds every user's event, so an audience of any size costs one round trip."""
     channel_layer = channel_layers[DEFAULT_CHANNEL_LAYER]
     async with asyncio.timeout(PUBLISH_TIMEOUT_S):
-        for user_id, text in text_by_user_id.items():
-            await channel_layer.group_send(get_user_group_name(user_id), {"type": EVENT_MESSAGE_TYPE, "text": text})
+        await channel_layer.group_send(EVENT_GROUP_NAME, {"type": "events", "text_by_user_id": text_by_user_id})
 
 
 def _log_failure(future: Future[None]) -> None:

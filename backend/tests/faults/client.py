@@ -1,12 +1,11 @@
 import json
-from contextlib import ExitStack, closing, suppress
+from contextlib import ExitStack, closing
 from http.client import HTTPConnection
 from urllib.parse import urlsplit
 
-from websockets.exceptions import WebSocketException
 from websockets.sync.client import connect
 
-from tests.waiting import TIMEOUT_S, wait_until
+from tests.waiting import TIMEOUT_S
 
 PASSWORD = "copper-kettle-42"
 
@@ -50,15 +49,9 @@ class ApiClient:
         return rows
 
     def connect_socket(self):
-        """Return an authenticated socket, or None if the server refuses it."""
-        with suppress(WebSocketException):
-            url = f"ws://127.0.0.1:{self.deployment.socket_port}/api/v1/events"
-            socket = self.socket_stack.enter_context(connect(url, proxy=None, open_timeout=TIMEOUT_S, max_queue=None))
-            socket.send(json.dumps({"token": self.tokens["access"]}))
-            assert json.loads(socket.recv(TIMEOUT_S)) == {"type": "ready"}
-            return socket
-        return None
-
-    def reconnect_socket(self):
-        """Retry until the server accepts a socket, as the app does."""
-        return wait_until(self.connect_socket, "an accepted socket")
+        """Return an authenticated socket."""
+        url = f"ws://127.0.0.1:{self.deployment.socket_port}/api/v1/events"
+        socket = self.socket_stack.enter_context(connect(url, proxy=None, open_timeout=TIMEOUT_S, max_queue=None))
+        socket.send(json.dumps({"token": self.tokens["access"]}))
+        assert json.loads(socket.recv(TIMEOUT_S)) == {"type": "ready"}
+        return socket

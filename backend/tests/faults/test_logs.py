@@ -13,7 +13,7 @@ NEW_PASSWORD = "silver-lantern-17"
 def test_logs_hold_no_token_password_code_or_position(deployment, company, requestor, mail_server):
     driver = company.create_user("driver")
     trip_id = company.start_trip(requestor, driver)
-    requestor.reconnect_socket()
+    requestor.connect_socket()
     requestor.post("/auth/password-code", {"email": requestor.email})
     code = wait_until(lambda: re.search(r"(?m)^\d{8}\b", mail_server.get_text(requestor.email)), "a password code")[0]
     position = {"latitude": LATITUDE, "longitude": LONGITUDE, "speed_kmh": 40}

@@ -87,7 +87,7 @@ def test_sign_in_read_and_save_succeed_without_redis(inject_fault, deployment, c
 
 @pytest.mark.parametrize("inject_fault", [stop_redis, freeze_redis])
 def test_open_socket_delivers_after_redis_outage(inject_fault, deployment, company, requestor):
-    socket = requestor.reconnect_socket()
+    socket = requestor.connect_socket()
 
     with inject_fault(deployment), Writer(company, company.create_user("requestor")) as writer:
         writer.wait_for_writes()
@@ -100,13 +100,13 @@ def test_socket_opened_during_redis_outage_delivers_afterwards(inject_fault, dep
     with inject_fault(deployment):
         socket = requestor.connect_socket()
 
-    assert_socket_delivers(socket or requestor.reconnect_socket(), company, requestor)
+    assert_socket_delivers(socket, company, requestor)
 
 
 def test_socket_replaced_during_redis_outage_delivers_afterwards(deployment, company, requestor):
-    socket = requestor.reconnect_socket()
+    socket = requestor.connect_socket()
 
     with stop_redis(deployment):
         socket.close()
 
-    assert_socket_delivers(requestor.reconnect_socket(), company, requestor)
+    assert_socket_delivers(requestor.connect_socket(), company, requestor)
