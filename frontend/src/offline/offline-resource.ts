@@ -13,6 +13,8 @@ export interface OfflineResource<Data = unknown> {
   name: string;
   roles: Role[];
   topics: Topic[];
+  /** 0 leaves the sync to socket events, reconnection and the screens' own polls. */
+  syncIntervalMs?: number;
   fetchData(dispatch: AppDispatch): Promise<Data>;
 }
 
@@ -78,12 +80,13 @@ export function loadStoredSnapshots(userId: string): AppThunk<Promise<void>> {
   };
 }
 
-const SYNC_INTERVAL_MS = 60_000;
+const DEFAULT_SYNC_INTERVAL_MS = 60_000;
 
 /** Keeps `resource` current until the returned function is called. */
 export function startResourceSync(resource: OfflineResource): AppThunk<() => void> {
   return (dispatch) => {
-    const options = { forceRefetch: true, subscriptionOptions: { pollingInterval: SYNC_INTERVAL_MS } };
+    const pollingInterval = resource.syncIntervalMs ?? DEFAULT_SYNC_INTERVAL_MS;
+    const options = { forceRefetch: true, subscriptionOptions: { pollingInterval } };
     return dispatch(snapshotApi.endpoints.getSnapshot.initiate(toArgument(resource), options)).unsubscribe;
   };
 }

@@ -12,6 +12,8 @@ export const openRequestsResource: OfflineResource<OpenRequests> = {
   name: "open-requests",
   roles: ["requestor"],
   topics: ["requests"],
+  // Every passenger would otherwise add this call to the live poll.
+  syncIntervalMs: 0,
   fetchData: (dispatch) => fetchQuery(dispatch, api.endpoints.listOpenRequests, undefined),
 };
 
