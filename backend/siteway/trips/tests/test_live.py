@@ -166,13 +166,13 @@ def test_delayed_position_does_not_announce_approach(start_trip, time_machine):
     assert list_notification_titles(trip.requests[0].requestor) == []
 
 
-def test_live_runs_at_most_two_queries_beyond_authentication(start_trip):
+def test_live_runs_one_query_beyond_authentication(start_trip):
     trip = start_trip(rides=["AD", "BC"], route="ABCD")
     trip.post_positions(build_sample())
 
     clients = [trip.get_requestor_client(), trip.planner_client, trip.driver_client]
 
-    assert [count_queries(client, f"{trip.path}/live") for client in clients] == [3, 2, 2]
+    assert [count_queries(client, f"{trip.path}/live") for client in clients] == [2, 2, 2]
 
 
 def count_upload_queries(trip):
