@@ -33,8 +33,8 @@ def published_events(monkeypatch, immediate_commit_hooks):
     """The (user_id, event) pairs that were published to sockets."""
     recorded_events = []
 
-    def record_events(event_by_user_id):
-        recorded_events.extend(event_by_user_id.items())
+    def record_events(event_by_user):
+        recorded_events.extend((user.id, event) for user, event in event_by_user.items())
         return Future()
 
     monkeypatch.setattr(events, "send_events", record_events)

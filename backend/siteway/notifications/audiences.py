@@ -24,5 +24,5 @@ def select_hub_planners(hub_id: UUID) -> Q:
     return select_role(Role.PLANNER) & Q(hub_id=hub_id)
 
 
-def resolve_audience(audience: Q) -> set[UUID]:
-    return set(User.objects.filter(audience, is_active=True).values_list("id", flat=True))
+def resolve_audience(audience: Q) -> list[User]:
+    return list(User.objects.filter(audience, is_active=True).only("password", "roles", "hub_id"))

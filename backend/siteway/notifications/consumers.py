@@ -4,12 +4,13 @@ import logging
 import time
 from contextlib import suppress
 from typing import Any
-from uuid import UUID
 
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncWebsocketConsumer
 from django.db import DatabaseError
 from rest_framework.exceptions import AuthenticationFailed
+from rest_framework_simplejwt.settings import api_settings
+from rest_framework_simplejwt.tokens import Token
 
 from siteway.accounts.authentication import AccessTokenAuthentication, get_token_user, has_accepted_privacy_notice
 from siteway.notifications.listener import get_event_listener
@@ -22,8 +23,8 @@ TRY_AGAIN_LATER_CLOSE_CODE = 1013
 
 
 @database_sync_to_async
-def authenticate_message(text: str) -> tuple[UUID, float]:
-    """Return the user id and the token's expiry, in Unix seconds, for a {"token": ...} message."""
+def authenticate_message(text: str) -> Token:
+    """Return the valid access token in a {"token": ...} message."""
     try:
         raw_token = str(json.loads(text)["token"]).encode()
     except (ValueError, TypeError, KeyError, RecursionError) as error:
@@ -32,7 +33,7 @@ def authenticate_message(text: str) -> tuple[UUID, float]:
     user = get_token_user(token)
     if not has_accepted_privacy_notice(user):
         raise AuthenticationFailed("The current privacy notice is not acknowledged.")
-    return user.id, token["exp"]
+    return token
 
 
 class EventConsumer(AsyncWebsocketConsumer):
@@ -77,9 +78,13 @@ class EventConsumer(AsyncWebsocketConsumer):
         """Raise TimeoutError if no token arrives within AUTHENTICATION_TIMEOUT_S, or when the token expires."""
         async with asyncio.timeout(AUTHENTICATION_TIMEOUT_S):
             text = await self.first_message
-        user_id, expires_at = await authenticate_message(text)
+        token = await authenticate_message(text)
+        user_id = token[api_settings.USER_ID_CLAIM]
 
-        async with asyncio.timeout(expires_at - time.time()), get_event_listener().open_queue(user_id) as queue:
+        async with asyncio.timeout(token["exp"] - time.time()), get_event_listener().open_queue(user_id) as queue:
             await self.send(json.dumps({"type": "ready"}))
             while True:
-                await self.send(await queue.get())
+                event = await queue.get()
+                if event["revocation_claim"] != token[api_settings.REVOKE_TOKEN_CLAIM]:
+                    raise AuthenticationFailed("The password changed after the socket was opened.")
+                await self.send(event["text"])

@@ -5,13 +5,12 @@ import functools
 import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
-from uuid import UUID
 
 from channels import DEFAULT_CHANNEL_LAYER
 from channels.layers import channel_layers
 from redis import RedisError
 
-from siteway.notifications.events import EVENT_GROUP_NAME
+from siteway.notifications.events import EVENT_GROUP_NAME, EncodedEvent
 
 logger = logging.getLogger(__name__)
 
@@ -23,32 +22,32 @@ MAX_QUEUED_EVENT_COUNT = 1000
 class EventListener:
     def __init__(self) -> None:
         self.channel_layer = channel_layers[DEFAULT_CHANNEL_LAYER]
-        self.queues_by_user_id: dict[str, set[asyncio.Queue[str]]] = {}
+        self.queues_by_user_id: dict[str, set[asyncio.Queue[EncodedEvent]]] = {}
         self.first_join_attempt_finished = asyncio.Event()
         self.task = asyncio.create_task(self.route_events())
 
     @asynccontextmanager
-    async def open_queue(self, user_id: UUID) -> AsyncIterator[asyncio.Queue[str]]:
-        """Yield a queue of the user's encoded events. Each socket has its own, so a slow client delays no other."""
+    async def open_queue(self, user_id: str) -> AsyncIterator[asyncio.Queue[EncodedEvent]]:
+        """Yield a queue of the user's events. Each socket has its own, so a slow client delays no other."""
         await self.first_join_attempt_finished.wait()
-        queue = asyncio.Queue[str](MAX_QUEUED_EVENT_COUNT)
-        queues = self.queues_by_user_id.setdefault(str(user_id), set())
+        queue = asyncio.Queue[EncodedEvent](MAX_QUEUED_EVENT_COUNT)
+        queues = self.queues_by_user_id.setdefault(user_id, set())
         queues.add(queue)
         try:
             yield queue
         finally:
             queues.remove(queue)
             if not queues:
-                del self.queues_by_user_id[str(user_id)]
+                del self.queues_by_user_id[user_id]
 
     async def route_events(self) -> None:
         channel_name = await self.join_group()
         while True:
             message = await self.channel_layer.receive(channel_name)
-            for user_id, text in message["text_by_user_id"].items():
+            for user_id, event in message["event_by_user_id"].items():
                 for queue in self.queues_by_user_id.get(user_id, ()):
                     with suppress(asyncio.QueueFull):
-                        queue.put_nowait(text)
+                        queue.put_nowait(event)
 
     async def join_group(self) -> str:
         """Return the name of the channel that joined. After a later outage, the Redis client resubscribes itself."""

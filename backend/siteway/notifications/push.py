@@ -3,8 +3,10 @@ from typing import Any, Protocol
 from uuid import UUID
 
 from django.conf import settings
+from django.db.models import Q
 from django.utils.module_loading import import_string
 
+from siteway.notifications.audiences import resolve_audience
 from siteway.notifications.events import send_events
 from siteway.notifications.models import PushRegistration
 
@@ -25,7 +27,8 @@ class SocketPushGateway:
         PushRegistration.objects.update_or_create(token=token, defaults={"user_id": user_id})
 
     def send(self, *, user_id: UUID, title: str, body: str, data: Mapping[str, Any]) -> None:
-        send_events({user_id: {"type": "notification", "notification": data}}).result()
+        event = {"type": "notification", "notification": data}
+        send_events(dict.fromkeys(resolve_audience(Q(id=user_id)), event)).result()
 
 
 def get_push_gateway() -> PushGateway:

@@ -20,8 +20,8 @@ def notify_users(
 ) -> None:
     """Save an inbox row for each user of `audience` in the current transaction, and deliver it after the commit."""
     notifications = Notification.objects.bulk_create(
-        Notification(user_id=user_id, title=title, body=body, target=target, target_id=target_id)
-        for user_id in resolve_audience(audience)
+        Notification(user_id=user.id, title=title, body=body, target=target, target_id=target_id)
+        for user in resolve_audience(audience)
     )
     channels = [DeliveryChannel.PUSH, DeliveryChannel.EMAIL] if is_emailed else [DeliveryChannel.PUSH]
     PendingDelivery.objects.bulk_create(

@@ -1,6 +1,5 @@
 import asyncio
 import threading
-import uuid
 from contextlib import asynccontextmanager
 from datetime import timedelta
 from unittest.mock import AsyncMock, Mock
@@ -9,6 +8,7 @@ import pytest
 from channels.db import database_sync_to_async
 from channels.layers import get_channel_layer
 from channels.testing import WebsocketCommunicator
+from django.contrib.auth.hashers import make_password
 from django.db import OperationalError
 from redis import RedisError
 from rest_framework_simplejwt.tokens import AccessToken
@@ -28,8 +28,13 @@ RECEIVE_TIMEOUT_S = 10
 
 
 @pytest.fixture
-def token():
-    return AccessToken.for_user(UserFactory(roles=[Role.PLANNER]))
+def user():
+    return UserFactory(roles=[Role.PLANNER])
+
+
+@pytest.fixture
+def token(user):
+    return AccessToken.for_user(user)
 
 
 @pytest.fixture(autouse=True)
@@ -84,6 +89,16 @@ async def test_open_socket_receives_nothing_after_access_is_removed(token, chang
         assert await socket.receive_nothing(0.3)
 
 
+async def test_open_socket_closes_instead_of_delivering_after_password_change(token):
+    async with open_socket({"token": str(token)}) as socket:
+        await socket.receive_json_from(RECEIVE_TIMEOUT_S)
+
+        await database_sync_to_async(User.objects.update)(password=make_password("another password"))
+        await publish_to_planners()
+
+        assert (await socket.receive_output(RECEIVE_TIMEOUT_S))["code"] == 4401
+
+
 @pytest.mark.parametrize("message", [{"token": "invalid"}, {}, []])
 async def test_socket_closes_without_valid_token(message):
     async with open_socket(message) as socket:
@@ -106,13 +121,13 @@ async def test_socket_closes_with_try_again_later_without_postgres(token, monkey
         assert (await socket.receive_output(RECEIVE_TIMEOUT_S))["code"] == 1013
 
 
-async def test_event_is_forwarded_while_database_thread_is_blocked(token):
+async def test_event_is_forwarded_while_database_thread_is_blocked(user, token):
     query_finished = threading.Event()
     async with open_socket({"token": str(token)}) as socket:
         await socket.receive_json_from(RECEIVE_TIMEOUT_S)
         blocked_query = asyncio.create_task(database_sync_to_async(query_finished.wait)(2 * RECEIVE_TIMEOUT_S))
 
-        send_events({token["user_id"]: {"type": "changed"}})
+        send_events({user: {"type": "changed"}})
 
         assert await socket.receive_json_from(RECEIVE_TIMEOUT_S) == {"type": "changed"}
         query_finished.set()
@@ -132,7 +147,7 @@ async def test_socket_closes_if_no_token_arrives(monkeypatch):
 async def test_authentication_may_outlast_the_token_timeout(token, monkeypatch):
     async def authenticate_slowly(text):
         await asyncio.sleep(1.5)
-        return token["user_id"], token["exp"]
+        return token
 
     monkeypatch.setattr(consumers, "AUTHENTICATION_TIMEOUT_S", 1)
     monkeypatch.setattr(consumers, "authenticate_message", authenticate_slowly)
@@ -148,15 +163,16 @@ async def test_disconnect_removes_the_queue(token):
     assert listener.get_event_listener().queues_by_user_id == {}
 
 
-async def test_full_queue_does_not_delay_another_socket(monkeypatch):
+async def test_full_queue_does_not_delay_another_socket(user, monkeypatch):
     monkeypatch.setattr(listener, "MAX_QUEUED_EVENT_COUNT", 1)
-    event_listener, user_id = listener.get_event_listener(), uuid.uuid4()
+    event_listener, user_id = listener.get_event_listener(), str(user.id)
 
     async with event_listener.open_queue(user_id), event_listener.open_queue(user_id) as read_queue:
         for index in range(3):
-            send_events({user_id: {"type": index}})
+            send_events({user: {"type": index}})
+            event = await asyncio.wait_for(read_queue.get(), RECEIVE_TIMEOUT_S)
 
-            assert await asyncio.wait_for(read_queue.get(), RECEIVE_TIMEOUT_S) == f'{{"type": {index}}}'
+            assert event["text"] == f'{{"type": {index}}}'
 
 
 async def test_listener_subscribes_after_redis_was_down_at_its_start(monkeypatch):

@@ -7,7 +7,7 @@ from django.utils import timezone
 
 from siteway.accounts.models import User
 from siteway.core.roles import Role
-from siteway.notifications.audiences import select_hub_planners, select_users
+from siteway.notifications.audiences import resolve_audience, select_hub_planners, select_users
 from siteway.notifications.events import publish_events
 from siteway.tracking.filters import PositionSample
 from siteway.tracking.models import VehiclePosition
@@ -85,18 +85,18 @@ def publish_live_states(trip: Trip, stops: Sequence[TripStop], passengers: Seque
             )
         )
     audience = select_hub_planners(trip.hub_id) | select_users(Role.REQUESTOR, *states_by_user_id)
-    live_state_by_user_id = {
-        user.id: build_live_state(
+    live_state_by_user = {
+        user: build_live_state(
             trip, stops, own_passengers=states_by_user_id[user.id], can_see_whole_trip=can_see_trip(user, trip)
         )
-        for user in User.objects.filter(audience, is_active=True).only("roles", "hub_id")
+        for user in resolve_audience(audience)
     }
     # The planners share one state, and so do passengers with the same stops.
-    distinct_states = set(live_state_by_user_id.values())
+    distinct_states = set(live_state_by_user.values())
     body_by_state = {state: LIVE_STATE_SERIALIZER.to_representation(state) for state in distinct_states}
     publish_events(
         {
-            user_id: {"type": "position", "trip_id": str(trip.id), "live": body_by_state[live_state]}
-            for user_id, live_state in live_state_by_user_id.items()
+            user: {"type": "position", "trip_id": str(trip.id), "live": body_by_state[live_state]}
+            for user, live_state in live_state_by_user.items()
         }
     )
