@@ -30,7 +30,9 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium(), args: ["--disable-gpu", "--disable-quic"] },
   },
   projects: [
-    { name: "screens", testDir: "screens", testMatch: "*.screens.ts" },
+    { name: "screens", testDir: "screens", testMatch: "*.screens.ts", grepInvert: /@extended/ },
+    // A project of its own, because a command-line filter does not apply to the dependencies of "company-wide".
+    { name: "screens-extended", testDir: "screens", testMatch: "*.screens.ts", grep: /@extended/ },
     { name: "flows", testDir: "flows" },
     // Starts its own server, with the production settings and an empty database.
     { name: "production", testDir: "production", timeout: 360_000 },
