@@ -30,7 +30,6 @@ export function ScreenHeader({ title, subtitle, trailing, isTab, children }: Scr
   return (
     <Column style={styles.header}>
       <Row style={isTab ? styles.tabTitleRow : styles.titleRow}>
-        {" "}
         {!isTab && <BackButton />}
         <Column gap="none" isFlexible>
           <Text variant={isTab ? "title" : "heading"} role="heading" numberOfLines={2}>

@@ -26,7 +26,7 @@ export function PrivacyNoticeCard({ text }: { text: string }): ReactElement {
             ),
           )}
         </Column>
-      ))}{" "}
+      ))}
     </Card>
   );
 }
