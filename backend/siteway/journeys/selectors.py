@@ -1,7 +1,7 @@
 from datetime import date, timedelta
 from uuid import UUID
 
-from django.db.models import Count, Exists, F, OuterRef, Prefetch, Q, QuerySet
+from django.db.models import Count, F, OuterRef, Prefetch, Q, QuerySet, Subquery
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
@@ -71,7 +71,7 @@ def list_journeys(
     """List the hub's journeys, soonest first if the filter admits only unfinished ones, and otherwise latest first."""
     journeys = list_hub_journeys(planner)
     if search:
-        journeys = journeys.filter(build_search_filter(search, hub_id=get_planner_hub_id(planner)))
+        journeys = journeys.filter(build_search_filter(search))
     if status:
         journeys = journeys.filter(status=status)
     if start_date:
@@ -102,20 +102,19 @@ def build_boolean_filter(condition: Q, *, expected: bool | None) -> Q:
     return condition if expected else ~condition
 
 
-def build_search_filter(search: str, *, hub_id: UUID) -> Q:
+def build_search_filter(search: str) -> Q:
     # With literal ids, PostgreSQL can combine the segment indexes instead of scanning the table.
     location_ids = list(list_locations(search=search).values_list("id", flat=True))
     matching_segments = Segment.objects.filter(
         Q(cargo__icontains=search) | Q(origin__in=location_ids) | Q(destination__in=location_ids),
         journey=OuterRef("id"),
-        # PostgreSQL collects all matching segments first. Without this condition they would be those of every hub.
-        journey__hub_id=hub_id,
     )
     return (
         Q(reference__icontains=search)
         | Q(vehicle__in=list_vehicles(search=search).values("id"))
         | Q(driver__in=User.objects.filter(name__icontains=search))
-        | Q(Exists(matching_segments))
+        # With Exists, PostgreSQL would first collect the matching segments of every hub.
+        | Q(id=Subquery(matching_segments.order_by().values("journey_id")[:1]))
     )
 
 
