@@ -132,6 +132,8 @@ CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {
     "global_keyprefix": f"{REDIS_KEY_PREFIX}:",
     "max_retries": 0,
+    # kombu's emulation ends a worker that loses Redis while it holds a task. Periodic tasks find any lost work.
+    "ack_emulation": False,
     **REDIS_TIMEOUTS,
 }
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None

@@ -1,9 +1,11 @@
 import json
 import time
+import uuid
 from contextlib import ExitStack
 
 import pytest
 
+from siteway.notifications.tasks import deliver_pending_notifications
 from tests.faults.client import ApiClient
 from tests.faults.outages import (
     fail_mail_server,
@@ -14,6 +16,7 @@ from tests.faults.outages import (
     stop_redis,
 )
 from tests.faults.writer import Writer
+from tests.production import run_python
 from tests.waiting import TIMEOUT_S, wait_until
 
 
@@ -101,6 +104,18 @@ def test_socket_opened_during_redis_outage_delivers_afterwards(inject_fault, dep
         socket = requestor.connect_socket()
 
     assert_socket_delivers(socket, company, requestor)
+
+
+def test_worker_with_unacknowledged_task_survives_redis_restart(deployment, company, requestor):
+    # A worker acknowledges a task only when its countdown ends.
+    command = f"-m celery --app config call {deliver_pending_notifications.name} --countdown 50"
+    task_id = uuid.UUID(run_python(*command.split(), environment=deployment.environment).stdout.strip())
+    wait_until(lambda: str(task_id) in deployment.worker.read_log(), "the worker to receive the task")
+
+    with stop_redis(deployment), Writer(company, company.create_user("requestor")) as writer:
+        writer.wait_for_writes()
+
+    assert_socket_delivers(requestor.connect_socket(), company, requestor)
 
 
 def test_socket_replaced_during_redis_outage_delivers_afterwards(deployment, company, requestor):
