@@ -67,6 +67,13 @@ module.exports = defineConfig([
         "navigator",
         "__DEV__",
       ],
+      "no-restricted-syntax": [
+        "error",
+        ...["JSXText[value=/\\S/]", "JSXExpressionContainer > Literal"].map((child) => ({
+          selector: `JSXElement:not([openingElement.name.name=/(Text|FormIntroduction)$/]) > ${child}`,
+          message: "React Native rejects a string outside Text, although the browser preview renders it.",
+        })),
+      ],
     },
   },
   // Playwright reads a fixture's dependencies from its destructured parameter, even when there are none.

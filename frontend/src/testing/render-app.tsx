@@ -51,8 +51,6 @@ async function launchApp(initialUrl: string, deviceServices: ReturnType<typeof c
   const getStore = () => (store ??= createAppStore({ deviceServices, apiUrl: IN_MEMORY_API_URL }));
   renderRouter(ROUTES_DIRECTORY, {
     initialUrl,
-    // A phone reports an error for a string outside Text, and the browser preview does not.
-    unstable_validateStringsRenderedWithinText: true,
     wrapper: ({ children }) => (
       <AppProviders store={getStore()} deviceServices={deviceServices}>
         {children}
